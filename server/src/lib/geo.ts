@@ -1,0 +1,46 @@
+import { around, distance } from 'geokdbush';
+import KDBush from 'kdbush';
+import type { Coordinates } from '../schemas/common.ts';
+
+/** Singapore and the Johor Bahru stops of its cross-border buses. */
+export const SERVICE_AREA = { west: 103.56, south: 1.15, east: 104.13, north: 1.51 };
+
+export function isInServiceArea({ lat, lng }: Coordinates): boolean {
+  const { west, south, east, north } = SERVICE_AREA;
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
+export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
+  return distance(from.lng, from.lat, to.lng, to.lat) * 1000;
+}
+
+export interface Neighbor<Item> {
+  item: Item;
+  distanceMeters: number;
+}
+
+interface NearestOptions<Item> {
+  maxCount?: number;
+  radiusMeters?: number;
+  filter?: (item: Item) => boolean;
+}
+
+/** A static nearest-neighbor index by straight-line distance. */
+export class SpatialIndex<Item extends Coordinates> {
+  private readonly tree: KDBush;
+
+  constructor(private readonly items: readonly Item[]) {
+    this.tree = new KDBush(items.length);
+    for (const { lat, lng } of items) this.tree.add(lng, lat);
+    this.tree.finish();
+  }
+
+  listNearest(center: Coordinates, options: NearestOptions<Item>): Neighbor<Item>[] {
+    const { maxCount, radiusMeters = Infinity, filter } = options;
+    const getItem = (index: number): Item => this.items[index] as Item;
+    const predicate = filter && ((index: number): boolean => filter(getItem(index)));
+    return around(this.tree, center.lng, center.lat, maxCount, radiusMeters / 1000, predicate)
+      .map(getItem)
+      .map((item) => ({ item, distanceMeters: Math.round(getDistanceMeters(center, item)) }));
+  }
+}

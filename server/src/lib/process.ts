@@ -1,0 +1,22 @@
+import { OperatorError } from './errors.ts';
+
+/** Runs an entry point. An `OperatorError` ends the process with one line and no stack trace. */
+export async function runCommand(command: () => Promise<void>): Promise<void> {
+  try {
+    await command();
+  } catch (error) {
+    if (!(error instanceof OperatorError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}
+
+/** Calls `close` once on SIGINT or SIGTERM, then exits. */
+export function closeOnSignal(close: () => Promise<void>): void {
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      closing ??= close().then(() => process.exit(0));
+    });
+  }
+}
