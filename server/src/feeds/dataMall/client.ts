@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { fetchText, parseBody, parseJsonResponse, UpstreamError } from '../upstream.ts';
+
+/** BusRoutes, the largest data set in use, has about 27,000 rows. */
+const MAX_ROW_COUNT = 200_000;
+
+const pageSchema = z.object({ value: z.array(z.unknown()) });
+
+type QueryParameters = Record<string, string>;
+
+/** The transport for LTA DataMall: authentication, paging and error classification. */
+export class DataMallClient {
+  constructor(
+    private readonly baseUrl: string,
+    private readonly accountKey: string,
+  ) {}
+
+  async fetchBody(
+    path: string,
+    signal: AbortSignal,
+    query: QueryParameters = {},
+  ): Promise<unknown> {
+    const url = new URL(`${this.baseUrl}/${path}`);
+    // URLSearchParams would escape the "$" of "$skip".
+    url.search = Object.entries(query)
+      .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+      .join('&');
+    const response = await fetchText(url, { AccountKey: this.accountKey }, signal);
+    // DataMall reports an exhausted quota as status 500 with a rate-limit error code.
+    if (response.status === 429 || (response.status === 500 && /ratelimit/.test(response.body))) {
+      throw new UpstreamError('quota', `${path} exceeded the DataMall quota`);
+    }
+    if (response.status === 401) {
+      throw new UpstreamError('unavailable', 'DataMall rejected LTA_ACCOUNT_KEY');
+    }
+    return parseJsonResponse(url, response);
+  }
+
+  async fetchRows(path: string, signal: AbortSignal, query?: QueryParameters): Promise<unknown[]> {
+    return parseBody(path, pageSchema, await this.fetchBody(path, signal, query)).value;
+  }
+
+  /** Reads until an empty page, because the page size is not fixed and there is no total. */
+  async fetchAllPages(path: string, signal: AbortSignal): Promise<unknown[]> {
+    const rows: unknown[] = [];
+    while (rows.length < MAX_ROW_COUNT) {
+      const page = await this.fetchRows(path, signal, { $skip: String(rows.length) });
+      if (page.length === 0) return rows;
+      rows.push(...page);
+    }
+    throw new UpstreamError('malformed', `${path} returned more than ${MAX_ROW_COUNT} rows`);
+  }
+}

@@ -1,0 +1,65 @@
+import type { z } from 'zod';
+
+/** A failed upstream call. Its message never quotes the response, which can hold the account key. */
+export class UpstreamError extends Error {
+  constructor(
+    readonly kind: 'quota' | 'notFound' | 'unavailable' | 'malformed',
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export interface UpstreamResponse {
+  status: number;
+  body: string;
+}
+
+export async function fetchText(
+  url: URL,
+  headers: Record<string, string>,
+  signal: AbortSignal,
+): Promise<UpstreamResponse> {
+  try {
+    // Following a redirect would send the key in `headers` to another host.
+    const response = await fetch(url, { headers, signal, redirect: 'error' });
+    return { status: response.status, body: await response.text() };
+  } catch {
+    const reason = signal.aborted ? 'timed out' : 'is unreachable';
+    throw new UpstreamError('unavailable', `${url.pathname} ${reason}`);
+  }
+}
+
+/** Returns the parsed body of a 2xx response, or `undefined` when the body is empty. */
+export function parseJsonResponse(url: URL, { status, body }: UpstreamResponse): unknown {
+  if (status >= 300) {
+    const kind = status === 404 ? 'notFound' : 'unavailable';
+    throw new UpstreamError(kind, `${url.pathname} returned status ${status}`);
+  }
+  if (body.trim() === '') return undefined;
+  try {
+    return JSON.parse(body);
+  } catch {
+    throw new UpstreamError('malformed', `${url.pathname} returned a body that is not JSON`);
+  }
+}
+
+export function parseBody<Body>(path: string, schema: z.ZodType<Body>, body: unknown): Body {
+  const result = schema.safeParse(body);
+  if (!result.success) {
+    throw new UpstreamError('malformed', `${path} returned a body that does not match its schema`);
+  }
+  return result.data;
+}
+
+/** Drops malformed rows. When no row is valid the format has changed, which is a failure. */
+export function parseRows<Row>(path: string, schema: z.ZodType<Row>, rows: unknown[]): Row[] {
+  const validRows = rows.flatMap((row) => {
+    const result = schema.safeParse(row);
+    return result.success ? [result.data] : [];
+  });
+  if (validRows.length === 0 && rows.length > 0) {
+    throw new UpstreamError('malformed', `${path} returned ${rows.length} rows, all malformed`);
+  }
+  return validRows;
+}
