@@ -1,0 +1,6 @@
+// STARTER: replace this file.
+export type MapService = object;
+
+export async function loadMapService(_dependencies: object): Promise<MapService> {
+  return {};
+}

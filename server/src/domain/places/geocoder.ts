@@ -1,0 +1,6 @@
+// STARTER: replace this file.
+export type Geocoder = object;
+
+export function createGeocoder(_dependencies: object): Geocoder {
+  return {};
+}
