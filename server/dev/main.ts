@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import type { Clock } from '../src/lib/clock.ts';
+import { parseConfig, serverConfigSchema } from '../src/lib/config.ts';
+import { createLogger } from '../src/lib/logger.ts';
+import { closeOnSignal, runCommand } from '../src/lib/process.ts';
+import type { DataNotice } from '../src/schemas/health.ts';
+import { startServer } from '../src/server.ts';
+import { prepareDatabase } from './database.ts';
+import { readDevEnvironment } from './devConfig.ts';
+import { createPreviewHeaderMiddleware } from './previewHeaders.ts';
+import { startSimulator } from './simulator/simulator.ts';
+
+const clockConfigSchema = z.object({
+  DEV_START_TIME: z.coerce.date('expected an ISO time').default(() => new Date()),
+});
+
+function createClockFrom(startTime: Date): Clock {
+  const offsetMs = startTime.getTime() - Date.now();
+  return { now: () => new Date(Date.now() + offsetMs) };
+}
+
+await runCommand(async () => {
+  const { environment, databaseUrl, dataDirectory, logLevel } = readDevEnvironment();
+  const clock = createClockFrom(parseConfig(clockConfigSchema, environment).DEV_START_TIME);
+  const logger = createLogger(logLevel);
+
+  await prepareDatabase({ databaseUrl, dataDirectory, clock, logger });
+  const simulator = environment.LTA_ACCOUNT_KEY
+    ? undefined
+    : await startSimulator({ databaseUrl, dataDirectory, clock, logger });
+
+  const notices: DataNotice[] = [];
+  if (!dataDirectory) notices.push('sampleData');
+  if (simulator) notices.push('simulatedFeeds');
+
+  const server = await startServer({
+    config: parseConfig(serverConfigSchema, { ...environment, ...simulator?.environment }),
+    clock,
+    logger,
+    headerMiddleware: createPreviewHeaderMiddleware(),
+    notices,
+  });
+  closeOnSignal(async () => {
+    await server.close();
+    await simulator?.close();
+  });
+});

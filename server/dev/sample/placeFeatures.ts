@@ -1,0 +1,6 @@
+// STARTER: replace this file.
+import type { OsmFeature } from './featureOsmSource.ts';
+
+export function listPlaceFeatures(): OsmFeature[] {
+  return [];
+}

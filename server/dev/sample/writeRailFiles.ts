@@ -1,0 +1,2 @@
+// STARTER: replace this file.
+export async function writeRailFiles(_outputDirectory: string): Promise<void> {}

@@ -1,0 +1,7 @@
+// STARTER: replace this file.
+import { Router } from 'express';
+import type { SimulatorContext } from './simulatorContext.ts';
+
+export function createRailFeedsRouter(_context: SimulatorContext): Router {
+  return Router();
+}

@@ -1,0 +1,7 @@
+// STARTER: replace this file.
+import type { ParsedQuery } from '../../schemas/query.ts';
+import type { Answer, AnswerContext } from '../answer.ts';
+
+export function answerTrainFirstLast(query: ParsedQuery, _context: AnswerContext): Answer {
+  return { text: query.intent, cards: [] };
+}
