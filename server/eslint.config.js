@@ -31,13 +31,6 @@ export default defineConfig(
     rules: {
       eqeqeq: 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': [
-        'error',
-        {
-          basePath: import.meta.dirname,
-          zones: [...layerZones, { target: './src', from: ['./dev', './test', './bench'] }],
-        },
-      ],
     },
   },
   {
@@ -46,6 +39,13 @@ export default defineConfig(
     extends: [tseslint.configs.strictTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: [...layerZones, { target: './src', from: ['./dev', './test', './bench'] }],
+        },
+      ],
       'import/no-default-export': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
