@@ -1,0 +1,3 @@
+export { LineBadge } from './LineBadge';
+export { ServiceBadge } from './ServiceBadge';
+export { StationCodeBadge } from './StationCodeBadge';

@@ -1,0 +1,10 @@
+import { defineStrings } from '../defineStrings';
+
+export const driving = defineStrings({
+  en: {
+    title: 'Drive',
+  },
+  zh: {
+    title: '驾车',
+  },
+});

@@ -1,0 +1,10 @@
+import { defineStrings } from '../defineStrings';
+
+export const places = defineStrings({
+  en: {
+    title: 'Places',
+  },
+  zh: {
+    title: '地点',
+  },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { darkColors, lightColors, type Colors } from './colors';
+
+export function useIsDarkTheme(): boolean {
+  return useColorScheme() === 'dark';
+}
+
+export function useColors(): Colors {
+  return useIsDarkTheme() ? darkColors : lightColors;
+}
+
+/** Builds one style sheet per theme and returns a hook that selects the current one. */
+export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+
+  return function useStyles(): Styles {
+    return useIsDarkTheme() ? darkStyles : lightStyles;
+  };
+}
