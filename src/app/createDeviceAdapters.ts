@@ -1,0 +1,23 @@
+import type { Adapters } from '../context/AdaptersContext';
+import { HouseAdSlot } from '../features/ads/HouseAdSlot';
+import { createHttpTransport } from '../services/api/transport';
+import { deviceCardReader } from '../services/cardReader/deviceCardReader';
+import { systemClock } from '../services/clock';
+import { getDeviceLanguage } from '../services/getDeviceLanguage';
+import { deviceLocator } from '../services/location/deviceLocator';
+import { DeviceMapView } from '../services/mapView/DeviceMapView';
+import { deviceSpeech } from '../services/speech/deviceSpeech';
+
+/** Importing this module requires the native NFC and speech modules. */
+export function createDeviceAdapters(apiUrl: string): Adapters {
+  return {
+    transport: createHttpTransport(apiUrl),
+    clock: systemClock,
+    deviceLanguage: getDeviceLanguage(),
+    locator: deviceLocator,
+    speech: deviceSpeech,
+    cardReader: deviceCardReader,
+    AdSlot: HouseAdSlot,
+    MapView: DeviceMapView,
+  };
+}

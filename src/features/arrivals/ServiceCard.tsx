@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ServiceBadge } from '../../components/transit';
+import { Button, Card, Column, IconButton, Row, Text } from '../../components/ui';
+import { useShowOnMap } from '../../hooks/useShowOnMap';
+import type { BusArrival } from '../../lib/apiSchema.generated';
+import { spacing } from '../../theme';
+import { BookmarkButton } from '../saved/BookmarkButton';
+import { formatDestination } from './arrivalText';
+import { BusTiles } from './BusTiles';
+import { OperatingHours } from './OperatingHours';
+import { hasBusPosition, type ServiceArrivals } from './serviceArrivals';
+
+interface ServiceCardProps {
+  arrival: BusArrival;
+  service: ServiceArrivals;
+  /** The service that the user asked about carries the screen's primary button. */
+  isSelected?: boolean;
+}
+
+export function ServiceCard({
+  arrival: { stopCode, stopName },
+  service,
+  isSelected = false,
+}: ServiceCardProps): ReactElement {
+  const { t } = useTranslation('arrivals');
+  const showOnMap = useShowOnMap();
+  const { serviceNo, berth } = service;
+  const isTrackable = hasBusPosition(service);
+  const trackBus = (): void => showOnMap({ kind: 'bus', stopCode, serviceNo });
+
+  return (
+    <Card testID={`service-${serviceNo}`}>
+      <Row gap="md">
+        <ServiceBadge serviceNo={serviceNo} size="large" />
+        <Column fill>
+          <Text weight="medium">{formatDestination(service, t)}</Text>
+          {berth !== null && (
+            <Text variant="label" color="textSecondary">
+              {t('berth', { berth })}
+            </Text>
+          )}
+        </Column>
+        <Row style={styles.actions}>
+          {isTrackable && !isSelected && (
+            <IconButton
+              icon="map-outline"
+              color="accent"
+              label={t('trackService', { serviceNo })}
+              onPress={trackBus}
+            />
+          )}
+          <BookmarkButton stopCode={stopCode} stopName={stopName} serviceNo={serviceNo} />
+        </Row>
+      </Row>
+      <BusTiles service={service} />
+      <OperatingHours service={service} />
+      {isTrackable && isSelected && (
+        <Button icon="map-outline" label={t('trackOnMap')} onPress={trackBus} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { margin: -spacing.sm },
+});

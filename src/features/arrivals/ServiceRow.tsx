@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ServiceBadge } from '../../components/transit';
+import { Column, Row, Text } from '../../components/ui';
+import { joinDetails } from '../../lib/format';
+import { describeBus, formatEta } from './arrivalText';
+import { DeckIcon, WheelchairIcon } from './BusIcons';
+import { EtaValue } from './EtaValue';
+import { LoadBadge } from './LoadBadge';
+import type { ServiceArrivals } from './serviceArrivals';
+import { ServiceStatus } from './ServiceStatus';
+
+/** One service in a summary of a stop: its next bus in full, and the times of the later ones. */
+export function ServiceRow({ service }: { service: ServiceArrivals }): ReactElement {
+  const { t } = useTranslation('arrivals');
+  const [nextBus, ...laterBuses] = service.buses;
+  const badge = <ServiceBadge serviceNo={service.serviceNo} size="large" />;
+
+  if (!nextBus) {
+    return (
+      <Row gap="md">
+        {badge}
+        <Column fill>
+          <ServiceStatus service={service} />
+        </Column>
+      </Row>
+    );
+  }
+
+  // The row names one destination, so it omits later buses that go elsewhere.
+  const laterTimes = laterBuses
+    .filter(({ destinationName }) => destinationName === nextBus.destinationName)
+    .map(({ eta }) => formatEta(eta, t));
+  const heading = joinDetails(
+    service.endsHere ? t('endsHere') : t('destination', { name: nextBus.destinationName }),
+    service.berth && t('berth', { berth: service.berth }),
+  );
+  return (
+    <Row gap="md" aria-label={`${service.serviceNo}, ${describeBus(nextBus, t)}`}>
+      {badge}
+      <Column fill gap="xs">
+        <Text variant="label">{heading}</Text>
+        <Row wrap gap="sm">
+          {nextBus.load && <LoadBadge load={nextBus.load} />}
+          {nextBus.deck && <DeckIcon deck={nextBus.deck} />}
+          {nextBus.wheelchair && <WheelchairIcon />}
+        </Row>
+      </Column>
+      <Column align="flex-end">
+        <EtaValue bus={nextBus} variant="title" />
+        {!nextBus.isLive && (
+          <Text variant="caption" color="textSecondary">
+            {t('scheduled')}
+          </Text>
+        )}
+        {laterTimes.length > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {t('then', { times: laterTimes.join(', ') })}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}

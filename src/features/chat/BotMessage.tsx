@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Column, Text } from '../../components/ui';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePlaceName } from '../../hooks/usePlaceName';
+import type { ChatCard } from '../../lib/chatCard';
+import type { ChatMessage } from '../../lib/chatMessage';
+import { BotBubble } from './Bubbles';
+import { ChatCardView } from './ChatCardView';
+import { OptionPicker } from './OptionPicker';
+
+export interface MessageHandlers {
+  onOpenCard: (card: ChatCard, message: ChatMessage) => void;
+  onRetry: (message: ChatMessage) => void;
+}
+
+interface BotMessageProps extends MessageHandlers {
+  message: ChatMessage;
+}
+
+export function BotMessage({ message, onOpenCard, onRetry }: BotMessageProps): ReactElement {
+  const { t } = useTranslation();
+  const getPlaceName = usePlaceName();
+  const isOnline = useIsOnline();
+  const { id, text, cards, query, clarification, failedQuestion } = message;
+
+  return (
+    <Column gap="sm">
+      <BotBubble>
+        <Text selectable>{getPlaceName(text)}</Text>
+        {failedQuestion && (
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('retry')}
+            disabled={!isOnline}
+            onPress={() => onRetry(message)}
+          />
+        )}
+      </BotBubble>
+      {cards.map((card, index) => (
+        // The list recycles rows; the message id keeps one card's state from reaching another.
+        <ChatCardView
+          key={`${id}:${index}`}
+          card={card}
+          query={query}
+          onPress={() => onOpenCard(card, message)}
+        />
+      ))}
+      {clarification?.kind === 'picker' && <OptionPicker options={clarification.options} />}
+    </Column>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup, ListItem, type IconName } from '../../components/ui';
+import { useAskQuery } from '../../hooks/useAskQuery';
+import { usePlaceName } from '../../hooks/usePlaceName';
+import type { PickerOption } from '../../lib/apiSchema.generated';
+
+function getOptionIcon({ query }: PickerOption): IconName {
+  if (query.stopCode) return 'bus-outline';
+  return query.station ? 'subway-outline' : 'location-outline';
+}
+
+/** The interpretations of an ambiguous question. Selecting one asks it. */
+export function OptionPicker({ options }: { options: PickerOption[] }): ReactElement {
+  const askQuery = useAskQuery();
+  const getPlaceName = usePlaceName();
+
+  return (
+    <ListGroup>
+      {options.map((option, index) => (
+        <ListItem
+          key={index}
+          icon={getOptionIcon(option)}
+          title={getPlaceName(option.label)}
+          subtitle={getPlaceName(option.detail)}
+          onPress={() => askQuery(getPlaceName(option.label), option.query)}
+        />
+      ))}
+    </ListGroup>
+  );
+}

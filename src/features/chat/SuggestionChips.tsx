@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip, Row } from '../../components/ui';
+import { spacing } from '../../theme';
+
+interface SuggestionChipsProps {
+  layout: 'wrap' | 'scroll';
+  disabled: boolean;
+  onSelect: (text: string) => void;
+}
+
+const SUGGESTIONS = [
+  { key: 'bus', icon: 'bus-outline' },
+  { key: 'route', icon: 'navigate-outline' },
+  { key: 'trainStatus', icon: 'subway-outline' },
+  { key: 'lastTrain', icon: 'moon-outline' },
+  { key: 'weather', icon: 'rainy-outline' },
+  { key: 'food', icon: 'restaurant-outline' },
+] as const;
+
+export function SuggestionChips({
+  layout,
+  disabled,
+  onSelect,
+}: SuggestionChipsProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const chips = SUGGESTIONS.map(({ key, icon }) => {
+    const text = t(`suggestions.${key}`);
+    return (
+      <Chip key={key} icon={icon} label={text} disabled={disabled} onPress={() => onSelect(text)} />
+    );
+  });
+
+  if (layout === 'wrap')
+    return (
+      <Row wrap style={styles.wrapped}>
+        {chips}
+      </Row>
+    );
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapped: { columnGap: spacing.sm },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,12 @@
+import type { AnswerCard, Coordinates, ParsedQuery } from '../lib/apiSchema.generated';
+import type { Language } from '../lib/language';
+
+export const queryKeys = {
+  busArrivals: (stopCode: string) => ['busArrivals', stopCode] as const,
+  nearbyStops: (center: Coordinates | undefined) => ['nearbyStops', center] as const,
+  geocode: (searchText: string) => ['geocode', searchText] as const,
+  mapBuses: (stopCode: string, serviceNo: string) => ['mapBuses', stopCode, serviceNo] as const,
+  campus: () => ['campus'] as const,
+  card: ({ type, sourceTime }: AnswerCard, query: ParsedQuery | undefined, lang: Language) =>
+    ['card', type, sourceTime, query, lang] as const,
+};

@@ -1,0 +1,41 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import { useLanguage } from '../i18n';
+import type { AnswerCard, ParsedQuery } from '../lib/apiSchema.generated';
+import { fetchCard } from '../services/api/endpoints';
+import { queryKeys } from './queryKeys';
+import { useAdapters } from './useAdapters';
+import { usePollingOptions } from './usePollingOptions';
+
+interface RefreshedCard<Card> {
+  card: Card;
+  /** The last refresh failed, and `card` is the previous value. */
+  isError: boolean;
+  refresh: () => Promise<void>;
+}
+
+/**
+ * Returns `initialCard` until asking `selectedQuery` again yields a card of the same type.
+ * It asks on focus, on `refresh` and every `intervalMs`, and adds nothing to the chat.
+ */
+export function useRefreshedCard<Card extends AnswerCard>(
+  initialCard: Card,
+  selectedQuery: ParsedQuery | undefined,
+  intervalMs: number | false = false,
+): RefreshedCard<Card> {
+  const { transport } = useAdapters();
+  const lang = useLanguage();
+  const { data, isError, refetch } = useQuery({
+    queryKey: queryKeys.card(initialCard, selectedQuery, lang),
+    queryFn: selectedQuery
+      ? () => fetchCard<Card>(transport, initialCard.type, selectedQuery, lang)
+      : skipToken,
+    ...usePollingOptions(intervalMs),
+  });
+
+  async function refresh(): Promise<void> {
+    if (selectedQuery) await refetch();
+  }
+
+  return { card: data ?? initialCard, isError, refresh };
+}

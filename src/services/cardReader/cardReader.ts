@@ -1,0 +1,3 @@
+export interface CardReader {
+  isSupported(): Promise<boolean>;
+}
