@@ -1,0 +1,3 @@
+import type { Speech } from '../../src/services/speech/speech';
+
+export const browserSpeech: Speech = { isAvailable: () => false };

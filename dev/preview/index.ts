@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+
+import { createHttpTransport } from '../../src/services/api/transport';
+import { getDeviceLanguage } from '../../src/services/getDeviceLanguage';
+import { createDevApp } from '../createDevApp';
+import { browserCardReader } from './browserCardReader';
+import { browserLocator } from './browserLocator';
+import { BrowserMapView } from './BrowserMapView';
+import { browserSpeech } from './browserSpeech';
+import { getPreviewApiUrl } from './getPreviewApiUrl';
+
+registerRootComponent(
+  createDevApp({
+    transport: createHttpTransport(getPreviewApiUrl()),
+    deviceLanguage: getDeviceLanguage(),
+    locator: browserLocator,
+    speech: browserSpeech,
+    cardReader: browserCardReader,
+    MapView: BrowserMapView,
+  }),
+);
