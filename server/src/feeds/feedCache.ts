@@ -13,6 +13,8 @@ const UPSTREAM_TIMEOUT_MS = 3 * SECOND_MS;
 
 const FAILURE_BACKOFF_MS = 5 * SECOND_MS;
 const QUOTA_BACKOFF_MS = MINUTE_MS;
+/** Longer than `QUOTA_BACKOFF_MS`, so that bus arrivals are the first to use a restored quota. */
+const SECONDARY_QUOTA_BACKOFF_MS = 2 * MINUTE_MS;
 
 /** More than the number of bus stops and other feed keys together. */
 const MAX_KEY_COUNT = 10_000;
@@ -21,9 +23,12 @@ export interface FeedRequest<Value> {
   /** Stored in the database, so it must not contain user text or a user's position. */
   key: string;
   /** A quota error pauses every feed of the same group. */
-  quotaGroup: 'busArrival' | 'dataMall' | 'dataGovSg';
+  quotaGroup: 'busArrival' | 'dataMall' | 'dataGovSg' | 'cameraImage';
   timeToLiveMs: number;
-  /** The value must survive a JSON round trip. */
+  /** A value older than this is unavailable instead of stale. The default is no limit. */
+  maxAgeMs?: number;
+  /** Keeps the value out of the store. Any other value must survive a JSON round trip. */
+  isMemoryOnly?: boolean;
   fetchValue: (signal: AbortSignal) => Promise<Value>;
 }
 
@@ -50,7 +55,9 @@ export class FeedCache {
       await this.refreshOnce(request);
     }
     const entry = this.entries.get(request.key);
-    if (!entry) return { status: 'unavailable', value: undefined, sourceTime: this.clock.now() };
+    if (!entry || this.getAgeMs(entry) > (request.maxAgeMs ?? Infinity)) {
+      return { status: 'unavailable', value: undefined, sourceTime: this.clock.now() };
+    }
     const status = this.isFresh(request) ? 'live' : 'stale';
     return { status, value: entry.value as Value, sourceTime: entry.fetchedAt };
   }
@@ -65,7 +72,7 @@ export class FeedCache {
   }
 
   private async refresh(request: FeedRequest<unknown>): Promise<void> {
-    await this.loadStoredEntry(request.key);
+    if (!request.isMemoryOnly) await this.loadStoredEntry(request.key);
     if (this.isFresh(request)) return;
 
     const entry = await this.fetchEntry(request);
@@ -74,6 +81,7 @@ export class FeedCache {
       return;
     }
     this.entries.set(request.key, entry);
+    if (request.isMemoryOnly) return;
     await this.tolerateStoreFailure(this.store.saveEntry(request.key, entry));
   }
 
@@ -92,12 +100,16 @@ export class FeedCache {
       const value = await fetchValue(AbortSignal.timeout(UPSTREAM_TIMEOUT_MS));
       return { value, fetchedAt: this.clock.now() };
     } catch (error) {
-      if (error instanceof UpstreamError && error.kind === 'quota') {
-        this.backOff(quotaGroup, QUOTA_BACKOFF_MS);
-      }
+      if (error instanceof UpstreamError && error.kind === 'quota')
+        this.pauseQuotaGroup(quotaGroup);
       this.logger.warn({ quotaGroup, reason: getErrorMessage(error) }, 'Feed request failed');
       return undefined;
     }
+  }
+
+  private pauseQuotaGroup(quotaGroup: FeedRequest<unknown>['quotaGroup']): void {
+    this.backOff(quotaGroup, QUOTA_BACKOFF_MS);
+    if (quotaGroup === 'busArrival') this.backOff('dataMall', SECONDARY_QUOTA_BACKOFF_MS);
   }
 
   private async tolerateStoreFailure<Result>(query: Promise<Result>): Promise<Result | undefined> {

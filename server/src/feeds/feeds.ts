@@ -16,10 +16,10 @@ export interface Feeds extends UpstreamClients {
   cache: FeedCache;
 }
 
-export function createUpstreamClients(config: UpstreamConfig): UpstreamClients {
+export function createUpstreamClients(config: UpstreamConfig, clock?: Clock): UpstreamClients {
   return {
-    dataMall: new DataMallClient(config.DATAMALL_URL, config.LTA_ACCOUNT_KEY),
-    dataGovSg: new DataGovSgClient(config.DATA_GOV_SG_URL, config.DATA_GOV_SG_API_KEY),
+    dataMall: new DataMallClient(config.DATAMALL_URL, config.LTA_ACCOUNT_KEY, clock),
+    dataGovSg: new DataGovSgClient(config.DATA_GOV_SG_URL, config.DATA_GOV_SG_API_KEY, clock),
   };
 }
 
@@ -30,7 +30,7 @@ export function createFeeds(
   logger: Logger,
 ): Feeds {
   return {
-    ...createUpstreamClients(config),
+    ...createUpstreamClients(config, clock),
     cache: new FeedCache(createFeedStore(database), clock, logger),
   };
 }

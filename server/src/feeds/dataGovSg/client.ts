@@ -1,16 +1,41 @@
 import { z } from 'zod';
+import { systemClock, type Clock } from '../../lib/clock.ts';
+import { SECOND_MS } from '../../lib/singaporeTime.ts';
+import { RequestWindow } from '../requestWindow.ts';
 import { fetchText, parseBody, parseJsonResponse, UpstreamError } from '../upstream.ts';
 
 const TOO_MANY_REQUESTS_CODE = 24;
 
+// The real-time endpoints share a limit of 6 calls in 10 s without a key. An expired key silently
+// gets the same limit, and five feeds need no more, so a key does not raise ours.
+const MAX_REAL_TIME_REQUEST_COUNT = 5;
+const RATE_LIMIT_WINDOW_MS = 10 * SECOND_MS;
+
 const envelopeSchema = z.object({ code: z.number(), data: z.unknown() });
 
-/** The transport for data.gov.sg: the optional key, the envelope and error classification. */
+/** The transport for data.gov.sg: the optional key, the rate limit and the envelope. */
 export class DataGovSgClient {
+  private readonly realTimeWindow: RequestWindow;
+
   constructor(
     private readonly baseUrl: string,
     private readonly apiKey?: string,
-  ) {}
+    clock: Clock = systemClock,
+  ) {
+    this.realTimeWindow = new RequestWindow(
+      MAX_REAL_TIME_REQUEST_COUNT,
+      RATE_LIMIT_WINDOW_MS,
+      clock,
+    );
+  }
+
+  /** Returns the latest reading of the real-time feed `feedName`. */
+  async fetchRealTimeData(feedName: string, signal: AbortSignal): Promise<unknown> {
+    if (!this.realTimeWindow.tryAcquire()) {
+      throw new UpstreamError('unavailable', `${feedName} would exceed the data.gov.sg rate limit`);
+    }
+    return this.fetchData(`v2/real-time/api/${feedName}`, signal);
+  }
 
   /** Returns the `data` member of the response envelope. */
   async fetchData(path: string, signal: AbortSignal): Promise<unknown> {

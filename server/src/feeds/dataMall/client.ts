@@ -1,25 +1,41 @@
 import { z } from 'zod';
+import { systemClock, type Clock } from '../../lib/clock.ts';
+import { HOUR_MS } from '../../lib/singaporeTime.ts';
+import { RequestWindow } from '../requestWindow.ts';
 import { fetchText, parseBody, parseJsonResponse, UpstreamError } from '../upstream.ts';
 
 /** BusRoutes, the largest data set in use, has about 27,000 rows. */
 const MAX_ROW_COUNT = 200_000;
 
+// A key is reported to get about 4,000 calls an hour. The other feeds share this many, which
+// leaves the rest to bus arrivals.
+const MAX_SECONDARY_REQUESTS_PER_HOUR = 1500;
+const PRIORITY_PATH = 'v3/BusArrival';
+
 const pageSchema = z.object({ value: z.array(z.unknown()) });
 
 type QueryParameters = Record<string, string>;
 
-/** The transport for LTA DataMall: authentication, paging and error classification. */
+/** The transport for LTA DataMall: authentication, quota, paging and error classification. */
 export class DataMallClient {
+  private readonly secondaryWindow: RequestWindow;
+
   constructor(
     private readonly baseUrl: string,
     private readonly accountKey: string,
-  ) {}
+    clock: Clock = systemClock,
+  ) {
+    this.secondaryWindow = new RequestWindow(MAX_SECONDARY_REQUESTS_PER_HOUR, HOUR_MS, clock);
+  }
 
   async fetchBody(
     path: string,
     signal: AbortSignal,
     query: QueryParameters = {},
   ): Promise<unknown> {
+    if (path !== PRIORITY_PATH && !this.secondaryWindow.tryAcquire()) {
+      throw new UpstreamError('quota', `${path} would use the quota reserved for bus arrivals`);
+    }
     const url = new URL(`${this.baseUrl}/${path}`);
     // URLSearchParams would escape the "$" of "$skip".
     url.search = Object.entries(query)
