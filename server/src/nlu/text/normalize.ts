@@ -1,0 +1,55 @@
+import { Converter } from 'opencc-js/t2cn';
+import { ABBREVIATIONS } from '../vocabulary/abbreviations.ts';
+import { mergeNumberWords } from './numbers.ts';
+import { isChinese, type Token } from './token.ts';
+
+const toSimplified = Converter({ from: 'tw', to: 'cn' }) as (text: string) => string;
+
+const CANONICAL_SPELLINGS = new Map(
+  Object.entries(ABBREVIATIONS).flatMap(([canonical, words]) =>
+    words.split(' ').map((word) => [word, canonical]),
+  ),
+);
+
+const TOKEN_PATTERNS = {
+  placeholder: /\{\w+\}/,
+  clockTime: /\d{1,2}[:.]\d\d(?!\d)/,
+  numberWithSuffix: /\d+(?:st|nd|rd|th|[a-z])(?![a-z])/,
+  number: /\d+/,
+  word: /[a-z]+/,
+  characterOrSymbol: /[\p{Script=Han}$@&>→👍🙏👋🖕]/u,
+};
+const TOKEN_PATTERN = new RegExp(
+  Object.values(TOKEN_PATTERNS)
+    .map(({ source }) => source)
+    .join('|'),
+  'gu',
+);
+
+/** Removes differences of case, width, accent, apostrophe and Chinese script. */
+function foldCharacters(text: string): string {
+  const folded = text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/['’‘`\p{Mark}]/gu, '');
+  return isChinese(folded) ? toSimplified(folded) : folded;
+}
+
+export function createToken(typedText: string): Token {
+  return { text: CANONICAL_SPELLINGS.get(typedText) ?? typedText, typedText };
+}
+
+export function tokenize(text: string): Token[] {
+  const words = foldCharacters(text).match(TOKEN_PATTERN) ?? [];
+  return mergeNumberWords(words.map(createToken));
+}
+
+/**
+ * Returns canonical words separated by spaces, with each Chinese character as a word:
+ * "Blk123 AMK Ave three" gives "block 123 ang mo kio avenue 3".
+ */
+export function normalizeText(text: string): string {
+  return tokenize(text)
+    .map((token) => token.text)
+    .join(' ');
+}
