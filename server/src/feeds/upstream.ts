@@ -1,5 +1,8 @@
 import type { z } from 'zod';
 
+/** The largest recorded JSON response is under 1 MB. */
+const MAX_TEXT_BYTES = 20_000_000;
+
 /** A failed upstream call. Its message never quotes the response, which can hold the account key. */
 export class UpstreamError extends Error {
   constructor(
@@ -15,19 +18,40 @@ export interface UpstreamResponse {
   body: string;
 }
 
+export async function fetchBytes(
+  url: URL,
+  headers: Record<string, string>,
+  signal: AbortSignal,
+  maxByteCount: number,
+): Promise<{ status: number; bytes: Buffer }> {
+  try {
+    // Following a redirect would send the key in `headers` to another host.
+    const response = await fetch(url, { headers, signal, redirect: 'error' });
+    const body: AsyncIterable<Uint8Array> | null = response.body;
+    const chunks: Uint8Array[] = [];
+    let byteCount = 0;
+    for await (const chunk of body ?? []) {
+      byteCount += chunk.length;
+      if (byteCount > maxByteCount) {
+        throw new UpstreamError('malformed', `${url.pathname} exceeded ${maxByteCount} bytes`);
+      }
+      chunks.push(chunk);
+    }
+    return { status: response.status, bytes: Buffer.concat(chunks) };
+  } catch (error) {
+    if (error instanceof UpstreamError) throw error;
+    const reason = signal.aborted ? 'timed out' : 'is unreachable';
+    throw new UpstreamError('unavailable', `${url.pathname} ${reason}`);
+  }
+}
+
 export async function fetchText(
   url: URL,
   headers: Record<string, string>,
   signal: AbortSignal,
 ): Promise<UpstreamResponse> {
-  try {
-    // Following a redirect would send the key in `headers` to another host.
-    const response = await fetch(url, { headers, signal, redirect: 'error' });
-    return { status: response.status, body: await response.text() };
-  } catch {
-    const reason = signal.aborted ? 'timed out' : 'is unreachable';
-    throw new UpstreamError('unavailable', `${url.pathname} ${reason}`);
-  }
+  const { status, bytes } = await fetchBytes(url, headers, signal, MAX_TEXT_BYTES);
+  return { status, body: new TextDecoder().decode(bytes) };
 }
 
 /** Returns the parsed body of a 2xx response, or `undefined` when the body is empty. */

@@ -1,6 +1,45 @@
-// STARTER: replace this file.
-export type TaxiService = object;
+import { readVacantTaxiFeed } from '../../feeds/dataMall/taxiAvailability.ts';
+import type { Feeds } from '../../feeds/feeds.ts';
+import { getDistanceMeters, SpatialIndex } from '../../lib/geo.ts';
+import { formatIsoTime } from '../../lib/singaporeTime.ts';
+import type { NamedLocation } from '../../schemas/common.ts';
+import type { TaxiCard, TaxiStand } from '../../schemas/taxi.ts';
+import type { LoadContext } from '../loadContext.ts';
+import { listTaxiStands } from './taxiRepository.ts';
 
-export async function loadTaxiService(_dependencies: object): Promise<TaxiService> {
-  return {};
+export const STAND_RADIUS_METERS = 2000;
+const MAX_STAND_COUNT = 8;
+const VACANT_TAXI_RADIUS_METERS = 1000;
+
+export class TaxiService {
+  constructor(
+    private readonly standIndex: SpatialIndex<TaxiStand>,
+    private readonly feeds: Feeds,
+  ) {}
+
+  async getCard(near: NamedLocation): Promise<TaxiCard> {
+    const stands = this.standIndex
+      .listNearest(near, { maxCount: MAX_STAND_COUNT, radiusMeters: STAND_RADIUS_METERS })
+      .map(({ item, distanceMeters }) => ({ ...item, distanceM: distanceMeters }));
+    const feed = await readVacantTaxiFeed(this.feeds);
+    const vacantTaxis = feed.value?.filter(
+      (taxi) => getDistanceMeters(near, taxi) <= VACANT_TAXI_RADIUS_METERS,
+    );
+    return {
+      type: 'taxi',
+      payload: {
+        feedStatus: feed.status,
+        near,
+        stands,
+        vacantTaxiCount: vacantTaxis?.length ?? null,
+        vacantTaxiRadiusM: VACANT_TAXI_RADIUS_METERS,
+      },
+      sourceTime: formatIsoTime(feed.sourceTime),
+      isEstimate: true,
+    };
+  }
+}
+
+export async function loadTaxiService({ snapshot, feeds }: LoadContext): Promise<TaxiService> {
+  return new TaxiService(new SpatialIndex(await listTaxiStands(snapshot)), feeds);
 }
