@@ -1,4 +1,6 @@
+import { SpatialIndex } from '../../lib/geo.ts';
 import type { Coordinates, RailLine } from '../../schemas/common.ts';
+import type { StationName } from '../../schemas/station.ts';
 import { getLineOfCode } from './lines.ts';
 import { STATION_TABLE } from './stationTable.ts';
 
@@ -32,6 +34,8 @@ const STATIONS_BY_CODE = new Map(
   STATIONS.flatMap((station) => station.codes.map((code) => [code, station] as const)),
 );
 
+const STATION_INDEX = new SpatialIndex(STATIONS);
+
 export function normalizeStationCode(code: string): string {
   const upperCaseCode = code.trim().toUpperCase();
   return CURRENT_CODES.get(upperCaseCode) ?? upperCaseCode;
@@ -46,4 +50,14 @@ export function getStation(code: string): Station {
   const station = findStation(code);
   if (!station) throw new RangeError(`No station has code=${code}`);
   return station;
+}
+
+/** Keeps `code`, so that an interchange is named by its code on the line in question. */
+export function getStationName(code: string): StationName {
+  const { name, nameZh } = getStation(code);
+  return { code, name, nameZh };
+}
+
+export function findNearestStation(point: Coordinates, radiusMeters: number): Station | undefined {
+  return STATION_INDEX.listNearest(point, { maxCount: 1, radiusMeters })[0]?.item;
 }

@@ -1,3 +1,5 @@
+import FlatQueue from 'flatqueue';
+import { getDistanceMeters } from '../../lib/geo.ts';
 import type { RailLine } from '../../schemas/common.ts';
 import { getStation, STATIONS, type Station } from './stations.ts';
 
@@ -33,3 +35,37 @@ export const TRACKS: readonly Track[] = [
   createTrack('PGLRT', ['PTC', ...listCodes('PE'), 'PTC']),
   createTrack('PGLRT', ['PTC', ...listCodes('PW'), 'PTC']),
 ];
+
+export interface TrackPath {
+  stations: Station[];
+  lengthMeters: number;
+}
+
+export function listAdjacentStations(tracks: readonly Track[], station: Station): Station[] {
+  return tracks.flatMap(({ stations }) =>
+    stations.filter(
+      (_, index) => stations[index - 1] === station || stations[index + 1] === station,
+    ),
+  );
+}
+
+/** Finds the shortest path along `tracks`, measured in straight lines between stations. */
+export function findTrackPath(
+  tracks: readonly Track[],
+  from: Station,
+  to: Station,
+): TrackPath | undefined {
+  const settled = new Set<Station>();
+  const queue = new FlatQueue<TrackPath & { end: Station }>();
+  queue.push({ end: from, stations: [from], lengthMeters: 0 }, 0);
+  for (let path = queue.pop(); path; path = queue.pop()) {
+    if (path.end === to) return path;
+    if (settled.has(path.end)) continue;
+    settled.add(path.end);
+    for (const end of listAdjacentStations(tracks, path.end)) {
+      const lengthMeters = path.lengthMeters + getDistanceMeters(path.end, end);
+      queue.push({ end, stations: [...path.stations, end], lengthMeters }, lengthMeters);
+    }
+  }
+  return undefined;
+}

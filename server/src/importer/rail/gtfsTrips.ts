@@ -1,0 +1,102 @@
+import { z } from 'zod';
+import type { ScheduleRow, TripGroupRow } from '../../domain/rail/railTables.ts';
+import { findStation } from '../../domain/rail/stations.ts';
+import { groupBy } from '../../lib/collections.ts';
+import { MINUTES_PER_DAY, SERVICE_DAY_START_MINUTE } from '../../lib/singaporeTime.ts';
+import { DataFileError } from '../files/dataFileError.ts';
+import { GTFS_FILE_NAME, readGtfsRows } from './gtfsArchive.ts';
+import type { GtfsStop } from './gtfsStops.ts';
+
+interface StopTime {
+  trip_id: string;
+  stop_id: GtfsStop;
+  stop_sequence: number;
+  arrival_time: number;
+  departure_time: number;
+}
+
+interface Trip {
+  startSeconds: number;
+  profile: Omit<TripGroupRow, 'id' | 'start_seconds'>;
+}
+
+/** LTA omits the 24-hour offset from some times after midnight, and the hour's leading zero. */
+function parseServiceSeconds(time: string): number {
+  const seconds = time.split(':').reduce((total, part) => total * 60 + Number(part), 0);
+  return seconds < SERVICE_DAY_START_MINUTE * 60 ? seconds + MINUTES_PER_DAY * 60 : seconds;
+}
+
+const timeSchema = z
+  .string()
+  .regex(/^\d\d?:[0-5]\d:[0-5]\d$/, 'expected a time as HH:MM:SS')
+  .transform(parseServiceSeconds);
+
+/** Resolves a foreign key to the one of `rows` that has it as its id. */
+function createReferenceSchema<Row extends { id: string }>(
+  rows: readonly Row[],
+): z.ZodType<Row, string> {
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return z.string().transform((id, context) => {
+    const row = rowsById.get(id);
+    if (!row) context.addIssue(`unknown id ${id}`);
+    return row ?? z.NEVER;
+  });
+}
+
+/** Leaves out calls at stations that the station table lacks, and trips with nothing left. */
+function buildTrip(scheduleId: string, stopTimes: readonly StopTime[]): Trip | undefined {
+  const calls = stopTimes
+    .filter((call) => findStation(call.stop_id.stationCode))
+    .sort((a, b) => a.stop_sequence - b.stop_sequence);
+  const [origin, ...laterCalls] = calls;
+  if (!origin || laterCalls.length === 0) return undefined;
+
+  const startSeconds = origin.departure_time;
+  return {
+    startSeconds,
+    profile: {
+      schedule_id: scheduleId,
+      station_codes: [
+        origin.stop_id.stationCode,
+        ...laterCalls.map((call) => call.stop_id.stationCode),
+      ],
+      // The layover before the first departure varies, and would split otherwise equal trips.
+      arrival_offsets: [0, ...laterCalls.map((call) => call.arrival_time - startSeconds)],
+      departure_offsets: calls.map((call) => call.departure_time - startSeconds),
+    },
+  };
+}
+
+export async function readTripGroups(
+  dataDirectory: string,
+  schedules: readonly ScheduleRow[],
+  stops: readonly GtfsStop[],
+): Promise<TripGroupRow[]> {
+  const tripSchema = z.object({
+    trip_id: z.string(),
+    service_id: createReferenceSchema(schedules),
+  });
+  const stopTimeSchema = z.object({
+    trip_id: z.string(),
+    stop_id: createReferenceSchema(stops),
+    stop_sequence: z.coerce.number(),
+    arrival_time: timeSchema,
+    departure_time: timeSchema,
+  });
+  const tripRows = await readGtfsRows(dataDirectory, 'trips.txt', tripSchema);
+  const stopTimes = await readGtfsRows(dataDirectory, 'stop_times.txt', stopTimeSchema);
+
+  const stopTimesByTrip = groupBy(stopTimes, (stopTime) => stopTime.trip_id);
+  const trips = tripRows.flatMap(
+    (row) => buildTrip(row.service_id.id, stopTimesByTrip.get(row.trip_id) ?? []) ?? [],
+  );
+  if (trips.length === 0) {
+    throw new DataFileError(GTFS_FILE_NAME, 'no trip calls at two known station codes');
+  }
+  const tripsByProfile = groupBy(trips, ({ profile }) => JSON.stringify(profile));
+  return Array.from(tripsByProfile.values(), (group, id) => ({
+    id,
+    ...group[0].profile,
+    start_seconds: group.map(({ startSeconds }) => startSeconds).sort((a, b) => a - b),
+  }));
+}
