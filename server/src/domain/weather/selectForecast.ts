@@ -20,6 +20,12 @@ export function getStartDate({ startIso }: Forecast): IsoDate {
   return getCalendarDate(new Date(startIso));
 }
 
+export function listOutlookDays(forecasts: Forecast[], now: Date): Forecast[] {
+  return forecasts.filter(
+    (forecast) => forecast.horizon === 'fourDay' && getStartDate(forecast) > getCalendarDate(now),
+  );
+}
+
 /** A day counts as rainy when any of its remaining periods is. */
 function selectForDay(forecasts: Forecast[], date: IsoDate, now: Date): Forecast | undefined {
   const isToday = date === getCalendarDate(now);
@@ -45,9 +51,6 @@ export function selectForecast(
     case 'day':
       return selectForDay(forecasts, target.date, now);
     case 'outlook':
-      return forecasts.find(
-        (forecast) =>
-          forecast.horizon === 'fourDay' && getStartDate(forecast) > getCalendarDate(now),
-      );
+      return listOutlookDays(forecasts, now)[0];
   }
 }

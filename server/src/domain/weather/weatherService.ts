@@ -85,9 +85,18 @@ export class WeatherService {
 
     const nearestArea = near && twoHour.value && findNearestArea(twoHour.value, near);
     const area = nearestArea && toAreaName(nearestArea.name);
+    // The 2-hour forecast has no temperature of its own.
+    const ranges =
+      selected.ranges ?? forecasts.find(({ horizon }) => horizon === 'twentyFourHour')?.ranges;
     return {
       type: 'weather',
-      payload: { feedStatus: source.feedStatus, near, area, selected, forecasts },
+      payload: {
+        feedStatus: source.feedStatus,
+        near,
+        area,
+        selected: { ...selected, ranges },
+        forecasts,
+      },
       sourceTime: source.issuedIso,
       isEstimate: true,
     };

@@ -1,0 +1,108 @@
+import { hasRain } from '../../domain/weather/conditions.ts';
+import { getStartDate, listOutlookDays } from '../../domain/weather/selectForecast.ts';
+import { getCalendarDate } from '../../lib/singaporeTime.ts';
+import { isUserLocation } from '../../lib/userLocation.ts';
+import type { Lang } from '../../schemas/common.ts';
+import type { ParsedQuery } from '../../schemas/query.ts';
+import type { Forecast, WeatherCard } from '../../schemas/weather.ts';
+import type { AnswerContext } from '../answer.ts';
+import { formatList, formatRelativeDay, formatTimeOfDay, getLocalName } from '../phrases.ts';
+import { WEATHER_REPLIES, type ForecastPhrases } from './weatherReplies.ts';
+
+type Weather = WeatherCard['payload'];
+type Sentences = [lead: string, detail?: string];
+
+const MAX_NAMED_AREA_COUNT = 3;
+
+function formatWhere({ limitedTo }: Forecast, { near, area }: Weather, lang: Lang): string {
+  const replies = WEATHER_REPLIES[lang];
+  if (near) {
+    const place = isUserLocation(near) ? area : near;
+    return place ? replies.around(getLocalName(place, lang)) : replies.nearUser;
+  }
+  if (limitedTo.length === 0) return replies.acrossIsland;
+  if (limitedTo.length > MAX_NAMED_AREA_COUNT) return replies.inManyAreas;
+  const areaNames = limitedTo.map((place) => getLocalName(place, lang));
+  return replies.inAreas(formatList(areaNames, lang));
+}
+
+function hasStarted({ startIso }: Forecast, now: Date): boolean {
+  return new Date(startIso) <= now;
+}
+
+function formatDay(forecast: Forecast, { lang, now }: AnswerContext): string {
+  const date = hasStarted(forecast, now) ? getCalendarDate(now) : getStartDate(forecast);
+  return formatRelativeDay(date, now, lang);
+}
+
+function formatWhen(forecast: Forecast, context: AnswerContext): string {
+  const replies = WEATHER_REPLIES[context.lang];
+  const day = formatDay(forecast, context);
+  if (forecast.horizon === 'fourDay') return day;
+  const end = formatTimeOfDay(new Date(forecast.endIso));
+  if (hasStarted(forecast, context.now)) return replies.until(end);
+  return replies.between(day, formatTimeOfDay(new Date(forecast.startIso)), end);
+}
+
+function toPhrases(forecast: Forecast, weather: Weather, context: AnswerContext): ForecastPhrases {
+  return {
+    condition: getLocalName(forecast.condition, context.lang),
+    where: formatWhere(forecast, weather, context.lang),
+    when: formatWhen(forecast, context),
+  };
+}
+
+/** Advises an umbrella, or warns of rain that follows a dry forecast on the same day. */
+function describeRainAdvice(weather: Weather, context: AnswerContext): string | undefined {
+  const replies = WEATHER_REPLIES[context.lang];
+  const { selected, forecasts } = weather;
+  if (hasRain(selected.condition)) return replies.umbrella;
+  const laterRain = forecasts.find(
+    (forecast) =>
+      forecast.horizon === 'twentyFourHour' &&
+      hasRain(forecast.condition) &&
+      getStartDate(forecast) === getStartDate(selected) &&
+      new Date(forecast.endIso) > new Date(selected.endIso),
+  );
+  return laterRain && replies.laterRain(toPhrases(laterRain, weather, context));
+}
+
+export function describeForecast(
+  weather: Weather,
+  topic: ParsedQuery['topic'],
+  context: AnswerContext,
+): Sentences {
+  const replies = WEATHER_REPLIES[context.lang];
+  const { selected } = weather;
+  const phrases = toPhrases(selected, weather, context);
+  if (topic === 'temperature' && selected.ranges) {
+    const day = formatDay(selected, context);
+    return [
+      replies.temperature(day, selected.ranges.temperatureCelsius),
+      replies.forecast(phrases),
+    ];
+  }
+  const advice = describeRainAdvice(weather, context);
+  if (topic !== 'rain' || selected.condition.symbol === 'unknown') {
+    return [replies.forecast(phrases), advice];
+  }
+  return [hasRain(selected.condition) ? replies.rain(phrases) : replies.noRain(phrases), advice];
+}
+
+export function describeOutlook({ forecasts }: Weather, context: AnswerContext): Sentences {
+  const replies = WEATHER_REPLIES[context.lang];
+  const days = listOutlookDays(forecasts, context.now);
+  const rainyDays = days
+    .filter(({ condition }) => hasRain(condition))
+    .map((day) => formatDay(day, context));
+  const temperatures = days.flatMap(({ ranges }) => ranges?.temperatureCelsius ?? []);
+  return [
+    rainyDays.length > 0
+      ? replies.rainyOutlook(formatList(rainyDays, context.lang))
+      : replies.dryOutlook,
+    replies.outlookTemperature({
+      low: Math.min(...temperatures.map(({ low }) => low)),
+      high: Math.max(...temperatures.map(({ high }) => high)),
+    }),
+  ];
+}
