@@ -1,6 +1,31 @@
-// STARTER: replace this file.
-export type Places = object;
+import type { NamedLocation } from '../../schemas/common.ts';
+import type { LoadContext } from '../loadContext.ts';
+import { AddressIndex } from './addressIndex.ts';
+import { NearbySearch } from './nearbySearch.ts';
+import { listAddresses, listPlaces } from './placeRepository.ts';
+import type { NamedPlace } from './types.ts';
 
-export async function loadPlaces(_dependencies: object): Promise<Places> {
-  return {};
+export interface Places {
+  /** The places that a question can name, most prominent first. */
+  namedPlaces: NamedPlace[];
+  addresses: AddressIndex;
+  nearby: NearbySearch;
+  /** Resolves text that is wholly a postal code, a block and its road, or a building's name. */
+  findAddress: (text: string) => NamedLocation | undefined;
+}
+
+export async function loadPlaces({ snapshot }: Pick<LoadContext, 'snapshot'>): Promise<Places> {
+  const places = await listPlaces(snapshot);
+  const namedPlaces = places.filter((place): place is NamedPlace => place.kind !== undefined);
+  const roads = namedPlaces.filter(({ kind }) => kind === 'road');
+  const addresses = new AddressIndex(await listAddresses(snapshot), roads);
+  return {
+    namedPlaces,
+    addresses,
+    nearby: new NearbySearch(places),
+    findAddress: (text) => {
+      const result = addresses.find(text);
+      return result && { name: result.name, lat: result.lat, lng: result.lng };
+    },
+  };
 }

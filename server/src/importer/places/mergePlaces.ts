@@ -1,0 +1,109 @@
+import type { Place, PlaceKind } from '../../domain/places/types.ts';
+import { groupBy, uniqueBy } from '../../lib/collections.ts';
+import { getDistanceMeters } from '../../lib/geo.ts';
+import { getNameKey } from './names.ts';
+
+/** Sources put one shop anywhere within its building. */
+const SAME_SHOP_RADIUS_METERS = 100;
+
+/** How far apart two records of one named place can be. */
+const SAME_PLACE_RADIUS_METERS: Record<PlaceKind, number> = {
+  town: 4000,
+  park: 3000,
+  road: 1000,
+  school: 1000,
+  landmark: 1000,
+  hospital: 600,
+  mall: 500,
+  building: 500,
+  hawker: 300,
+};
+
+/** "Starbucks" may be "Starbucks Coffee", but "Ya" is too short to stand for "Ya Kun". */
+const MIN_SHARED_KEY_LENGTH = 3;
+
+/** A name that is this prominent in one place means that place alone. */
+const DOMINANT_PROMINENCE = 0.5;
+const MAX_NAMESAKE_COUNT = 2;
+
+interface KeyedPlace {
+  place: Place;
+  key: string;
+}
+
+/** Adds to `place` the names, keywords and address that only `duplicate` has. */
+export function absorbDuplicate(place: Place, duplicate: Place): Place {
+  const nameZh = place.nameZh ?? duplicate.nameZh;
+  const mainNames = [place.name, nameZh ?? []].flat();
+  const names = [
+    mainNames,
+    place.altNames,
+    duplicate.name,
+    duplicate.nameZh ?? [],
+    duplicate.altNames,
+  ];
+  const isSameBuilding = getDistanceMeters(place, duplicate) <= SAME_SHOP_RADIUS_METERS;
+  return {
+    ...place,
+    nameZh,
+    altNames: uniqueBy(names.flat(), getNameKey).filter((name) => !mainNames.includes(name)),
+    keywords: [...new Set([...place.keywords, ...duplicate.keywords])],
+    address: place.address ?? (isSameBuilding ? duplicate.address : undefined),
+  };
+}
+
+/** Sources disagree on whether a shop is a cafe, a restaurant or a hawker centre. */
+function getTrade({ category }: Place): Place['category'] {
+  return category === 'cafe' || category === 'hawker' ? 'food' : category;
+}
+
+function isDuplicate(original: KeyedPlace, { place, key }: KeyedPlace): boolean {
+  if (!key.startsWith(original.key) && !original.key.startsWith(key)) return false;
+  const distanceMeters = getDistanceMeters(original.place, place);
+  const isSameTrade = getTrade(original.place) === getTrade(place);
+  if (!original.place.kind || !place.kind) {
+    return isSameTrade && distanceMeters <= SAME_SHOP_RADIUS_METERS;
+  }
+  return (
+    key === original.key &&
+    (isSameTrade || !place.category) &&
+    distanceMeters <= SAME_PLACE_RADIUS_METERS[original.place.kind]
+  );
+}
+
+function mergeCandidates(candidates: KeyedPlace[]): KeyedPlace[] {
+  const originals: KeyedPlace[] = [];
+  for (const candidate of candidates) {
+    const original = originals.find((other) => isDuplicate(other, candidate));
+    if (original) original.place = absorbDuplicate(original.place, candidate.place);
+    else originals.push(candidate);
+  }
+  return originals;
+}
+
+/** Lists the named places that a question could not mean by their name. */
+function listAmbiguousPlaces(namedPlaces: KeyedPlace[]): Place[] {
+  const placesByKey = groupBy(namedPlaces, ({ key }) => key);
+  return [...placesByKey.values()]
+    .flatMap((namesakes) => {
+      if (namesakes[0].place.prominence >= DOMINANT_PROMINENCE) return namesakes.slice(1);
+      return namesakes.length > MAX_NAMESAKE_COUNT ? namesakes : [];
+    })
+    .map(({ place }) => place);
+}
+
+/**
+ * Merges the records of each place into the most prominent one. A place whose name does not
+ * identify it, such as one hotel of a chain, loses its `kind` and remains for nearby searches.
+ */
+export function mergePlaces(records: Place[]): Place[] {
+  const keyedRecords = records
+    .toSorted((left, right) => right.prominence - left.prominence)
+    .map((place) => ({ place, key: getNameKey(place.name) }));
+  const candidateGroups = groupBy(keyedRecords, ({ key }) => key.slice(0, MIN_SHARED_KEY_LENGTH));
+  const places = [...candidateGroups.values()].flatMap(mergeCandidates);
+  const ambiguousPlaces = new Set(listAmbiguousPlaces(places.filter(({ place }) => place.kind)));
+  return places
+    .map(({ place }) => (ambiguousPlaces.has(place) ? { ...place, kind: undefined } : place))
+    .filter(({ kind, category }) => kind ?? category);
+}
