@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, Row, Section, Text } from '../../components/ui';
+import { Badge, Card, Column, Row, Section, Text } from '../../components/ui';
 import { DeckIcon, LiveIcon, WheelchairIcon } from './BusIcons';
 import { LoadBadge } from './LoadBadge';
 
@@ -31,6 +31,7 @@ export function ArrivalLegend(): ReactElement {
         ))}
         <LegendRow symbol={<WheelchairIcon />} text={t('wheelchair')} />
         <LegendRow symbol={<LiveIcon />} text={t('liveDescription')} />
+        <LegendRow symbol={<Badge label={t('scheduled')} />} text={t('scheduledDescription')} />
       </Card>
     </Section>
   );
@@ -50,6 +51,6 @@ function LegendRow({ symbol, text }: { symbol: ReactNode; text: string }): React
 }
 
 const styles = StyleSheet.create({
-  symbol: { minWidth: 72 },
+  symbol: { minWidth: 80 },
   text: { flex: 1 },
 });

@@ -11,7 +11,7 @@ import { ArrivalActions } from './ArrivalActions';
 import { formatDestination } from './arrivalText';
 import { BusTiles } from './BusTiles';
 import { OperatingHours, OperatingHourTiles } from './OperatingHours';
-import { listServiceArrivals, type ServiceArrivals } from './serviceArrivals';
+import { listServiceArrivals, sortByNextBus, type ServiceArrivals } from './serviceArrivals';
 import { ServiceRow } from './ServiceRow';
 
 type BusCardProps = CardProps<'busArrival'>;
@@ -71,10 +71,7 @@ function StopSummary({
 }: BusCardProps & { services: ServiceArrivals[] }): ReactElement {
   const { t } = useTranslation('arrivals');
   const { stopName, stopCode, roadName } = card.payload;
-  const visibleServices = [
-    ...services.filter(({ buses }) => buses.length > 0),
-    ...services.filter(({ buses }) => buses.length === 0),
-  ].slice(0, MAX_ROW_COUNT);
+  const visibleServices = sortByNextBus(services).slice(0, MAX_ROW_COUNT);
   const hiddenCount = services.length - visibleServices.length;
 
   return (

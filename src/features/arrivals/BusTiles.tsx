@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Row, Text, Tile } from '../../components/ui';
-import { joinDetails } from '../../lib/format';
-import { typography } from '../../theme';
+import { spacing, typography } from '../../theme';
 import { describeBus, EMPTY_VALUE } from './arrivalText';
 import { DeckIcon, WheelchairIcon } from './BusIcons';
 import { EtaValue } from './EtaValue';
-import { LoadBadge } from './LoadBadge';
+import { EstimateBadge } from './LoadBadge';
 import type { ServiceArrivals, UpcomingBus } from './serviceArrivals';
 import { ServiceStatus } from './ServiceStatus';
 
@@ -60,17 +59,12 @@ function BusTile({ bus, isNext, showsDestination }: BusTileProps): ReactElement 
     );
   }
 
-  const note = joinDetails(
-    !bus.isLive && t('scheduled'),
-    showsDestination && t('destination', { name: bus.destinationName }),
-    bus.visitNumber > 1 && t('secondVisit'),
-  );
   return (
     <Tile label={describeBus(bus, t)}>
       <Row style={styles.eta}>
         <EtaValue bus={bus} variant={isNext ? 'display' : 'title'} />
       </Row>
-      {bus.load && <LoadBadge load={bus.load} />}
+      <EstimateBadge bus={bus} />
       <Row wrap gap="xs" justify="center">
         {bus.deck && <DeckIcon deck={bus.deck} />}
         {bus.deck && (
@@ -80,9 +74,14 @@ function BusTile({ bus, isNext, showsDestination }: BusTileProps): ReactElement 
         )}
         {bus.wheelchair && <WheelchairIcon />}
       </Row>
-      {note !== '' && (
-        <Text variant="caption" color="textSecondary" style={styles.note}>
-          {note}
+      {showsDestination && (
+        <Text variant="caption" style={styles.destination}>
+          {t('destination', { name: bus.destinationName })}
+        </Text>
+      )}
+      {bus.visitNumber > 1 && (
+        <Text variant="caption" color="textSecondary">
+          {t('secondVisit')}
         </Text>
       )}
     </Tile>
@@ -91,5 +90,5 @@ function BusTile({ bus, isNext, showsDestination }: BusTileProps): ReactElement 
 
 const styles = StyleSheet.create({
   eta: { minHeight: typography.display.lineHeight },
-  note: { textAlign: 'center' },
+  destination: { paddingHorizontal: spacing.xs, textAlign: 'center' },
 });

@@ -43,6 +43,6 @@ export function EtaValue({ bus: { eta, isLive }, variant }: EtaValueProps): Reac
 
 const styles = StyleSheet.create({
   value: { gap: 2 },
-  liveIcon: { alignSelf: 'center', marginBottom: 16 },
+  liveIcon: { alignSelf: 'center', top: -10 },
   aboveUnit: { marginLeft: -8 },
 });

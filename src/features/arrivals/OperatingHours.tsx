@@ -14,8 +14,9 @@ function formatBusTime(hhmm: string | null): string {
 }
 
 /** The first and last bus in one line, or one line per heading when the service has several. */
-export function OperatingHours({ service }: { service: StopService }): ReactElement {
+export function OperatingHours({ service }: { service: StopService }): ReactElement | null {
   const { t } = useTranslation('arrivals');
+  if (service.firstBus === null && service.lastBus === null) return null;
 
   function formatHours({ firstBus, lastBus }: BusHeading | StopService): string {
     return t('hours', { first: formatBusTime(firstBus), last: formatBusTime(lastBus) });

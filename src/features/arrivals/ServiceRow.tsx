@@ -7,7 +7,7 @@ import { joinDetails } from '../../lib/format';
 import { describeBus, formatEta } from './arrivalText';
 import { DeckIcon, WheelchairIcon } from './BusIcons';
 import { EtaValue } from './EtaValue';
-import { LoadBadge } from './LoadBadge';
+import { EstimateBadge } from './LoadBadge';
 import type { ServiceArrivals } from './serviceArrivals';
 import { ServiceStatus } from './ServiceStatus';
 
@@ -42,18 +42,13 @@ export function ServiceRow({ service }: { service: ServiceArrivals }): ReactElem
       <Column fill gap="xs">
         <Text variant="label">{heading}</Text>
         <Row wrap gap="sm">
-          {nextBus.load && <LoadBadge load={nextBus.load} />}
+          <EstimateBadge bus={nextBus} />
           {nextBus.deck && <DeckIcon deck={nextBus.deck} />}
           {nextBus.wheelchair && <WheelchairIcon />}
         </Row>
       </Column>
       <Column align="flex-end">
         <EtaValue bus={nextBus} variant="title" />
-        {!nextBus.isLive && (
-          <Text variant="caption" color="textSecondary">
-            {t('scheduled')}
-          </Text>
-        )}
         {laterTimes.length > 0 && (
           <Text variant="caption" color="textSecondary">
             {t('then', { times: laterTimes.join(', ') })}

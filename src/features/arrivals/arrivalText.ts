@@ -44,7 +44,7 @@ export function describeBus(bus: UpcomingBus, t: Translate): string {
     !bus.isLive && t('scheduled'),
     t('destination', { name: bus.destinationName }),
     bus.visitNumber > 1 && t('secondVisit'),
-    bus.load && t(`loadDescription.${bus.load}`),
+    bus.isLive && bus.load && t(`loadDescription.${bus.load}`),
     bus.deck && t(`deckDescription.${bus.deck}`),
     bus.wheelchair && t('wheelchair'),
   ];

@@ -30,3 +30,12 @@ export function listServiceArrivals(
 export function hasBusPosition({ buses }: ServiceArrivals): boolean {
   return buses.some(({ lat }) => lat !== undefined);
 }
+
+function getNextBusTimeMs({ buses: [nextBus] }: ServiceArrivals): number {
+  return nextBus ? Date.parse(nextBus.etaIso) : Number.MAX_SAFE_INTEGER;
+}
+
+/** Returns a copy ordered soonest first, with the services that have no estimate last. */
+export function sortByNextBus(services: ServiceArrivals[]): ServiceArrivals[] {
+  return [...services].sort((left, right) => getNextBusTimeMs(left) - getNextBusTimeMs(right));
+}
