@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { ApiError } from '../src/lib/apiError';
 import { askQuestion, pressButton } from '../test/actions';
@@ -59,6 +60,17 @@ it('sends nothing while offline', async () => {
 
   expect(api.requests).toEqual([]);
   expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+});
+
+it('returns to the existing Chat screen for sampai://chat', async () => {
+  await renderApp();
+  await pressButton('More');
+  await pressButton('About Sampai');
+  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+
+  await act(async () => handleUrl({ url: 'sampai://chat' }));
+
+  expect(screen.getByTestId('question-input', { includeHiddenElements: true })).toBeVisible();
 });
 
 describe('failed request', () => {

@@ -8,6 +8,7 @@ import { browserLocator } from './browserLocator';
 import { BrowserMapView } from './BrowserMapView';
 import { browserSpeech } from './browserSpeech';
 import { getPreviewApiUrl } from './getPreviewApiUrl';
+import './preview.css';
 
 registerRootComponent(
   createDevApp({

@@ -43,12 +43,14 @@ export async function startApiServer(): Promise<RunningServer> {
   const port = await getPort();
   const url = `http://${LOOPBACK_HOST}:${port}`;
   const databaseName = `sampai_e2e_${randomBytes(6).toString('hex')}`;
-  const { DATA_DIRECTORY, LTA_ACCOUNT_KEY, ...inheritedEnv } = process.env;
   const serverProcess = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
     cwd: join(REPOSITORY_ROOT, 'server'),
     stdio: ['ignore', 'ignore', 'inherit'],
     env: {
-      ...inheritedEnv,
+      ...process.env,
+      // An empty value overrides .env and selects the sample data and the simulator.
+      DATA_DIRECTORY: '',
+      LTA_ACCOUNT_KEY: '',
       PORT: String(port),
       DATABASE_URL: buildDatabaseUrl(databaseName),
       DEV_START_TIME: START_TIME,

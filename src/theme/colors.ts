@@ -1,6 +1,7 @@
 export const lightColors = {
   canvas: '#F6F5FA',
   card: '#FFFFFF',
+  tile: '#F6F5FA',
   field: '#EEECF6',
   hairline: '#DFDCEB',
   scrim: 'rgba(18, 16, 25, 0.6)',
@@ -30,6 +31,7 @@ export const darkColors: Colors = {
   ...lightColors,
   canvas: '#121019',
   card: '#1E1B29',
+  tile: '#171521',
   field: '#2A2639',
   hairline: '#363148',
   scrim: 'rgba(0, 0, 0, 0.7)',

@@ -84,8 +84,6 @@ const useStyles = createStylesHook((colors) => ({
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.text,

@@ -32,6 +32,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: 2,
     paddingVertical: spacing.md,
     borderRadius: radius.control,
-    backgroundColor: colors.canvas,
+    backgroundColor: colors.tile,
   },
 }));

@@ -26,7 +26,7 @@ export function BotMessage({ message, onOpenCard, onRetry }: BotMessageProps): R
   const { id, text, cards, query, clarification, failedQuestion } = message;
 
   return (
-    <Column gap="sm">
+    <Column testID="bot-message" gap="sm">
       <BotBubble>
         <Text selectable>{getPlaceName(text)}</Text>
         {failedQuestion && (

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Pulse, Row, Text } from '../../components/ui';
+import { useNow } from '../../hooks/useNow';
 import { createStylesHook, radius, spacing, typography } from '../../theme';
 import { Ding } from '../mascot/Ding';
+import { getDayPeriod } from './greeting';
 
 const DOT_DELAYS_MS = [0, 160, 320];
 
@@ -28,6 +30,17 @@ export function BotBubble({ children }: { children: ReactNode }): ReactElement {
       <Ding size={32} />
       <View style={[styles.bubble, styles.bot]}>{children}</View>
     </Row>
+  );
+}
+
+export function GreetingBubble(): ReactElement {
+  const { t } = useTranslation('chat');
+  const dayPeriod = getDayPeriod(useNow());
+
+  return (
+    <BotBubble>
+      <Text>{t('greetingMessage', { greeting: t(`greeting.${dayPeriod}`) })}</Text>
+    </BotBubble>
   );
 }
 

@@ -30,6 +30,7 @@ export function Composer({ disabled, onSend }: ComposerProps): ReactElement {
   const [draft, setDraft] = useState('');
   const [transcript, setTranscript] = useState('');
   const isTooLong = draft.trim().length > MAX_QUESTION_LENGTH;
+  const isSendable = canSend(draft);
 
   function canSend(text: string): boolean {
     const { length } = text.trim();
@@ -82,9 +83,9 @@ export function Composer({ disabled, onSend }: ComposerProps): ReactElement {
         <IconButton
           icon="arrow-up"
           label={t('send')}
-          color="onAccent"
-          background="accentFill"
-          disabled={!canSend(draft)}
+          color={isSendable ? 'onAccent' : 'textSecondary'}
+          background={isSendable ? 'accentFill' : 'hairline'}
+          disabled={!isSendable}
           onPress={() => sendText(draft)}
         />
       </Row>
@@ -106,8 +107,6 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.text,

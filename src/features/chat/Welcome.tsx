@@ -1,22 +1,26 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, Column, Text } from '../../components/ui';
 import { spacing, useColors } from '../../theme';
 import { Ding } from '../mascot/Ding';
 
+/** On a shorter window the illustration would push the suggestions out of view. */
+const ILLUSTRATION_MIN_WINDOW_HEIGHT = 740;
+
 /** The empty state of the chat. `children` are the suggestions. */
 export function Welcome({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation('chat');
   const colors = useColors();
+  const { height } = useWindowDimensions();
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Card padded={false}>
+      <Card padded={false} style={styles.card}>
         <LinearGradient colors={[colors.accentTint, colors.card]} style={styles.introduction}>
-          <Ding size={104} />
+          {height >= ILLUSTRATION_MIN_WINDOW_HEIGHT && <Ding size={128} />}
           <Text variant="title" style={styles.centered}>
             {t('introductionTitle')}
           </Text>
@@ -38,11 +42,18 @@ export function Welcome({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    justifyContent: 'space-between',
     gap: spacing.lg,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  introduction: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
+  card: { flexGrow: 1 },
+  introduction: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
   centered: { textAlign: 'center' },
 });

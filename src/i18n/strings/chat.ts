@@ -3,9 +3,10 @@ import { defineStrings } from '../defineStrings';
 export const chat = defineStrings({
   en: {
     greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+    greetingMessage: "{{greeting}}! I'm Ding. Ask me anything about getting around.",
     tagline: 'Where are we going today?',
     introductionTitle: "Hi, I'm Ding!",
-    introduction: 'Ask me about buses, trains, routes or what’s nearby, in English or 中文.',
+    introduction: "Ask me about buses, trains, routes or what's nearby, in English or 中文.",
     suggestionsTitle: 'Try asking',
     suggestions: {
       bus: 'Bus 30 at Dakota',
@@ -28,12 +29,13 @@ export const chat = defineStrings({
   },
   zh: {
     greeting: { morning: '早上好', afternoon: '下午好', evening: '晚上好' },
+    greetingMessage: '{{greeting}}！我是叮叮，尽管问我吧。',
     tagline: '今天想去哪里？',
     introductionTitle: '你好，我是叮叮！',
     introduction: '巴士、地铁、路线、附近有什么，用中文或英文问我都可以。',
     suggestionsTitle: '试着问问',
     suggestions: {
-      bus: '30号巴士几时到达科达',
+      bus: '达科达的30号巴士',
       route: '武吉士到勿洛',
       trainStatus: '环线正常吗？',
       lastTrain: '达科达末班地铁',

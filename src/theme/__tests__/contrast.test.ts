@@ -5,7 +5,7 @@ const WCAG_AA_RATIO = 4.5;
 
 const TEXT_PAIRS = [
   ...['text', 'textSecondary', 'accent', 'good', 'caution', 'critical'].flatMap((foreground) =>
-    ['canvas', 'card', 'field'].map((background) => ({ foreground, background })),
+    ['canvas', 'card', 'tile', 'field'].map((background) => ({ foreground, background })),
   ),
   ...Object.values(tones),
   { foreground: 'onAccent', background: 'accentFill' },

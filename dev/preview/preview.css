@@ -1,0 +1,9 @@
+/* Removes browser defaults that a phone does not draw. */
+input {
+  outline: none;
+}
+
+/* react-native-web ignores `thumbColor` on an enabled Switch and draws its own teal. */
+[style*='background-color: rgb(0, 150, 136)'] {
+  background-color: white !important;
+}
