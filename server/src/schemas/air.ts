@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { cardFields } from './cardFields.ts';
-import { feedStatusSchema, isoTimeSchema } from './common.ts';
+import { feedStatusSchema, isoTimeSchema, namedLocationSchema } from './common.ts';
 import { regionSchema } from './region.ts';
 
 const airMeasureSchema = z
@@ -50,7 +50,8 @@ export const airCardSchema = z
     type: z.literal('air'),
     payload: z.object({
       feedStatus: feedStatusSchema,
-      region: regionSchema.optional().meta({ description: 'Absent for the whole island' }),
+      near: namedLocationSchema.optional().meta({ description: 'Absent for the whole island' }),
+      region: regionSchema.optional().meta({ description: 'The region that contains `near`' }),
       primary: airIndexSchema,
       secondary: airIndexSchema.optional(),
     }),

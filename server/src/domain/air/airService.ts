@@ -4,7 +4,7 @@ import type { Feeds } from '../../feeds/feeds.ts';
 import type { Clock } from '../../lib/clock.ts';
 import { HOUR_MS } from '../../lib/singaporeTime.ts';
 import type { AirCard, AirIndex, AirMeasure } from '../../schemas/air.ts';
-import type { Coordinates, FeedStatus } from '../../schemas/common.ts';
+import type { FeedStatus, NamedLocation } from '../../schemas/common.ts';
 import type { Region } from '../../schemas/region.ts';
 import type { LoadContext } from '../loadContext.ts';
 import { findRegion } from '../weather/regions.ts';
@@ -26,7 +26,7 @@ export class AirService {
   ) {}
 
   /** Leads with `measure` when it is available. Returns `undefined` when neither measure is. */
-  async findCard(measure: AirMeasure, near?: Coordinates): Promise<AirCard | undefined> {
+  async findCard(measure: AirMeasure, near?: NamedLocation): Promise<AirCard | undefined> {
     const region = near && findRegion(near);
     const results = await Promise.all([
       this.findIndex(measure, region),
@@ -38,6 +38,7 @@ export class AirService {
       type: 'air',
       payload: {
         feedStatus: first.feedStatus,
+        near,
         region,
         primary: first.index,
         secondary: second?.index,
