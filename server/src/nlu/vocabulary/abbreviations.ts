@@ -19,7 +19,8 @@ export const ABBREVIATIONS: Record<string, string> = {
   // Buildings and institutions
   academy: 'acad', aerospace: 'aspace', apartments: 'apts apt apartment', association: 'assn',
   block: 'blk blks blocks', building: 'bldg', 'car park': 'cp', cathedral: 'cath',
-  cemetery: 'cemy', centre: 'ctr center', christian: 'chr', church: 'ch', clubhouse: 'clubhse',
+  cemetery: 'cemy', checkpoint: 'checkpt chkpt',
+  centre: 'ctr center', christian: 'chr', church: 'ch', clubhouse: 'clubhse',
   college: 'coll', command: 'cmd', commission: 'comsn', community: 'cmty', 'community club': 'cc',
   company: 'co', complex: 'cplx', condominium: 'condo', construction: 'constrn',
   corporation: 'corp', development: 'devt', distripark: 'distripk', division: 'div',
@@ -45,6 +46,6 @@ export const ABBREVIATIONS: Record<string, string> = {
   'yio chu kang': 'yck',
 
   // Symbols and ordinals
-  and: '& n', at: '@', to: '> →', first: '1st', second: '2nd', third: '3rd', fourth: '4th',
+  and: '&', at: '@', to: '> →', first: '1st', second: '2nd', third: '3rd', fourth: '4th',
   fifth: '5th', sixth: '6th',
 };

@@ -1,0 +1,38 @@
+import type { ParsedQuery } from '../../schemas/query.ts';
+import { CONVERSATION_TERMS } from './conversationTerms.ts';
+import { FILLER_TERMS } from './fillerTerms.ts';
+import { GRAMMAR_TERMS } from './grammarTerms.ts';
+import { TIME_TERMS } from './timeTerms.ts';
+import { TRANSPORT_TERMS } from './transportTerms.ts';
+
+/** Each concept with its phrases, which are separated by commas. */
+export const CONCEPT_TERMS = {
+  ...FILLER_TERMS,
+  ...GRAMMAR_TERMS,
+  ...TIME_TERMS,
+  ...TRANSPORT_TERMS,
+  ...CONVERSATION_TERMS,
+};
+
+/** The concepts of the phrases that carry a value. A `properName` can also be a place. */
+// prettier-ignore
+type ValueConcept =
+  | 'railLine' | 'checkpointName' | 'campusName' | 'campusRoute' | 'properName'
+  | 'first' | 'last' | 'opens' | 'closes' | 'preference' | 'berth' | 'lift' | 'stepFree'
+  | 'weather' | 'climateWord' | 'air' | 'airWord' | 'category' | 'searchTerm' | 'time';
+
+/** The concepts that the parser assigns to spans. */
+// prettier-ignore
+type EntityConcept =
+  | 'place' | 'commonWordPlace' | 'placeholder' | 'stopCode' | 'number' | 'service'
+  | 'markedService' | 'exitName' | 'unknown' | 'unknownName' | 'negated';
+
+export type Concept = keyof typeof CONCEPT_TERMS | ValueConcept | EntityConcept;
+
+export type Slots = Omit<ParsedQuery, 'intent'>;
+
+export type TermDefinition = [concepts: Concept[], slots: Slots, phrases: string];
+
+export function splitPhrases(phrases: string): string[] {
+  return phrases.split(',').map((phrase) => phrase.trim());
+}
