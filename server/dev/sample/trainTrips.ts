@@ -1,5 +1,5 @@
 import { getStation } from '../../src/domain/rail/stations.ts';
-import { TRACKS } from '../../src/domain/rail/tracks.ts';
+import { listLineTracks, TRACKS } from '../../src/domain/rail/tracks.ts';
 import { getDistanceMeters } from '../../src/lib/geo.ts';
 import type { RailLine } from '../../src/schemas/common.ts';
 
@@ -27,7 +27,7 @@ export interface SampleTrip {
 }
 
 function listLineCodes(line: RailLine): string[] {
-  return TRACKS.filter((track) => track.line === line).flatMap(({ codes }) => codes);
+  return listLineTracks(line).flatMap(({ codes }) => codes);
 }
 
 function sliceCodes(codes: string[], fromCode: string, toCode: string): string[] {

@@ -7,21 +7,39 @@ import {
   loadTimetable,
   type StationExits,
 } from './railRepository.ts';
+import { StationService } from './stationService.ts';
+import { TrainStatusService } from './status/trainStatusService.ts';
 import type { Timetable } from './timetable.ts';
+import { createExpiryCheck } from './timetableExpiry.ts';
 
 export interface Rail {
   timetable: Timetable;
   exits: StationExits;
   fares: FareService;
+  status: TrainStatusService;
+  stations: StationService;
 }
 
 export async function loadRail(
   dependencies: LoadContext & { calendar: ServiceCalendar },
 ): Promise<Rail> {
-  const { snapshot, calendar } = dependencies;
+  const { snapshot, calendar, feeds, clock, logger } = dependencies;
+  const timetable = await loadTimetable(snapshot, calendar);
+  const exits = await loadStationExits(snapshot);
+  const checkTimetableExpiry = createExpiryCheck(timetable, clock, logger);
+  checkTimetableExpiry();
   return {
-    timetable: await loadTimetable(snapshot, calendar),
-    exits: await loadStationExits(snapshot),
+    timetable,
+    exits,
     fares: new FareService(await loadFareDistances(snapshot), calendar),
+    status: new TrainStatusService(timetable, feeds, clock),
+    stations: new StationService({
+      timetable,
+      exits,
+      calendar,
+      feeds,
+      clock,
+      checkTimetableExpiry,
+    }),
   };
 }

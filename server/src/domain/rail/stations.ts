@@ -61,3 +61,8 @@ export function getStationName(code: string): StationName {
 export function findNearestStation(point: Coordinates, radiusMeters: number): Station | undefined {
   return STATION_INDEX.listNearest(point, { maxCount: 1, radiusMeters })[0]?.item;
 }
+
+/** Returns the station's code on `line`, or its first code when the line does not call there. */
+export function getCodeOnLine(station: Station, line: RailLine): string {
+  return station.codes[station.lines.indexOf(line)] ?? station.code;
+}

@@ -27,6 +27,22 @@ interface LineTimetable {
   tripGroups: TripGroup[];
 }
 
+/** Whole minutes after the midnight that starts the service day. */
+export interface DepartureSpan {
+  firstMinute: number;
+  lastMinute: number;
+}
+
+/** Returns when the group's first and last trips leave `codes[callIndex]`, rounded down. */
+export function getDepartureSpan(group: TripGroup, callIndex: number): DepartureSpan {
+  const offset = group.departureOffsets[callIndex];
+  if (offset === undefined) throw new RangeError(`No call at callIndex=${callIndex}`);
+  return {
+    firstMinute: Math.floor((Math.min(...group.startSeconds) + offset) / 60),
+    lastMinute: Math.floor((Math.max(...group.startSeconds) + offset) / 60),
+  };
+}
+
 function toTripGroup(row: TripGroupRow): TripGroup {
   return {
     scheduleId: row.schedule_id,

@@ -1,5 +1,4 @@
 import FlatQueue from 'flatqueue';
-import { getDistanceMeters } from '../../lib/geo.ts';
 import type { RailLine } from '../../schemas/common.ts';
 import { getStation, STATIONS, type Station } from './stations.ts';
 
@@ -21,6 +20,10 @@ function createTrack(line: RailLine, codes: string[]): Track {
   return { line, codes, stations: codes.map(getStation) };
 }
 
+function listHopKeys(codes: readonly string[]): string[] {
+  return codes.slice(1).map((code, index) => [codes[index], code].join('/'));
+}
+
 export const TRACKS: readonly Track[] = [
   createTrack('NSL', listCodes('NS')),
   createTrack('EWL', listCodes('EW')),
@@ -36,12 +39,25 @@ export const TRACKS: readonly Track[] = [
   createTrack('PGLRT', ['PTC', ...listCodes('PW'), 'PTC']),
 ];
 
-export interface TrackPath {
-  stations: Station[];
-  lengthMeters: number;
+const TRACK_HOPS = new Set(
+  TRACKS.flatMap(({ codes }) => [...listHopKeys(codes), ...listHopKeys(codes.toReversed())]),
+);
+
+/** False for a trip that skips stations, which is a depot movement rather than a service. */
+export function isAllStationsTrip(codes: readonly string[]): boolean {
+  return listHopKeys(codes).every((key) => TRACK_HOPS.has(key));
 }
 
-export function listAdjacentStations(tracks: readonly Track[], station: Station): Station[] {
+interface TrackPath {
+  stations: Station[];
+  cost: number;
+}
+
+export function listLineTracks(line: RailLine): Track[] {
+  return TRACKS.filter((track) => track.line === line);
+}
+
+function listAdjacentStations(tracks: readonly Track[], station: Station): Station[] {
   return tracks.flatMap(({ stations }) =>
     stations.filter(
       (_, index) => stations[index - 1] === station || stations[index + 1] === station,
@@ -49,22 +65,23 @@ export function listAdjacentStations(tracks: readonly Track[], station: Station)
   );
 }
 
-/** Finds the shortest path along `tracks`, measured in straight lines between stations. */
+/** Finds the path along `tracks` with the lowest sum of `getHopCost`. */
 export function findTrackPath(
   tracks: readonly Track[],
   from: Station,
   to: Station,
+  getHopCost: (station: Station, nextStation: Station) => number,
 ): TrackPath | undefined {
   const settled = new Set<Station>();
   const queue = new FlatQueue<TrackPath & { end: Station }>();
-  queue.push({ end: from, stations: [from], lengthMeters: 0 }, 0);
+  queue.push({ end: from, stations: [from], cost: 0 }, 0);
   for (let path = queue.pop(); path; path = queue.pop()) {
     if (path.end === to) return path;
     if (settled.has(path.end)) continue;
     settled.add(path.end);
     for (const end of listAdjacentStations(tracks, path.end)) {
-      const lengthMeters = path.lengthMeters + getDistanceMeters(path.end, end);
-      queue.push({ end, stations: [...path.stations, end], lengthMeters }, lengthMeters);
+      const cost = path.cost + getHopCost(path.end, end);
+      queue.push({ end, stations: [...path.stations, end], cost }, cost);
     }
   }
   return undefined;

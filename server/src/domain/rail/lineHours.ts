@@ -1,0 +1,47 @@
+import { addDays, getServiceDate, getTimeAtMinute, type IsoDate } from '../../lib/singaporeTime.ts';
+import type { RailLine } from '../../schemas/common.ts';
+import { getDepartureSpan, type Timetable } from './timetable.ts';
+
+const OPENING_SEARCH_DAY_COUNT = 7;
+
+interface LineHours {
+  opening: Date;
+  closing: Date;
+}
+
+/** A line is open from its first departure until its last train reaches its terminus. */
+function findLineHours(
+  timetable: Timetable,
+  line: RailLine,
+  serviceDate: IsoDate,
+): LineHours | undefined {
+  const groups = timetable
+    .getDayTimetable(serviceDate)
+    .tripGroups.filter((group) => group.line === line);
+  if (groups.length === 0) return undefined;
+  const startMinutes = groups.map((group) => getDepartureSpan(group, 0).firstMinute);
+  const endMinutes = groups.map(
+    (group) => getDepartureSpan(group, group.codes.length - 1).lastMinute,
+  );
+  return {
+    opening: getTimeAtMinute(serviceDate, Math.min(...startMinutes)),
+    closing: getTimeAtMinute(serviceDate, Math.max(...endMinutes)),
+  };
+}
+
+export function isLineOpen(timetable: Timetable, line: RailLine, time: Date): boolean {
+  const hours = findLineHours(timetable, line, getServiceDate(time));
+  return hours !== undefined && hours.opening <= time && time <= hours.closing;
+}
+
+export function findNextOpening(
+  timetable: Timetable,
+  line: RailLine,
+  time: Date,
+): Date | undefined {
+  for (let dayOffset = 0; dayOffset <= OPENING_SEARCH_DAY_COUNT; dayOffset++) {
+    const hours = findLineHours(timetable, line, addDays(getServiceDate(time), dayOffset));
+    if (hours && hours.opening > time) return hours.opening;
+  }
+  return undefined;
+}

@@ -1,0 +1,76 @@
+import { addDays, formatClockTime, type IsoDate } from '../../lib/singaporeTime.ts';
+import type { RailLine } from '../../schemas/common.ts';
+import type { DirectionTimes, StationTimes } from '../../schemas/station.ts';
+import type { DayType, ServiceCalendar } from '../calendar/serviceCalendar.ts';
+import { getLineOfCode } from './lines.ts';
+import { listStationDirections, type StationDirection } from './stationDirections.ts';
+import { getStationName, type Station } from './stations.ts';
+import type { Timetable } from './timetable.ts';
+
+/** Two weeks, because a Saturday can be a public holiday. */
+const DAY_TYPE_SEARCH_DAY_COUNT = 14;
+
+export interface TimesRequest {
+  station: Station;
+  serviceDate: IsoDate;
+  line?: RailLine;
+  towards?: Station;
+}
+
+/** A filter that would leave no direction is ignored. */
+export function selectAskedDirections(
+  directions: StationDirection[],
+  { line, towards }: TimesRequest,
+): StationDirection[] {
+  const onLine = directions.filter(({ code }) => getLineOfCode(code) === line);
+  const candidates = onLine.length > 0 ? onLine : directions;
+  const reaching = candidates.filter(({ codesAhead }) =>
+    towards?.codes.some((code) => codesAhead.includes(code)),
+  );
+  return reaching.length > 0 ? reaching : candidates;
+}
+
+function toDirectionTimes(direction: StationDirection, isAsked: boolean): DirectionTimes {
+  const { code, heading, firstMinute, lastMinute, laterTrains } = direction;
+  return {
+    line: getLineOfCode(code),
+    code,
+    heading,
+    isAsked,
+    firstTrain: formatClockTime(firstMinute),
+    lastTrain: formatClockTime(lastMinute),
+    laterTrains: laterTrains.map(({ minute, terminusCode }) => ({
+      time: formatClockTime(minute),
+      terminus: getStationName(terminusCode),
+    })),
+  };
+}
+
+/** Each day type shows the timetable of its next date, counting from the requested one. */
+export function buildStationTimes(
+  timetable: Timetable,
+  calendar: ServiceCalendar,
+  request: TimesRequest,
+): StationTimes {
+  const { station, serviceDate } = request;
+  const dates = Array.from({ length: DAY_TYPE_SEARCH_DAY_COUNT }, (_, offset) =>
+    addDays(serviceDate, offset),
+  );
+
+  function listTimes(dayType: DayType): DirectionTimes[] {
+    const date = dates.find((candidate) => calendar.getDayType(candidate) === dayType);
+    const directions = date ? listStationDirections(timetable.getDayTimetable(date), station) : [];
+    const askedDirections = selectAskedDirections(directions, request);
+    return directions.map((direction) =>
+      toDirectionTimes(direction, askedDirections.includes(direction)),
+    );
+  }
+
+  return {
+    dayType: calendar.getDayType(serviceDate),
+    isExpired: timetable.isExpired(serviceDate),
+    weekday: listTimes('weekday'),
+    saturday: listTimes('saturday'),
+    sunday: listTimes('sunday'),
+  };
+}
