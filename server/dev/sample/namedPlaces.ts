@@ -23,9 +23,7 @@ export const SAMPLE_PLACE_GROUPS: SamplePlaceGroup[] = [
   {
     tags: { shop: 'mall' },
     places: [
-      ['AMK Hub', '宏茂桥城', 1.3693, 103.8485],
       ['Bedok Mall', '勿洛广场', 1.3248, 103.9293],
-      ['Bugis Junction', '白沙浮广场', 1.2995, 103.8553],
       ['Causeway Point', '长堤坊', 1.436, 103.786],
       ['Far East Plaza', '远东商业中心', 1.3072, 103.8335],
       ['ION Orchard', undefined, 1.304, 103.832],
@@ -33,10 +31,7 @@ export const SAMPLE_PLACE_GROUPS: SamplePlaceGroup[] = [
       ['Junction 8', undefined, 1.3503, 103.8487],
       ['Jurong Point', '裕廊坊', 1.3397, 103.7065],
       ['Nex', undefined, 1.3508, 103.8722],
-      ['Parkway Parade', '百汇广场', 1.3015, 103.9052],
-      ['Plaza Singapura', '狮城大厦', 1.3007, 103.845],
       ['Tampines Mall', '淡滨尼广场', 1.3526, 103.9448],
-      ['Waterway Point', '水滨坊', 1.4064, 103.902],
     ],
   },
   {

@@ -1,7 +1,95 @@
-// STARTER: replace this file.
+import { isFoodCategory } from '../../domain/places/nearbySearch.ts';
+import { listNearestStations } from '../../domain/places/nearbyTransit.ts';
+import { isDish } from '../../domain/places/searchTerm.ts';
+import { isInServiceArea } from '../../lib/geo.ts';
+import type { Lang, NamedLocation } from '../../schemas/common.ts';
+import type { NearbyPlace, PlaceCategory, PlacesPayload } from '../../schemas/places.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
+import { requestLocation } from '../locationRequest.ts';
+import { declineOutsideSingapore } from '../outsideSingapore.ts';
+import { getLocalName } from '../phrases.ts';
+import { answerNearbyStops } from './answerNearbyStops.ts';
+import { CATEGORY_NOUNS, PLACE_REPLIES } from './placeReplies.ts';
+import { buildPlacesAnswer, describeDistance, findOriginName } from './placesAnswer.ts';
 
-export function answerPlaces(query: ParsedQuery, _context: AnswerContext): Answer {
-  return { text: query.intent, cards: [] };
+function listCategory(
+  near: NamedLocation,
+  category: PlaceCategory,
+  { services }: AnswerContext,
+): NearbyPlace[] {
+  if (category === 'station') return listNearestStations(near);
+  if (category === 'food') return services.places.nearby.listEateries(near);
+  return services.places.nearby.listByCategory(near, category);
+}
+
+function describePlaces(
+  { near, category = 'food', searchTerm, places }: PlacesPayload,
+  lang: Lang,
+): string[] {
+  const replies = PLACE_REPLIES[lang];
+  const noun = CATEGORY_NOUNS[category][lang];
+  const [first, ...others] = places;
+  if (!first) return [replies.categoryNotFound(noun, findOriginName(near, lang))];
+
+  const name = getLocalName(first, lang);
+  const howFar = describeDistance(first, near, lang);
+  if (searchTerm ? isDish(searchTerm) : category === 'food') {
+    const suggestion = replies.suggestion(name, howFar);
+    return others.length > 0 ? [suggestion, replies.moreChoices(others.length)] : [suggestion];
+  }
+  if (searchTerm) return [replies.nearestMatch(name, howFar)];
+  if (first.category === 'toilet' || first.category === 'atm')
+    return [replies.nearestUnnamed(noun, howFar)];
+  if (category === 'toilet') return [replies.suggestion(name, howFar), replies.toiletsInside];
+  return [replies.nearest(noun, name, howFar)];
+}
+
+/** Offers hawker centres in place of a dish, or the rest of the category in place of a brand. */
+function answerWithoutMatch(
+  near: NamedLocation,
+  searchTerm: string,
+  requestedCategory: PlaceCategory | undefined,
+  context: AnswerContext,
+): Answer {
+  const { lang } = context;
+  const replies = PLACE_REPLIES[lang];
+  const isFood = requestedCategory ? isFoodCategory(requestedCategory) : isDish(searchTerm);
+  const category = isFood ? 'hawker' : requestedCategory;
+  const places = category ? listCategory(near, category, context) : [];
+  const payload = { near, category, places };
+  const origin = findOriginName(near, lang);
+  const notFound = replies.termNotFound(searchTerm, origin);
+  if (places.length === 0)
+    return buildPlacesAnswer([notFound, replies.tryAnotherSearch], payload, context);
+
+  const lead = isFood ? replies.hawkerFallback(searchTerm, origin) : notFound;
+  return buildPlacesAnswer([lead, ...describePlaces(payload, lang)], payload, context);
+}
+
+function searchPlaces(
+  near: NamedLocation,
+  query: ParsedQuery,
+  context: AnswerContext,
+): PlacesPayload {
+  if (!query.searchTerm) {
+    const { category = 'food' } = query;
+    return { near, category, places: listCategory(near, category, context) };
+  }
+  const { category, searchTerm } = query;
+  const places = context.services.places.nearby.listByTerm(near, searchTerm, category);
+  return { near, category, searchTerm, places };
+}
+
+export function answerPlaces(query: ParsedQuery, context: AnswerContext): Answer {
+  const { near, searchTerm, category } = query;
+  const { lang } = context;
+  if (category === 'busStop') return answerNearbyStops(query, context);
+  if (!near) return requestLocation(lang);
+  if (!isInServiceArea(near)) return declineOutsideSingapore(lang);
+
+  const payload = searchPlaces(near, query, context);
+  if (searchTerm && payload.places.length === 0)
+    return answerWithoutMatch(near, searchTerm, category, context);
+  return buildPlacesAnswer(describePlaces(payload, lang), payload, context);
 }

@@ -8,7 +8,7 @@ import type { Place } from './types.ts';
 const MAX_RESULT_COUNT = 10;
 const MAX_RADIUS_METERS = 15_000;
 
-/** Beyond this, a hawker centre is likelier to serve the dish than the next listed stall is worth. */
+/** Most stalls are unlisted, so a nearer hawker centre beats a match that is farther than this. */
 const DISH_RADIUS_METERS = 1500;
 
 const FEATURED_HAWKER_CENTRES = { maxCount: 2, radiusMeters: 600 };
@@ -38,10 +38,6 @@ function isInCategory(category: PlaceCategory, requestedCategory: PlaceCategory)
 
 export function isFoodCategory(category: PlaceCategory): boolean {
   return isInCategory(category, 'food');
-}
-
-export function isDish(searchTerm: string): boolean {
-  return findConcept(toSearchText(searchTerm))?.isDish ?? false;
 }
 
 /** Finds the places of a category, or with a dish or brand, around a point. */

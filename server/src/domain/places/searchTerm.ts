@@ -31,3 +31,7 @@ const PHRASES_LONGEST_FIRST = [
 export function findConcept(searchText: string): SearchConcept | undefined {
   return PHRASES_LONGEST_FIRST.find(({ phrase }) => searchText.includes(phrase))?.concept;
 }
+
+export function isDish(searchTerm: string): boolean {
+  return findConcept(toSearchText(searchTerm))?.isDish ?? false;
+}

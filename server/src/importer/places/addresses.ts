@@ -2,13 +2,14 @@ import { z } from 'zod';
 import { formatStreetAddress } from '../../domain/places/formatAddress.ts';
 import type { Address } from '../../domain/places/types.ts';
 import { groupBy } from '../../lib/collections.ts';
+import { toDisplayCase } from '../../lib/displayCase.ts';
 import {
   createCodeCellSchema,
   latitudeCellSchema,
   longitudeCellSchema,
 } from '../files/csvCells.ts';
 import { readOptionalCsvRows } from '../files/csvFile.ts';
-import { isGenericName, toDisplayCase } from './names.ts';
+import { isGenericName } from './names.ts';
 import type { OsmFeature } from './osmFeatures.ts';
 
 /** The address register lists cash machines and preschools as if they were buildings. */

@@ -1,15 +1,19 @@
 import { z } from 'zod';
 import { joinAddressParts } from '../../domain/places/formatAddress.ts';
 import type { Place } from '../../domain/places/types.ts';
+import { toDisplayCase } from '../../lib/displayCase.ts';
+import { SpatialIndex } from '../../lib/geo.ts';
 import { placeCategorySchema } from '../../schemas/places.ts';
 import { latitudeCellSchema, listCellSchema, longitudeCellSchema } from '../files/csvCells.ts';
 import { readOptionalCsvRows } from '../files/csvFile.ts';
-import { cleanTradeName, isGenericName, toDisplayCase } from './names.ts';
+import { cleanTradeName, isGenericName } from './names.ts';
 
 const MALL_PROMINENCE = 0.45;
 const SHOP_PROMINENCE = 0.1;
 /** A food licence names a stall, often in a canteen that is closed to the public. */
 const LICENSED_STALL_PROMINENCE = 0;
+
+const SAME_MALL_RADIUS_METERS = 120;
 
 const HOLDING_COMPANY_NAME =
   /\b(catering|enterprises?|f ?& ?b|food (&|and) beverages?|group|holdings?|investments?|management|services|trading|ventures?)\b/i;
@@ -69,4 +73,14 @@ export async function readCsvPlaces(dataDirectory: string): Promise<Place[]> {
     lng: row.lng,
     prominence: getProminence(row),
   }));
+}
+
+/** Leaves out each mall of `csvPlaces` that is one of `mappedPlaces` under another name. */
+export function omitMappedMalls(csvPlaces: Place[], mappedPlaces: Place[]): Place[] {
+  const mallIndex = new SpatialIndex(
+    mappedPlaces.filter(({ kind }) => kind === 'mall' || kind === 'hawker'),
+  );
+  const isMapped = (place: Place): boolean =>
+    mallIndex.listNearest(place, { radiusMeters: SAME_MALL_RADIUS_METERS }).length > 0;
+  return csvPlaces.filter((place) => place.kind !== 'mall' || !isMapped(place));
 }

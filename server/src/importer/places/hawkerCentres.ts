@@ -4,12 +4,14 @@ import type { Place } from '../../domain/places/types.ts';
 import { SpatialIndex } from '../../lib/geo.ts';
 import { readGeoJsonFeatures } from '../files/geoJsonFile.ts';
 import { absorbDuplicate } from './mergePlaces.ts';
+import { isGenericName } from './names.ts';
 
 const HAWKER_CENTRE_PROMINENCE = 0.55;
 const SAME_CENTRE_RADIUS_METERS = 70;
 
 /** NEA names a centre in a housing estate by its address, with any proper name in parentheses. */
 const BLOCK_NAME = /^[^()]+ Blk [^()]+$/;
+const NAME_SEPARATOR = /[()]|\/(?=[A-Z][a-z])/;
 
 const featureSchema = z.object({
   geometry: z.object({ coordinates: z.tuple([z.number(), z.number()], z.number()) }),
@@ -24,9 +26,9 @@ const featureSchema = z.object({
 
 function toPlace({ geometry, properties }: z.infer<typeof featureSchema>): Place {
   const [lng, lat] = geometry.coordinates;
-  const names = properties.NAME.split(/[()]/)
+  const names = properties.NAME.split(NAME_SEPARATOR)
     .map((name) => name.trim())
-    .filter(Boolean);
+    .filter((name) => !isGenericName(name));
   const name = names.find((candidate) => !BLOCK_NAME.test(candidate)) ?? properties.NAME;
   const street = [properties.ADDRESSBLOCKHOUSENUMBER, properties.ADDRESSSTREETNAME].join(' ');
   return {

@@ -5,7 +5,8 @@ import { STATIONS } from '../../domain/rail/stations.ts';
 import { SpatialIndex } from '../../lib/geo.ts';
 import type { ImportContext } from '../importContext.ts';
 import { readAddresses } from './addresses.ts';
-import { readCsvPlaces } from './csvPlaces.ts';
+import { addChineseNames } from './chineseNames.ts';
+import { omitMappedMalls, readCsvPlaces } from './csvPlaces.ts';
 import { mergeHawkerCentres, readHawkerCentres } from './hawkerCentres.ts';
 import { mergePlaces } from './mergePlaces.ts';
 import { readOsmFeatures } from './osmFeatures.ts';
@@ -52,12 +53,12 @@ export async function importPlaces(context: ImportContext): Promise<void> {
   const addresses = await readAddresses(dataDirectory, osmFeatures);
 
   const osmPlaces = listOsmPlaces(osmFeatures).map(moveTownToStation).map(applyWellKnownName);
+  const mappedPlaces = [...WELL_KNOWN_PLACES, ...mergeHawkerCentres(hawkerCentres, osmPlaces)];
+  const mergedPlaces = mergePlaces([...mappedPlaces, ...omitMappedMalls(csvPlaces, mappedPlaces)]);
   const addressIndex = new SpatialIndex(addresses);
-  const places = mergePlaces([
-    ...WELL_KNOWN_PLACES,
-    ...mergeHawkerCentres(hawkerCentres, osmPlaces),
-    ...csvPlaces,
-  ]).map((place) => addNearestAddress(place, addressIndex));
+  const places = addChineseNames(mergedPlaces).map((place) =>
+    addNearestAddress(place, addressIndex),
+  );
 
   await savePlaces(database, places);
   await saveAddresses(database, addresses);

@@ -1,18 +1,9 @@
+import { toDisplayCase } from '../../lib/displayCase.ts';
 import { tokenize } from '../../nlu/text/normalize.ts';
 
 function createWordSet(words: string): Set<string> {
   return new Set(words.trim().split(/\s+/));
 }
-
-/** Initialisms with a vowel. One without, such as KFC, is recognized by its spelling. */
-const INITIALISMS = createWordSet(`
-  ABC AMK IKEA IMM ION ITE II III IV NTU NTUC NUH NUS OCBC OUE POSB SAF SAFRA SMU UOB YMCA YWCA
-`);
-
-/** Ordinary words without a vowel. */
-const CONTRACTIONS = createWordSet('BLK BT CTR DR JLN LTD MDM MR MRS MS NG RD ST');
-
-const MINOR_WORDS = createWordSet('AND AT BY FOR OF');
 
 /** Words that say what a thing is, and not which one. */
 const GENERIC_WORDS = createWordSet(`
@@ -27,23 +18,16 @@ const GENERIC_WORDS = createWordSet(`
   swimming temple the theatre tower town visitor warehouse west wing workshop
 `);
 
+/** Whole names that a question uses in their ordinary sense. */
+const COMMON_NOUNS = createWordSet(`
+  boulevard causeway compass dimensions local museum node plantation police port quarters resthouse
+  roundabout shipyard singapore tentage theatrette
+`);
+
 const CODE_OR_SYMBOL = /^([a-z]{1,2}|\d+[a-z]?|[&@])$/;
 
 /** Words that one source adds to a name and another leaves out. */
 const OPTIONAL_WORDS = createWordSet('and at restaurant the');
-
-function toTitleCaseWord(word: string, offset: number): string {
-  if (INITIALISMS.has(word)) return word;
-  if (!CONTRACTIONS.has(word) && !/^\D*[AEIOUY]\D*$/.test(word)) return word;
-  if (MINOR_WORDS.has(word) && offset > 0) return word.toLowerCase();
-  return word.charAt(0) + word.slice(1).toLowerCase();
-}
-
-/** Converts upper-case `text` to title case. Text that has a lower-case letter is kept. */
-export function toDisplayCase(text: string): string {
-  if (/[a-z]/.test(text)) return text;
-  return text.replaceAll(/[\p{Lu}\d][\p{Lu}\d'’]*/gu, toTitleCaseWord);
-}
 
 /** Turns a registered name into a shop sign: "UMI SUSHI (S) PTE. LTD." gives "Umi Sushi". */
 export function cleanTradeName(name: string): string {
@@ -59,6 +43,7 @@ export function cleanTradeName(name: string): string {
 
 /** True for "Drinks Stall", "Block 4A" and other names that could be anywhere. */
 export function isGenericName(name: string): boolean {
+  if (COMMON_NOUNS.has(name.toLowerCase())) return true;
   return tokenize(name).every(
     ({ typedText }) => GENERIC_WORDS.has(typedText) || CODE_OR_SYMBOL.test(typedText),
   );

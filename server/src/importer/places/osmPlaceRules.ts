@@ -2,7 +2,7 @@ import type { PlaceKind } from '../../domain/places/types.ts';
 import type { PlaceCategory } from '../../schemas/places.ts';
 import type { OsmTags } from '../osm/osmSource.ts';
 
-export interface OsmPlaceRule {
+interface OsmPlaceRule {
   /** Every tag must be present and match its pattern. */
   tags: Record<string, RegExp>;
   kind?: PlaceKind;
@@ -12,19 +12,19 @@ export interface OsmPlaceRule {
 
 const ANY = /./;
 const SEVERAL_WORDS = /\S\s+\S/;
-const HAWKER_CENTRE_NAME = /hawker|food (centre|center|village)|market|lau pa sat/i;
+const HAWKER_CENTRE_NAME = /(food|hawker) (centre|center|village)|lau pa sat/i;
 
 /** The first rule that matches an element classifies it. */
 // prettier-ignore
 const OSM_PLACE_RULES: OsmPlaceRule[] = [
+  { tags: { amenity: /^(food_court|marketplace)$/, name: HAWKER_CENTRE_NAME }, kind: 'hawker', category: 'hawker', prominence: 0.35 },
+  { tags: { building: ANY, name: HAWKER_CENTRE_NAME }, kind: 'hawker', category: 'hawker', prominence: 0.35 },
   { tags: { shop: /^mall$/ }, kind: 'mall', category: 'mall', prominence: 0.6 },
   { tags: { amenity: /^hospital$/, name: /hospital$|mental health$/i }, kind: 'hospital', category: 'hospital', prominence: 0.65 },
   { tags: { amenity: /^(hospital|clinic|doctors)$/, name: /polyclinic/i }, kind: 'hospital', category: 'clinic', prominence: 0.5 },
   { tags: { amenity: /^hospital$/ }, kind: 'building', prominence: 0.3 },
   { tags: { amenity: /^(university|college)$/, name: /university|polytechnic|^ITE /i }, kind: 'school', category: 'school', prominence: 0.6 },
   { tags: { amenity: /^(university|college|school)$/ }, kind: 'school', category: 'school', prominence: 0.4 },
-  { tags: { amenity: /^food_court$/, name: HAWKER_CENTRE_NAME }, kind: 'hawker', category: 'hawker', prominence: 0.35 },
-  { tags: { amenity: /^marketplace$/, name: /hawker|food/i }, kind: 'hawker', category: 'hawker', prominence: 0.35 },
   { tags: { amenity: /^(restaurant|fast_food|food_court|bar|pub)$/ }, category: 'food', prominence: 0.15 },
   { tags: { amenity: /^(cafe|ice_cream)$/ }, category: 'cafe', prominence: 0.15 },
   { tags: { shop: /^(bakery|pastry|beverages|coffee)$/ }, category: 'cafe', prominence: 0.15 },

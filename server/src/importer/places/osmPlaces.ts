@@ -71,9 +71,9 @@ function listKeywords(tags: OsmTags): string[] {
 }
 
 function findPlace({ tags, lat, lng }: OsmFeature): Place | undefined {
-  const rule = findOsmPlaceRule(tags);
-  const names = rule && findNames(tags);
-  if (!names) return undefined;
+  const names = findNames(tags);
+  const rule = names && findOsmPlaceRule(tags);
+  if (!rule) return undefined;
   const kind = isGenericName(names.name) ? undefined : rule.kind;
   if (!kind && (!rule.category || RESTRICTED_ACCESS_VALUES.includes(tags.access ?? ''))) {
     return undefined;

@@ -6,9 +6,9 @@ const WELL_KNOWN_PROMINENCE = 0.9;
 type Entry = [name: string, nameZh: string, lat: number, lng: number, ...altNames: string[]];
 
 /**
- * Destinations that OpenStreetMap describes badly for a traveller: it lacks the name that people
- * use, or the center of the area is far from the entrance. Positions are the main public entrance
- * to about 100 m. Compiled by hand, January 2027.
+ * Destinations that OpenStreetMap describes badly for a traveller: it lacks the Chinese name or the
+ * one that people use, or the center of the area is far from the entrance. Positions are the main
+ * public entrance to about 100 m. Compiled by hand, January 2027.
  */
 // prettier-ignore
 const ENTRIES = {
@@ -57,6 +57,15 @@ const ENTRIES = {
     ['Ngee Ann City', '义安城', 1.3026, 103.8345, 'Takashimaya', '高岛屋'],
     ['Northpoint City', '纳福城', 1.4288, 103.8360, 'Northpoint'],
     ['Paya Lebar Quarter', '巴耶利峇中心', 1.3174, 103.8930, 'PLQ', 'PLQ Mall'],
+    ['Raffles City', '莱佛士城', 1.2939, 103.8531, 'Raffles City Shopping Centre'],
+    ['Plaza Singapura', '狮城大厦', 1.3007, 103.8450, 'Plaza Sing'],
+    ['Bugis Junction', '白沙浮广场', 1.2995, 103.8553],
+    ['Marina Square', '滨海广场', 1.2912, 103.8577],
+    ['Sim Lim Square', '森林商业中心', 1.3031, 103.8530, 'Sim Lim', '森林广场'],
+    ['Parkway Parade', '百汇广场', 1.3015, 103.9052, 'Parkway'],
+    ['Waterway Point', '水滨坊', 1.4064, 103.9020],
+    ['AMK Hub', '宏茂桥城', 1.3693, 103.8485],
+    ['Lot One', '第一乐广场', 1.3851, 103.7450, "Lot One Shoppers' Mall"],
   ],
   hospital: [
     ['Singapore General Hospital', '新加坡中央医院', 1.2795, 103.8355, 'SGH', '中央医院'],
