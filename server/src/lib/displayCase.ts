@@ -1,9 +1,9 @@
 /** Initialisms with a vowel. One without, such as KFC, is recognized by its spelling. */
-const INITIALISMS = new Set(
-  'ABC AMK II III IKEA IMM ION ITE IV NTU NTUC NUH NUS OCBC OUE POSB SAF SAFRA SMU UOB YMCA'.split(
-    ' ',
-  ),
-);
+// prettier-ignore
+const INITIALISMS = new Set([
+  'ABC', 'AMK', 'AVA', 'II', 'III', 'IKEA', 'IMM', 'ION', 'ITE', 'IV', 'NTU', 'NTUC', 'NUH', 'NUS',
+  'OCBC', 'OUE', 'POSB', 'SAF', 'SAFRA', 'SMU', 'UOB', 'URA', 'YMCA',
+]);
 
 /** Ordinary words without a vowel. */
 const CONTRACTIONS = new Set(
@@ -22,5 +22,5 @@ function toTitleCaseWord(word: string, offset: number): string {
 /** Converts upper-case `text` to title case. Text that has a lower-case letter is kept. */
 export function toDisplayCase(text: string): string {
   if (/[a-z]/.test(text)) return text;
-  return text.replaceAll(/[\p{Lu}\d][\p{Lu}\d'’]*/gu, toTitleCaseWord);
+  return text.replaceAll(/[\p{Lu}\d][\p{Lu}\d'’`]*/gu, toTitleCaseWord);
 }

@@ -1,12 +1,13 @@
 import { uniqueBy } from '../../lib/collections.ts';
 import { SpatialIndex } from '../../lib/geo.ts';
 import type { Coordinates } from '../../schemas/common.ts';
-import type { NearbyPlace, PlaceCategory } from '../../schemas/places.ts';
+import { placeCategorySchema, type NearbyPlace, type PlaceCategory } from '../../schemas/places.ts';
+import { PhraseIndex } from './phraseIndex.ts';
 import { findConcept, toSearchText } from './searchTerm.ts';
 import type { Place } from './types.ts';
 
 const MAX_RESULT_COUNT = 10;
-const MAX_RADIUS_METERS = 15_000;
+const MAX_RADIUS_METERS = 20_000;
 
 /** Most stalls are unlisted, so a nearer hawker centre beats a match that is farther than this. */
 const DISH_RADIUS_METERS = 1500;
@@ -19,53 +20,78 @@ const ACCEPTED_CATEGORIES: Partial<Record<PlaceCategory, PlaceCategory[]>> = {
   toilet: ['toilet', 'mall', 'hawker'],
 };
 
-interface Entry extends Coordinates {
-  place: Place;
+interface Venue extends Place {
   category: PlaceCategory;
-  searchText: string;
 }
 
-interface Limits {
+interface SearchOptions {
   maxCount?: number;
   radiusMeters?: number;
+  filter?: (venue: Venue) => boolean;
 }
 
 function isInCategory(category: PlaceCategory, requestedCategory: PlaceCategory): boolean {
-  return (
-    ACCEPTED_CATEGORIES[requestedCategory]?.includes(category) ?? category === requestedCategory
-  );
+  return (ACCEPTED_CATEGORIES[requestedCategory] ?? [requestedCategory]).includes(category);
 }
 
 export function isFoodCategory(category: PlaceCategory): boolean {
   return isInCategory(category, 'food');
 }
 
+/** A stall known only from its licence, or a dentist among clinics, is listed only on request. */
+function isListedByDefault({ prominence, keywords }: Venue): boolean {
+  return prominence > 0 && !keywords.includes('dentist');
+}
+
+function getSearchText({ name, nameZh, altNames, keywords }: Venue): string {
+  // The sources tag Starbucks as a "coffee shop", which in Singapore means a kopitiam.
+  const localKeywords = keywords.map((keyword) => keyword.replace(/coffee.shop/, 'coffee'));
+  return toSearchText([name, nameZh, ...altNames, ...localKeywords].join(' '));
+}
+
+function listNearest(
+  index: SpatialIndex<Venue>,
+  center: Coordinates,
+  options: SearchOptions,
+): NearbyPlace[] {
+  const defaults = { maxCount: MAX_RESULT_COUNT, radiusMeters: MAX_RADIUS_METERS };
+  return index
+    .listNearest(center, { ...defaults, ...options })
+    .map(({ item, distanceMeters: distanceM }) => {
+      const { name, nameZh, category, address, isAddressApproximate, lat, lng } = item;
+      return { name, nameZh, category, address, isAddressApproximate, lat, lng, distanceM };
+    });
+}
+
 /** Finds the places of a category, or with a dish or brand, around a point. */
 export class NearbySearch {
-  private readonly index: SpatialIndex<Entry>;
+  private readonly indexesByCategory = new Map<PlaceCategory, SpatialIndex<Venue>>();
+  private readonly phraseIndex: PhraseIndex<Venue>;
 
   constructor(places: Place[]) {
-    const entries = places.flatMap((place) => {
-      const { name, nameZh, altNames, keywords, category, lat, lng } = place;
-      if (!category) return [];
-      const searchText = toSearchText([name, nameZh, ...altNames, ...keywords].join(' '));
-      return { place, category, searchText, lat, lng };
-    });
-    this.index = new SpatialIndex(entries);
+    const venues = places.filter((place): place is Venue => place.category !== undefined);
+    const listedVenues = venues.filter(isListedByDefault);
+    for (const category of placeCategorySchema.options) {
+      const categoryVenues = listedVenues.filter((venue) => isInCategory(venue.category, category));
+      this.indexesByCategory.set(category, new SpatialIndex(categoryVenues));
+    }
+    this.phraseIndex = new PhraseIndex(venues, getSearchText);
   }
 
-  listByCategory(center: Coordinates, category: PlaceCategory): NearbyPlace[] {
-    return this.listNearest(center, (entry) => isInCategory(entry.category, category));
+  listByCategory(
+    center: Coordinates,
+    category: PlaceCategory,
+    options: SearchOptions = {},
+  ): NearbyPlace[] {
+    const index = this.indexesByCategory.get(category);
+    return index ? listNearest(index, center, options) : [];
   }
 
   /** Lists the hawker centres within a short walk, and then other eateries, each name once. */
   listEateries(center: Coordinates): NearbyPlace[] {
     const eateries = [
-      ...this.listNearest(center, ({ category }) => category === 'hawker', FEATURED_HAWKER_CENTRES),
-      ...this.listNearest(
-        center,
-        ({ category, place }) => isFoodCategory(category) && place.prominence > 0,
-      ),
+      ...this.listByCategory(center, 'hawker', FEATURED_HAWKER_CENTRES),
+      ...this.listByCategory(center, 'food'),
     ];
     return uniqueBy(eateries, ({ name }) => name).slice(0, MAX_RESULT_COUNT);
   }
@@ -74,53 +100,17 @@ export class NearbySearch {
   listByTerm(center: Coordinates, searchTerm: string, category?: PlaceCategory): NearbyPlace[] {
     const searchText = toSearchText(searchTerm);
     const concept = findConcept(searchText);
-    if (!concept?.phrases.includes(searchText)) {
-      const places = this.listByPhrases(center, [searchText], category);
-      const isNearby = places.some(({ distanceM }) => distanceM <= DISH_RADIUS_METERS);
-      if (!concept || isNearby) return places;
-    }
-    return concept.isDish
-      ? this.listByPhrases(center, concept.phrases, 'food', { radiusMeters: DISH_RADIUS_METERS })
-      : this.listByPhrases(center, concept.phrases, category);
-  }
+    // Sources disagree on whether a shop is a cafe, a restaurant or a hawker stall.
+    const isFood = category ? isFoodCategory(category) : concept?.isDish;
+    const requestedCategory = isFood ? 'food' : category;
+    const listMatches = (phrases: string[]): NearbyPlace[] =>
+      listNearest(new SpatialIndex(this.phraseIndex.listMatches(phrases)), center, {
+        radiusMeters: concept?.isDish ? DISH_RADIUS_METERS : MAX_RADIUS_METERS,
+        filter: (venue) => !requestedCategory || isInCategory(venue.category, requestedCategory),
+      });
 
-  private listByPhrases(
-    center: Coordinates,
-    phrases: string[],
-    category?: PlaceCategory,
-    limits?: Limits,
-  ): NearbyPlace[] {
-    // Sources disagree on whether a brand is a cafe or a restaurant.
-    const broadCategory = category && isFoodCategory(category) ? 'food' : category;
-    const isMatch = (entry: Entry): boolean =>
-      (!broadCategory || isInCategory(entry.category, broadCategory)) &&
-      phrases.some((phrase) => entry.searchText.includes(phrase));
-    return this.listNearest(center, isMatch, limits);
-  }
-
-  private listNearest(
-    center: Coordinates,
-    filter: (entry: Entry) => boolean,
-    limits?: Limits,
-  ): NearbyPlace[] {
-    const options = {
-      maxCount: MAX_RESULT_COUNT,
-      radiusMeters: MAX_RADIUS_METERS,
-      ...limits,
-      filter,
-    };
-    return this.index.listNearest(center, options).map(({ item, distanceMeters }) => {
-      const { name, nameZh, address, isAddressApproximate, lat, lng } = item.place;
-      return {
-        name,
-        nameZh,
-        category: item.category,
-        distanceM: distanceMeters,
-        address,
-        isAddressApproximate,
-        lat,
-        lng,
-      };
-    });
+    if (concept?.phrases.includes(searchText)) return listMatches(concept.phrases);
+    const literalMatches = listMatches([searchText]);
+    return concept && literalMatches.length === 0 ? listMatches(concept.phrases) : literalMatches;
   }
 }

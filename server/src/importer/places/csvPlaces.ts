@@ -48,7 +48,9 @@ function isUsable(row: PlaceCsvRow): boolean {
 
 function cleanAddress(address: string): string | undefined {
   const postalCode = /\b\d{6}$/.exec(address)?.[0];
-  const street = address.replace(/[\s,]*(singapore\s*)?\b\d{6}\b.*/i, '');
+  const street = address
+    .replace(/[\s,]*(singapore\s*)?\b\d{6}\b.*/i, '')
+    .replace(/(?<=#\w+-)\d\b/, '0$&');
   // A unit number or a postal code alone tells the reader less than the nearest address does.
   return /[a-z]{3}/i.test(street)
     ? joinAddressParts([toDisplayCase(street)], postalCode)
@@ -66,7 +68,7 @@ export async function readCsvPlaces(dataDirectory: string): Promise<Place[]> {
     name: cleanTradeName(row.name),
     altNames: [],
     kind: row.category === 'mall' ? 'mall' : undefined,
-    category: row.category,
+    category: row.category === 'food' && row.tags.includes('cafe') ? 'cafe' : row.category,
     keywords: row.tags,
     address: cleanAddress(row.address),
     lat: row.lat,

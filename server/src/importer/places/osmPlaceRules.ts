@@ -12,6 +12,7 @@ interface OsmPlaceRule {
 
 const ANY = /./;
 const SEVERAL_WORDS = /\S\s+\S/;
+const PUBLIC_LIBRARY_NAME = /(public|regional|national) library|^library ?@/i;
 const HAWKER_CENTRE_NAME = /(food|hawker) (centre|center|village)|lau pa sat/i;
 
 /** The first rule that matches an element classifies it. */
@@ -25,9 +26,9 @@ const OSM_PLACE_RULES: OsmPlaceRule[] = [
   { tags: { amenity: /^hospital$/ }, kind: 'building', prominence: 0.3 },
   { tags: { amenity: /^(university|college)$/, name: /university|polytechnic|^ITE /i }, kind: 'school', category: 'school', prominence: 0.6 },
   { tags: { amenity: /^(university|college|school)$/ }, kind: 'school', category: 'school', prominence: 0.4 },
-  { tags: { amenity: /^(restaurant|fast_food|food_court|bar|pub)$/ }, category: 'food', prominence: 0.15 },
-  { tags: { amenity: /^(cafe|ice_cream)$/ }, category: 'cafe', prominence: 0.15 },
-  { tags: { shop: /^(bakery|pastry|beverages|coffee)$/ }, category: 'cafe', prominence: 0.15 },
+  { tags: { amenity: /^(restaurant|fast_food|food_court|bar|pub|ice_cream)$/ }, category: 'food', prominence: 0.15 },
+  { tags: { amenity: /^cafe$/ }, category: 'cafe', prominence: 0.15 },
+  { tags: { shop: /^(bakery|pastry|beverages)$/ }, category: 'food', prominence: 0.15 },
   { tags: { amenity: /^atm$/ }, category: 'atm', prominence: 0.15 },
   { tags: { amenity: /^bank$/ }, category: 'bank', prominence: 0.15 },
   { tags: { amenity: /^toilets$/ }, category: 'toilet', prominence: 0.15 },
@@ -39,7 +40,9 @@ const OSM_PLACE_RULES: OsmPlaceRule[] = [
   { tags: { shop: /^supermarket$/ }, category: 'supermarket', prominence: 0.15 },
   { tags: { shop: /^convenience$/ }, category: 'convenience', prominence: 0.15 },
   { tags: { leisure: /^fitness_centre$/ }, category: 'gym', prominence: 0.15 },
-  { tags: { amenity: /^library$/ }, kind: 'landmark', category: 'library', prominence: 0.4 },
+  { tags: { amenity: /^library$/, name: PUBLIC_LIBRARY_NAME }, kind: 'landmark', category: 'library', prominence: 0.4 },
+  { tags: { amenity: /^library$/, operator: /National Library|NLB/ }, kind: 'landmark', category: 'library', prominence: 0.4 },
+  { tags: { amenity: /^library$/ }, kind: 'building', prominence: 0.25 },
   { tags: { amenity: /^police$/ }, kind: 'building', category: 'police', prominence: 0.25 },
   { tags: { amenity: /^place_of_worship$/ }, kind: 'landmark', category: 'worship', prominence: 0.3 },
   { tags: { tourism: /^(hotel|hostel|guest_house)$/ }, kind: 'building', category: 'hotel', prominence: 0.3 },
@@ -68,6 +71,7 @@ const OSM_PLACE_RULES: OsmPlaceRule[] = [
 const EXCLUDED_TAGS: Record<string, RegExp> = {
   highway: ANY,
   railway: ANY,
+  landuse: /^construction$/,
   amenity: /^(parking|parking_entrance|bus_station|taxi|shelter)$/,
   building: /^(train_station|parking|garage|construction)$/,
   name: /\b(exit \w|mscp|car ?park)$|^(former|blk|block) /i,

@@ -59,7 +59,7 @@ function findNames(tags: OsmTags): PlaceNames | undefined {
 }
 
 function findAddress(tags: OsmTags): string | undefined {
-  if (!tags['addr:street']) return undefined;
+  if (!tags['addr:housenumber'] || !tags['addr:street']) return undefined;
   const street = listTagValues(tags, ['addr:housenumber', 'addr:street']).join(' ');
   const unit = tags['addr:unit']?.match(/\w+-.+/)?.[0];
   return joinAddressParts([street, unit && `#${unit}`], tags['addr:postcode']);
