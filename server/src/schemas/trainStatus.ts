@@ -39,3 +39,4 @@ const trainStatusSchema = z
 export const trainStatusCardSchema = z
   .object({ type: z.literal('trainStatus'), payload: trainStatusSchema, ...cardFields })
   .meta({ id: 'TrainStatusCard' });
+export type TrainStatusCard = z.infer<typeof trainStatusCardSchema>;

@@ -1,7 +1,8 @@
-import type { Lang } from '../../schemas/common.ts';
+import { LINES } from '../../domain/rail/lines.ts';
+import type { Lang, RailLine } from '../../schemas/common.ts';
 import type { TrainHeading } from '../../schemas/station.ts';
 import type { Localized } from '../answer.ts';
-import { getLocalName } from '../phrases.ts';
+import { formatList, getLocalName } from '../phrases.ts';
 
 /** "to Jurong East", "clockwise via Promenade" or "往裕廊东". */
 export function formatHeading({ kind, terminus, via }: TrainHeading, lang: Lang): string {
@@ -23,4 +24,16 @@ export function formatHeading({ kind, terminus, via }: TrainHeading, lang: Lang)
   const direction = directions[lang][kind];
   if (!via) return direction;
   return lang === 'zh' ? `经${via.nameZh}${direction}` : `${direction} via ${via.name}`;
+}
+
+export function formatLineNames(items: readonly { line: RailLine }[], lang: Lang): string {
+  return formatList(
+    items.map(({ line }) => getLocalName(LINES[line], lang)),
+    lang,
+  );
+}
+
+/** Chinese joins clauses with commas, since 和 joins only nouns. */
+export function joinClauses(clauses: string[], lang: Lang): string {
+  return lang === 'zh' ? clauses.join('，') : formatList(clauses, lang);
 }

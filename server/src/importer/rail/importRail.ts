@@ -1,4 +1,5 @@
 import { loadServiceCalendar } from '../../domain/calendar/calendarRepository.ts';
+import { listLandmarks } from '../../domain/places/placeRepository.ts';
 import { saveRailTables } from '../../domain/rail/railRepository.ts';
 import { findStation } from '../../domain/rail/stations.ts';
 import { Timetable } from '../../domain/rail/timetable.ts';
@@ -24,7 +25,7 @@ export async function importRail(context: ImportContext): Promise<void> {
   const { database, dataDirectory, clock, logger } = context;
   const fareDistances = await readFareDistances(dataDirectory);
   const stops = await readGtfsStops(dataDirectory);
-  const exits = await readStationExits(context, stops, []);
+  const exits = await readStationExits(context, stops, await listLandmarks(database));
   const schedules = await readSchedules(dataDirectory);
   const tripGroups = await readTripGroups(dataDirectory, schedules, stops);
   await saveRailTables(database, { schedules, tripGroups, exits, fareDistances });

@@ -6,7 +6,7 @@ import { findLeadingStation, listSegmentStations } from './alertStations.ts';
 
 /** Most severe first. */
 const CONDITIONS = ['disruption', 'delay', 'minorDelay', 'resumed', 'notice'] as const;
-export type Condition = (typeof CONDITIONS)[number];
+type Condition = (typeof CONDITIONS)[number];
 
 /** What one alert message says about one line. */
 export interface LineReport {
@@ -30,7 +30,7 @@ interface Clause {
 const HEADER_PATTERN =
   /\b\d{1,2}[.:]?\d\d ?(?:am|pm|hrs)? ?[:-] ?[A-Z]{2,5}(?: ?[/&,] ?[A-Z]{2,5})*\b/;
 const SECTION_START_PATTERN = new RegExp(`(?=${HEADER_PATTERN.source})`);
-const CLAUSE_BOUNDARY_PATTERN = /\. | while | but /;
+const CLAUSE_BOUNDARY_PATTERN = /\. | while | but |, please /;
 
 /** Advice names lines and segments that are alternatives, not affected ones. */
 const ADVICE_PATTERN = /^free\b|\b(take|use|consider|transfer)\b/i;
@@ -39,6 +39,7 @@ const PLANNED_PATTERN =
   /\b(planned|reminder|service adjustments?)\b|\b(from|on) \d\d? (to \d\d? )?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
 const ALL_RESUMED_PATTERN = /\ball train services? (has |have )?resume/i;
 const MINOR_DELAY_PATTERN = /\bminor delay/i;
+const DELAY_MINUTES_PATTERN = /\b(\d{1,3}) ?min/i;
 const FREE_BUS_PATTERN = /\bfree (regular|public|bus(?! shuttle))(?![^.]*\b(ceased|ended)\b)/i;
 const FREE_SHUTTLE_PATTERN = /\bfree [^.]*\b(bridging|shuttle)(?![^.]*\b(ceased|ended)\b)/i;
 
@@ -46,7 +47,8 @@ const FREE_SHUTTLE_PATTERN = /\bfree [^.]*\b(bridging|shuttle)(?![^.]*\b(ceased|
 const CLAUSE_PATTERNS: [Condition, RegExp][] = [
   ['disruption', /\bno (train |LRT )?services?\b|\bservices? (is|are) (\w+ )?(not |un)available/i],
   ['minorDelay', /\b(progressively|slower|one track)\b/i],
-  ['resumed', /\b(resumed|restored|cleared|ended|as usual|normal(ly)?)\b/i],
+  ['disruption', /\b(not|until|once) (\w+ ){0,3}(resumed|restored)\b/i],
+  ['resumed', /\b(resumed|restored|cleared|ended|as usual|(?<!than )normal(ly)?)\b/i],
   ['disruption', /\b(major delay|suspended|disrupt)/i],
   ['delay', /\b(delay|additional|longer|services? affected)/i],
 ];
@@ -79,18 +81,21 @@ function listSectionLines(section: string): RailLine[] {
 function buildReport(line: RailLine, section: string, sectionClauses: Clause[]): LineReport {
   const clauses = sectionClauses
     .filter(({ lines }) => lines.includes(line))
+    .map((clause) => ({ ...clause, stations: listSegmentStations(line, clause.text) }))
     .sort((a, b) => CONDITIONS.indexOf(a.condition) - CONDITIONS.indexOf(b.condition));
-  const segment = clauses
-    .map(({ text }) => ({ text, stations: listSegmentStations(line, text) }))
-    .find(({ stations }) => stations.length > 0);
-  const delayText = clauses.find(({ condition }) => condition === 'delay')?.text ?? '';
-  const delayMinutes = /\b(\d{1,3}) ?min/i.exec(delayText)?.[1];
+  const worstCondition = clauses[0]?.condition ?? 'notice';
+  const segment = clauses.find(({ stations }) => stations.length > 0);
+  // A delay that is given for another segment does not describe this one.
+  const segmentClauses = clauses.filter(
+    (clause) => clause === segment || clause.stations.length === 0,
+  );
+  const delayMinutes = DELAY_MINUTES_PATTERN.exec(
+    segmentClauses.map(({ text }) => text).join(),
+  )?.[1];
   return {
     line,
     // The operator's own label outranks the wording: closing one track of a loop is a minor delay.
-    condition: MINOR_DELAY_PATTERN.test(section)
-      ? 'minorDelay'
-      : (clauses[0]?.condition ?? 'notice'),
+    condition: MINOR_DELAY_PATTERN.test(section) ? 'minorDelay' : worstCondition,
     text: section,
     stations: segment?.stations ?? [],
     towards: findLeadingStation(line, segment?.text.split(/\btowards /i)[1] ?? ''),

@@ -1,0 +1,54 @@
+import type { Localized } from '../answer.ts';
+
+export interface IncidentPhrases {
+  line: string;
+  isDisrupted: boolean;
+  /** The result of `between` or `atStation`, or empty. */
+  segment: string;
+  towards?: string;
+  delayMin: number | null;
+}
+
+const en = {
+  allNormal: 'All MRT and LRT lines are running normally.',
+  normal: (lines: string, lineCount: number) =>
+    `The ${lines} ${lineCount > 1 ? 'are' : 'is'} running normally.`,
+  openLinesNormal: 'No delays are reported, but some lines are outside their operating hours.',
+  between: (from: string, to: string) => ` between ${from} and ${to}`,
+  atStation: (station: string) => ` at ${station}`,
+  incident: ({ line, isDisrupted, segment, towards, delayMin }: IncidentPhrases) =>
+    `The ${line} is ${isDisrupted ? 'disrupted' : 'delayed'}${segment}` +
+    (towards ? ` towards ${towards}` : '') +
+    (delayMin ? `, so allow about ${delayMin} more minutes.` : '.'),
+  freeBuses: 'Free buses are running.',
+  notice: (lines: string) =>
+    `No delays are reported, but do check the service notice for the ${lines}.`,
+  closed: (lines: string, lineCount: number) =>
+    `The ${lines} ${lineCount > 1 ? 'are' : 'is'} closed now.`,
+  allClosed: 'The MRT and LRT are closed now.',
+  opening: (day: string, time: string) => `Trains start at ${time} ${day}.`,
+  unknown: "I can't get live train status right now, so I can't tell if there are delays.",
+  lastSeenNormal: (time: string) => `None were reported as of ${time}.`,
+  unattributed: "LTA is reporting a train disruption but hasn't said which line yet.",
+};
+
+const zh: typeof en = {
+  allNormal: '所有地铁和轻轨都正常运行。',
+  normal: (lines) => `${lines}正常运行。`,
+  openLinesNormal: '目前没有延误通报，不过部分路线不在服务时间内。',
+  between: (from, to) => `${from}至${to}之间`,
+  atStation: (station) => `${station}站`,
+  incident: ({ line, isDisrupted, segment, towards, delayMin }) =>
+    `${line}${segment}${towards ? `往${towards}方向` : ''}${isDisrupted ? '服务受阻' : '有延误'}` +
+    (delayMin ? `，请多预留约 ${delayMin} 分钟。` : '。'),
+  freeBuses: '现在有免费巴士可搭。',
+  notice: (lines) => `目前没有延误通报，不过请留意${lines}的服务通告。`,
+  closed: (lines) => `${lines}现在不在服务时间内。`,
+  allClosed: '地铁和轻轨都已经收车了。',
+  opening: (day, time) => `${day} ${time} 开始有车。`,
+  unknown: '暂时拿不到实时地铁状况，不确定有没有延误。',
+  lastSeenNormal: (time) => `截至 ${time} 没有延误通报。`,
+  unattributed: '陆交局通报有地铁服务受阻，但还没说是哪条线。',
+};
+
+export const STATUS_REPLIES: Localized<typeof en> = { en, zh };
