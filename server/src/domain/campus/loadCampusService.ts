@@ -1,11 +1,14 @@
-import { SHUTTLE_ROUTES, SHUTTLE_STOPS } from './shuttleTable.ts';
-import type { ShuttleRoute, ShuttleStop } from './types.ts';
+import { decodePolyline } from '../../lib/polyline.ts';
+import type { LoadContext } from '../loadContext.ts';
+import { listShuttlePaths } from './campusRepository.ts';
+import { CampusService, type CampusDependencies } from './campusService.ts';
 
-export interface CampusService {
-  routes: readonly ShuttleRoute[];
-  stops: readonly ShuttleStop[];
-}
-
-export function loadCampusService(_dependencies: object): Promise<CampusService> {
-  return Promise.resolve({ routes: SHUTTLE_ROUTES, stops: SHUTTLE_STOPS });
+export async function loadCampusService(
+  dependencies: CampusDependencies & Pick<LoadContext, 'snapshot'>,
+): Promise<CampusService> {
+  const rows = await listShuttlePaths(dependencies.snapshot);
+  const legsByRouteId = new Map(
+    rows.map((row) => [row.route_id, row.leg_polylines.map(decodePolyline)]),
+  );
+  return new CampusService(legsByRouteId, dependencies);
 }

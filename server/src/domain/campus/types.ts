@@ -35,3 +35,13 @@ export interface ShuttleRoute {
   /** A day type without a timetable has no service. */
   timetables: Partial<Record<DayType, ShuttleTimetable>>;
 }
+
+/** A stop at which a route takes passengers on. */
+export interface ShuttleCall {
+  route: ShuttleRoute;
+  stop: ShuttleStop;
+  /** The stops that follow, in calling order. */
+  laterStops: ShuttleStop[];
+  /** The running time from the route's first stop. */
+  runMinutes: number;
+}
