@@ -43,7 +43,11 @@ export default defineConfig(
         'error',
         {
           basePath: import.meta.dirname,
-          zones: [...layerZones, { target: './src', from: ['./dev', './test', './bench'] }],
+          zones: [
+            ...layerZones,
+            { target: './src', from: ['./dev', './test', './bench', './mapPage'] },
+            { target: './mapPage', from: './src', except: ['./lib', './schemas'] },
+          ],
         },
       ],
       'import/no-default-export': 'error',

@@ -24,6 +24,7 @@ export type TileAddress = z.infer<typeof tileAddressSchema>;
 export const basemapResponseSchema = z
   .object({
     maxZoom: z.int().meta({ description: 'The deepest zoom level that has tiles' }),
+    tileVersion: z.string().meta({ description: 'Changes when any tile does' }),
     tracks: z.array(z.object({ color: colorSchema, polyline: polylineSchema })),
     stations: z.array(namedLocationSchema),
   })

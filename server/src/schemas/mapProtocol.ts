@@ -11,6 +11,8 @@ const mapPathSchema = z
     style: z
       .enum(['solid', 'dashed', 'parallel'])
       .meta({ description: 'Parallel paths are drawn side by side where they share a road' }),
+    startLabel: z.string().optional().meta({ description: 'Adds a waypoint at the first point' }),
+    endLabel: z.string().optional().meta({ description: 'Adds a waypoint at the last point' }),
   })
   .meta({ id: 'MapPath' });
 export type MapPath = z.infer<typeof mapPathSchema>;
@@ -31,11 +33,9 @@ export type MapPin = z.infer<typeof mapPinSchema>;
 
 const mapVehicleSchema = z
   .object({
-    matchKey: z
-      .string()
-      .meta({
-        description: 'A marker moves to the nearest vehicle with its key in the next scene',
-      }),
+    matchKey: z.string().meta({
+      description: 'A marker moves to the nearest vehicle with its key in the next scene',
+    }),
     ...coordinatesSchema.shape,
     color: colorSchema,
     label: z.string(),

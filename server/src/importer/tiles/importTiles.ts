@@ -1,4 +1,6 @@
-// STARTER: replace this file.
+import { saveTiles } from '../../domain/map/tileRepository.ts';
 import type { ImportContext } from '../importContext.ts';
 
-export async function importTiles(_context: ImportContext): Promise<void> {}
+export async function importTiles({ database, readTiles }: ImportContext): Promise<void> {
+  await saveTiles(database, await readTiles());
+}

@@ -1,0 +1,86 @@
+import { AttributionControl, Map as MapLibreMap, setWorkerUrl, type Point } from 'maplibre-gl';
+import type { BasemapResponse } from '../src/schemas/map.ts';
+import type { MapPin, MapScene } from '../src/schemas/mapProtocol.ts';
+import { TILE_SOURCE_ID } from './basemapStyle.ts';
+import { sendEvent, subscribeToScenes } from './bridge.ts';
+import { Camera } from './camera.ts';
+import { createMapStyle } from './mapStyle.ts';
+import { SceneMarkers } from './markers.ts';
+import { PALETTES } from './palettes.ts';
+
+/** West, south, east and north: tall enough to show the whole island on a phone held upright. */
+const MAX_BOUNDS: [number, number, number, number] = [103.36, 0.4, 104.3, 2.1];
+const MAX_ZOOM = 18;
+const TAP_RADIUS_PX = 24;
+
+async function fetchBasemap(): Promise<BasemapResponse> {
+  const response = await fetch('basemap');
+  if (!response.ok) throw new Error(`GET /map/basemap returned status=${response.status}`);
+  return (await response.json()) as BasemapResponse;
+}
+
+/** Throws when WebGL is unavailable. */
+function createMap(): MapLibreMap {
+  // The content security policy blocks MapLibre's default worker, which is a blob.
+  setWorkerUrl(new URL('worker.js', location.href).href);
+  const map = new MapLibreMap({
+    container: 'map',
+    bounds: MAX_BOUNDS,
+    maxBounds: MAX_BOUNDS,
+    maxZoom: MAX_ZOOM,
+    maxPitch: 0,
+    dragRotate: false,
+    attributionControl: false,
+  });
+  map.touchZoomRotate.disableRotation();
+  return map.addControl(new AttributionControl({ compact: false }), 'bottom-left');
+}
+
+function applyPageStyle({ colorScheme, lang, insets }: MapScene): void {
+  const { documentElement } = document;
+  documentElement.lang = lang === 'zh' ? 'zh-Hans' : lang;
+  documentElement.style.setProperty('--surface', PALETTES[colorScheme].surface);
+  documentElement.style.setProperty('--text', PALETTES[colorScheme].text);
+  documentElement.style.setProperty('--bottom-inset', `${insets.bottom}px`);
+}
+
+function findPressedPinId(map: MapLibreMap, pins: MapPin[], point: Point): string | undefined {
+  const [nearest] = pins
+    .map((pin) => ({ id: pin.id, distancePx: map.project(pin).dist(point) }))
+    .filter(({ id, distancePx }) => id !== undefined && distancePx <= TAP_RADIUS_PX)
+    .sort((left, right) => left.distancePx - right.distancePx);
+  return nearest?.id;
+}
+
+async function startPage(): Promise<void> {
+  const basemap = await fetchBasemap();
+  const map = createMap();
+  const camera = new Camera(map);
+  const markers = new SceneMarkers(map);
+  let pins: MapPin[] = [];
+
+  subscribeToScenes((scene) => {
+    pins = scene.pins;
+    applyPageStyle(scene);
+    map.setStyle(createMapStyle(basemap, scene));
+    markers.showScene(scene);
+    camera.followScene(scene);
+  });
+  map.on('click', ({ point }) => {
+    const id = findPressedPinId(map, pins, point);
+    if (id !== undefined) sendEvent({ type: 'pinPressed', id });
+  });
+  map.on('moveend', () => {
+    sendEvent({ type: 'centerChanged', center: camera.getCenter() });
+  });
+  // MapLibre does not request a failed tile again by itself.
+  window.addEventListener('online', () => {
+    map.refreshTiles(TILE_SOURCE_ID);
+  });
+  sendEvent({ type: 'ready' });
+}
+
+startPage().catch((error: unknown) => {
+  console.error(error);
+  sendEvent({ type: 'failed' });
+});

@@ -1,0 +1,26 @@
+import type { StyleSpecification } from 'maplibre-gl';
+import type { BasemapResponse } from '../src/schemas/map.ts';
+import type { MapScene } from '../src/schemas/mapProtocol.ts';
+import { createBasemapStyle } from './basemapStyle.ts';
+import { createPathStyle } from './pathStyle.ts';
+import { createPinStyle } from './pinStyle.ts';
+import { createRailStyle } from './railStyle.ts';
+
+/** Returns the whole style of `scene`. MapLibre applies only what differs from the current one. */
+export function createMapStyle(basemap: BasemapResponse, scene: MapScene): StyleSpecification {
+  const parts = [
+    createBasemapStyle(basemap, scene),
+    createRailStyle(basemap, scene),
+    createPathStyle(scene),
+    createPinStyle(scene),
+  ];
+  const layers = parts.flatMap((part) => part.layers);
+  return {
+    version: 8,
+    sources: Object.fromEntries(parts.flatMap(({ sources }) => Object.entries(sources))),
+    layers: [
+      ...layers.filter(({ type }) => type !== 'symbol'),
+      ...layers.filter(({ type }) => type === 'symbol'),
+    ],
+  };
+}

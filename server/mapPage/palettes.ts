@@ -1,0 +1,60 @@
+import { namedFlavor, type Flavor } from '@protomaps/basemaps';
+import type { MapScene } from '../src/schemas/mapProtocol.ts';
+
+type ColorScheme = MapScene['colorScheme'];
+
+// The basemap is muted, so that routes and vehicles stand out.
+const LIGHT_PALETTE = {
+  land: '#F1EFF6',
+  water: '#BCD8F0',
+  greenery: '#D3E8D2',
+  grounds: '#E9E6F1',
+  building: '#D6D2E3',
+  road: '#FFFFFF',
+  roadCasing: '#DFDCEB',
+  expressway: '#FFF6DC',
+  surface: '#FFFFFF',
+  text: '#1C1730',
+  secondaryText: '#5D5873',
+};
+
+export type Palette = typeof LIGHT_PALETTE;
+
+export const PALETTES: Record<ColorScheme, Palette> = {
+  light: LIGHT_PALETTE,
+  dark: {
+    land: '#221F2E',
+    water: '#0C1626',
+    greenery: '#1C2E29',
+    grounds: '#272335',
+    building: '#332E47',
+    road: '#3B3650',
+    roadCasing: '#221F2E',
+    expressway: '#504968',
+    surface: '#121019',
+    text: '#F3F1FA',
+    secondaryText: '#B1ABC7',
+  },
+};
+
+/** The first pattern that matches the name of a Protomaps color decides its replacement. */
+const FLAVOR_COLORS: [RegExp, keyof Palette][] = [
+  [/_halo$/, 'land'],
+  [/_label/, 'secondaryText'],
+  [/_casing|^tunnel_|other$/, 'roadCasing'],
+  [/highway$/, 'expressway'],
+  [/minor|major|link|runway/, 'road'],
+  [/^(background|water)$/, 'water'],
+  [/^earth$/, 'land'],
+  [/^(park|wood|scrub|zoo)/, 'greenery'],
+  [/^(buildings|railway|boundaries)$/, 'building'],
+];
+
+export function createFlavor(colorScheme: ColorScheme): Flavor {
+  const flavor = namedFlavor(colorScheme);
+  const colors = Object.keys(flavor).map((name): [string, string] => {
+    const paletteKey = FLAVOR_COLORS.find(([pattern]) => pattern.test(name))?.[1] ?? 'grounds';
+    return [name, PALETTES[colorScheme][paletteKey]];
+  });
+  return { ...flavor, ...Object.fromEntries(colors), pois: undefined, landcover: undefined };
+}

@@ -1,0 +1,55 @@
+import type { BasemapResponse } from '../src/schemas/map.ts';
+import type { MapScene } from '../src/schemas/mapProtocol.ts';
+import type { StylePart } from './basemapStyle.ts';
+import { createLineSource, createPointSource } from './geoJson.ts';
+import { getLabelPaint, getPointLabelLayout } from './labels.ts';
+import { PALETTES } from './palettes.ts';
+
+export function createRailStyle({ tracks, stations }: BasemapResponse, scene: MapScene): StylePart {
+  const palette = PALETTES[scene.colorScheme];
+  // The network recedes behind a route, whose legs have the same colors.
+  const isDimmed = scene.paths.length > 0;
+  const opacity = isDimmed ? 0.3 : 1;
+  const labelledStations = stations.map(({ name, nameZh = name, lat, lng }) => ({
+    label: scene.lang === 'zh' ? nameZh : name,
+    lat,
+    lng,
+  }));
+  return {
+    sources: { tracks: createLineSource(tracks), stations: createPointSource(labelledStations) },
+    layers: [
+      {
+        id: 'tracks',
+        type: 'line',
+        source: 'tracks',
+        layout: { 'line-join': 'round', 'line-cap': 'round' },
+        paint: {
+          'line-color': ['get', 'color'],
+          'line-width': ['interpolate', ['linear'], ['zoom'], 9, 1.75, 15, 4],
+          'line-opacity': opacity,
+        },
+      },
+      {
+        id: 'stations',
+        type: 'circle',
+        source: 'stations',
+        paint: {
+          'circle-radius': ['interpolate', ['linear'], ['zoom'], 9, 0.8, 15, 5],
+          'circle-color': palette.text,
+          'circle-opacity': opacity,
+          'circle-stroke-color': palette.surface,
+          'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 9, 0.3, 15, 2],
+          'circle-stroke-opacity': opacity,
+        },
+      },
+      {
+        id: 'station-labels',
+        type: 'symbol',
+        source: 'stations',
+        minzoom: 11,
+        layout: { ...getPointLabelLayout(12, 0.6), 'text-padding': isDimmed ? 16 : 6 },
+        paint: getLabelPaint(isDimmed ? palette.secondaryText : palette.text, palette.land),
+      },
+    ],
+  };
+}

@@ -1,0 +1,3 @@
+import { bundleMapPage } from './bundleMapPage.ts';
+
+await bundleMapPage();
