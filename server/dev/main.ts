@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { bundleMapPage } from '../scripts/bundleMapPage.ts';
 import type { Clock } from '../src/lib/clock.ts';
 import { parseConfig, serverConfigSchema } from '../src/lib/config.ts';
 import { createLogger } from '../src/lib/logger.ts';
@@ -8,6 +9,7 @@ import { startServer } from '../src/server.ts';
 import { prepareDatabase } from './database.ts';
 import { readDevEnvironment } from './devConfig.ts';
 import { createPreviewHeaderMiddleware } from './previewHeaders.ts';
+import { createPreviewMapFrameRouter } from './previewMapFrame.ts';
 import { startSimulator } from './simulator/simulator.ts';
 
 const clockConfigSchema = z.object({
@@ -24,6 +26,7 @@ await runCommand(async () => {
   const clock = createClockFrom(parseConfig(clockConfigSchema, environment).DEV_START_TIME);
   const logger = createLogger(logLevel);
 
+  await bundleMapPage();
   await prepareDatabase({ databaseUrl, dataDirectory, clock, logger });
   const simulator = environment.LTA_ACCOUNT_KEY
     ? undefined
@@ -37,7 +40,7 @@ await runCommand(async () => {
     config: parseConfig(serverConfigSchema, { ...environment, ...simulator?.environment }),
     clock,
     logger,
-    headerMiddleware: createPreviewHeaderMiddleware(),
+    headerMiddleware: [...createPreviewHeaderMiddleware(), createPreviewMapFrameRouter()],
     notices,
   });
   closeOnSignal(async () => {
