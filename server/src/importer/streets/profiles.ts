@@ -28,9 +28,9 @@ const WALKABLE_HIGHWAYS = new Set([
 /** Moving speeds at Saturday noon by `highway` value. Waiting at junctions is added per trip. */
 const SPEEDS_KMH = new Map(
   Object.entries({
-    motorway: 72,
+    motorway: 70,
     motorway_link: 45,
-    trunk: 48,
+    trunk: 50,
     trunk_link: 35,
     primary: 40,
     primary_link: 30,

@@ -1,10 +1,11 @@
+import { encodePolyline } from '../../lib/polyline.ts';
 import type { Coordinates } from '../../schemas/common.ts';
 import { buildStreetGraph } from './buildStreetGraph.ts';
 import { getRoad, getSpanMeters, listPathPoints } from './edgeGeometry.ts';
 import { EdgeSnapper } from './edgeSnapper.ts';
 import { computeLandmarkCosts, getLandmarkBound, type LandmarkCosts } from './landmarks.ts';
 import { PathFinder } from './pathFinder.ts';
-import { encodePolyline, toPoint } from './plane.ts';
+import { toCoordinates, toPoint } from './plane.ts';
 import type { Road, StreetGraph, Way } from './streetGraph.ts';
 
 export type DriveGraph = StreetGraph & LandmarkCosts;
@@ -47,6 +48,7 @@ export class DriveNetwork {
       road: getRoad(this.graph, span.edge),
       distanceMeters: getSpanMeters(this.graph, span),
     }));
-    return { sections, polyline: encodePolyline(listPathPoints(this.graph, path.spans)) };
+    const points = listPathPoints(this.graph, path.spans).map(toCoordinates);
+    return { sections, polyline: encodePolyline(points) };
   }
 }

@@ -1,8 +1,12 @@
+import { getSpanMeters } from './edgeGeometry.ts';
 import { NodeSearch, type Heuristic, type NodeCost } from './nodeSearch.ts';
 import type { EdgePosition, EdgeSpan, StreetGraph } from './streetGraph.ts';
 import { getArc, getEdge, isForwardArc } from './topology.ts';
 
 const END_FRACTIONS = [0, 1];
+
+/** Without it, a rounding error could commit a position at a junction to one one-way road. */
+const SAME_POSITION_TOLERANCE_METERS = 0.01;
 
 export interface Path {
   cost: number;
@@ -97,8 +101,9 @@ export class PathFinder {
     return from.edge === to.edge ? this.getSpanCost(toDirectSpan(from, to)) : Infinity;
   }
 
-  private getSpanCost({ edge, fromFraction, toFraction }: EdgeSpan): number {
-    if (fromFraction === toFraction) return 0;
+  private getSpanCost(span: EdgeSpan): number {
+    if (getSpanMeters(this.graph, span) < SAME_POSITION_TOLERANCE_METERS) return 0;
+    const { edge, fromFraction, toFraction } = span;
     const arcCost = this.graph.arcCosts[getArc(edge, fromFraction < toFraction)]!;
     return Math.abs(toFraction - fromFraction) * arcCost;
   }

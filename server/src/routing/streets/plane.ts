@@ -1,4 +1,3 @@
-import polyline from '@mapbox/polyline';
 import type { Coordinates } from '../../schemas/common.ts';
 
 /** Meters east and north of the island's center. So near the equator, the error is under 0.1%. */
@@ -32,8 +31,4 @@ export function projectOntoSegment(point: Point, from: Point, to: Point): number
   const deltaY = to.y - from.y;
   const dotProduct = (point.x - from.x) * deltaX + (point.y - from.y) * deltaY;
   return dotProduct <= 0 ? 0 : Math.min(1, dotProduct / (deltaX ** 2 + deltaY ** 2));
-}
-
-export function encodePolyline(points: Point[]): string {
-  return polyline.encode(points.map(toCoordinates).map(({ lat, lng }) => [lat, lng]));
 }

@@ -1,9 +1,10 @@
 import { SpatialIndex, type Neighbor } from '../../lib/geo.ts';
+import { encodePolyline } from '../../lib/polyline.ts';
 import type { Coordinates } from '../../schemas/common.ts';
 import { getNodePoint, listPathPoints } from './edgeGeometry.ts';
 import { EdgeSnapper, type SnappedPosition } from './edgeSnapper.ts';
 import { PathFinder } from './pathFinder.ts';
-import { encodePolyline, getStraightMeters, toPoint } from './plane.ts';
+import { getStraightMeters, toCoordinates, toPoint } from './plane.ts';
 import type { StreetGraph } from './streetGraph.ts';
 
 interface WalkTarget<Item> extends Coordinates {
@@ -72,7 +73,7 @@ export class WalkNetwork {
     if (!path) return undefined;
     const distanceMeters = Math.round(start.snapMeters + path.cost + end.snapMeters);
     if (distanceMeters > maxMeters) return undefined;
-    const points = [toPoint(from), ...listPathPoints(this.graph, path.spans), toPoint(to)];
-    return { distanceMeters, polyline: encodePolyline(points) };
+    const points = listPathPoints(this.graph, path.spans).map(toCoordinates);
+    return { distanceMeters, polyline: encodePolyline([from, ...points, to]) };
   }
 }
