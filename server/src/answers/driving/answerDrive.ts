@@ -1,7 +1,86 @@
-// STARTER: replace this file.
+import { getDistanceMeters, isInServiceArea } from '../../lib/geo.ts';
+import { isInSingapore } from '../../lib/singaporeBorder.ts';
+import { getCalendarDate } from '../../lib/singaporeTime.ts';
+import { isUserLocation } from '../../lib/userLocation.ts';
+import type { NamedLocation } from '../../schemas/common.ts';
+import type { Drive } from '../../schemas/driving.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
+import { requestDestination } from '../destinationRequest.ts';
+import { formatDistance } from '../formatDistance.ts';
+import { formatDuration } from '../formatDuration.ts';
+import { requestLocation } from '../locationRequest.ts';
+import { declineOutsideSingapore } from '../outsideSingapore.ts';
+import { formatRelativeDay, formatTimeOfDay, getLocalName, joinSentences } from '../phrases.ts';
+import { DRIVING_REPLIES } from './drivingReplies.ts';
+import { buildDriveCard, describeParking } from './parking.ts';
 
-export function answerDrive(query: ParsedQuery, _context: AnswerContext): Answer {
-  return { text: query.intent, cards: [] };
+const MIN_DRIVE_METERS = 100;
+
+interface DrivePlan {
+  drive: Drive;
+  timing: 'leaveNow' | 'departAt' | 'arriveBy' | 'tooLate';
+}
+
+function findDrivePlan(
+  ends: { from: NamedLocation; to: NamedLocation },
+  { time, timeMode = 'departAt' }: ParsedQuery,
+  { services, now }: AnswerContext,
+): DrivePlan | undefined {
+  function findPlan(timing: DrivePlan['timing'], planTime: Date): DrivePlan | undefined {
+    const isArriveBy = timing === 'arriveBy';
+    const drive = services.driving.findDrive({ ...ends, time: planTime, isArriveBy });
+    return drive && { drive, timing };
+  }
+
+  if (!time) return findPlan('leaveNow', now);
+  const plan = findPlan(timeMode, new Date(time));
+  const isTooLate = plan?.timing === 'arriveBy' && new Date(plan.drive.departureTime) < now;
+  return isTooLate ? findPlan('tooLate', now) : plan;
+}
+
+function formatTimeAndDay(isoTime: string, { lang, now }: AnswerContext): string {
+  const time = new Date(isoTime);
+  const date = getCalendarDate(time);
+  if (date === getCalendarDate(now)) return formatTimeOfDay(time);
+  return DRIVING_REPLIES[lang].timeOnDay(formatTimeOfDay(time), formatRelativeDay(date, now, lang));
+}
+
+function describeDrive(
+  { drive, timing }: DrivePlan,
+  to: NamedLocation,
+  context: AnswerContext,
+): string {
+  const { lang } = context;
+  return DRIVING_REPLIES[lang][timing]({
+    origin: isUserLocation(drive.from) ? undefined : getLocalName(drive.from, lang),
+    destination: getLocalName(to, lang),
+    duration: formatDuration(drive.driveMin, lang),
+    distance: formatDistance(drive.distanceM, lang),
+    departure: formatTimeAndDay(drive.departureTime, context),
+    arrival: formatTimeAndDay(drive.arrivalTime, context),
+  });
+}
+
+export async function answerDrive(query: ParsedQuery, context: AnswerContext): Promise<Answer> {
+  const { from, to } = query;
+  const { lang } = context;
+  const replies = DRIVING_REPLIES[lang];
+  if (!to) return requestDestination(lang);
+  if (!from) return requestLocation(lang);
+  if (!isInServiceArea(from) || !isInServiceArea(to)) return declineOutsideSingapore(lang);
+  if (getDistanceMeters(from, to) < MIN_DRIVE_METERS)
+    return { text: replies.alreadyThere, cards: [] };
+
+  const plan = findDrivePlan({ from, to }, query, context);
+  if (!plan) return { text: replies.noRoute(getLocalName(to, lang)), cards: [] };
+
+  const card = await buildDriveCard(to, context, plan.drive);
+  const sentences = [
+    describeDrive(plan, to, context),
+    isInSingapore(from) !== isInSingapore(to) && replies.crossesBorder,
+    // The lots that are free now say little about a later trip.
+    isInSingapore(to) && !query.time && describeParking(card, context),
+  ];
+  return { text: joinSentences(sentences, lang), cards: [card] };
 }
