@@ -1,7 +1,28 @@
-// STARTER: replace this file.
+import { RACK_COVERAGE_RADIUS_METERS } from '../../feeds/dataMall/bicycleParking.ts';
+import { isInSingapore } from '../../lib/singaporeBorder.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
+import { formatDistance } from '../formatDistance.ts';
+import { requestLocation } from '../locationRequest.ts';
+import { declineOutsideSingapore } from '../outsideSingapore.ts';
+import { getLocalName, joinSentences } from '../phrases.ts';
+import { BIKE_REPLIES } from './bikeReplies.ts';
 
-export function answerBike(query: ParsedQuery, _context: AnswerContext): Answer {
-  return { text: query.intent, cards: [] };
+export async function answerBike(
+  { near }: ParsedQuery,
+  { services, lang }: AnswerContext,
+): Promise<Answer> {
+  if (!near) return requestLocation(lang);
+  if (!isInSingapore(near)) return declineOutsideSingapore(lang);
+  const replies = BIKE_REPLIES[lang];
+  const card = await services.bikes.findCard(near);
+  if (!card) return { text: replies.unavailable, cards: [] };
+
+  const [nearest] = card.payload.sites;
+  if (!nearest) {
+    return { text: replies.noSite(formatDistance(RACK_COVERAGE_RADIUS_METERS, lang)), cards: [] };
+  }
+  const distance = formatDistance(nearest.distanceM, lang);
+  const lead = replies.nearestSite(getLocalName(nearest, lang), distance);
+  return { text: joinSentences([lead, replies.capacity(nearest)], lang), cards: [card] };
 }
