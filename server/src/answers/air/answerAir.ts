@@ -1,5 +1,5 @@
 import { REGION_NAMES } from '../../domain/weather/regions.ts';
-import { isInServiceArea } from '../../lib/geo.ts';
+import { isInSingapore } from '../../lib/singaporeBorder.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
 import { declineOutsideSingapore } from '../outsideSingapore.ts';
@@ -13,7 +13,7 @@ export async function answerAir(
 ): Promise<Answer> {
   const { services, lang } = context;
   const replies = AIR_REPLIES[lang];
-  if (near && !isInServiceArea(near)) return declineOutsideSingapore(lang);
+  if (near && !isInSingapore(near)) return declineOutsideSingapore(lang);
   const card = await services.air.findCard(topic === 'pm25' ? 'pm25' : 'psi', near);
   if (!card) return { text: replies.unavailable, cards: [] };
 

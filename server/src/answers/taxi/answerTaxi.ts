@@ -1,5 +1,5 @@
 import { STAND_RADIUS_METERS } from '../../domain/taxi/taxiService.ts';
-import { isInServiceArea } from '../../lib/geo.ts';
+import { isInSingapore } from '../../lib/singaporeBorder.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
 import { formatDistance } from '../formatDistance.ts';
@@ -13,7 +13,7 @@ export async function answerTaxi(
   { services, lang }: AnswerContext,
 ): Promise<Answer> {
   if (!near) return requestLocation(lang);
-  if (!isInServiceArea(near)) return declineOutsideSingapore(lang);
+  if (!isInSingapore(near)) return declineOutsideSingapore(lang);
   const replies = TAXI_REPLIES[lang];
   const card = await services.taxis.getCard(near);
   const { feedStatus, stands, vacantTaxiCount, vacantTaxiRadiusM } = card.payload;

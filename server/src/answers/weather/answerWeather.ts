@@ -1,5 +1,5 @@
 import type { ForecastTarget } from '../../domain/weather/selectForecast.ts';
-import { isInServiceArea } from '../../lib/geo.ts';
+import { isInSingapore } from '../../lib/singaporeBorder.ts';
 import { addDays, getCalendarDate } from '../../lib/singaporeTime.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
@@ -30,7 +30,7 @@ function findTarget(query: ParsedQuery, now: Date): ForecastTarget | undefined {
 export async function answerWeather(query: ParsedQuery, context: AnswerContext): Promise<Answer> {
   const { services, lang, now } = context;
   const replies = WEATHER_REPLIES[lang];
-  if (query.near && !isInServiceArea(query.near)) return declineOutsideSingapore(lang);
+  if (query.near && !isInSingapore(query.near)) return declineOutsideSingapore(lang);
   const target = findTarget(query, now);
   if (!target) return { text: replies.outOfRange, cards: [] };
   const card = await services.weather.findCard(target, query.near);

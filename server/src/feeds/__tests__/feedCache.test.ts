@@ -82,6 +82,26 @@ describe('FeedCache', () => {
     expect((await readFeed({ key: 'other', quotaGroup: 'busArrival' })).status).toBe('live');
   });
 
+  it('resumes bus arrivals before the other DataMall feeds after their quota error', async () => {
+    const { clock, fetchValue, readFeed } = setUpCache();
+    const busRequest = { key: 'bus', quotaGroup: 'busArrival' };
+    fetchValue.mockRejectedValueOnce(new UpstreamError('quota', 'quota exceeded'));
+    await readFeed(busRequest);
+    clock.advance(60_000);
+
+    expect((await readFeed()).status).toBe('unavailable');
+    expect((await readFeed(busRequest)).status).toBe('live');
+  });
+
+  it('reports a value older than maxAgeMs as unavailable', async () => {
+    const { clock, fetchValue, readFeed } = setUpCache();
+    await readFeed();
+    clock.advance(60_001);
+    fetchValue.mockRejectedValue(new UpstreamError('unavailable', 'status 503'));
+
+    expect((await readFeed({ maxAgeMs: 60_000 })).status).toBe('unavailable');
+  });
+
   it('uses the value that another instance stored', async () => {
     const store = createMemoryFeedStore();
     await setUpCache(store).readFeed();

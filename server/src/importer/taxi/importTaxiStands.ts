@@ -8,7 +8,7 @@ import { parseStandName } from './standName.ts';
 
 const FILE_NAME = 'taxi-stands.json';
 
-const standSchema = positionFieldsSchema
+export const taxiStandRowSchema = positionFieldsSchema
   .extend({
     TaxiCode: z.string().trim().min(1),
     Name: z.string().trim().min(1),
@@ -24,7 +24,7 @@ const standSchema = positionFieldsSchema
   }));
 
 export async function importTaxiStands({ database, dataDirectory }: ImportContext): Promise<void> {
-  const stands = await readJsonRows(dataDirectory, FILE_NAME, standSchema);
+  const stands = await readJsonRows(dataDirectory, FILE_NAME, taxiStandRowSchema);
   assertUniqueRows(FILE_NAME, stands, ({ code }) => code);
   await saveTaxiStands(database, stands);
 }
