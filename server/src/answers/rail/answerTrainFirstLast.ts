@@ -83,15 +83,19 @@ function describeLastTrains(
   );
   const shortTrain = directions
     .flatMap(({ laterTrains }) => laterTrains)
-    .find(({ minute }) => minute === latestMinute);
+    .sort((a, b) => b.minute - a.minute)
+    .find(({ minute }) => !hasLeft(minute));
   const shortTrainSentence =
     shortTrain &&
     replies.shortTrain(
-      formatMinute(request, latestMinute),
+      formatMinute(request, shortTrain.minute),
       getLocalName(getStation(shortTrain.terminusCode), lang),
     );
   return joinSentences(
-    [replies.lastTrains(name, day, joinClauses(departures, lang)), shortTrainSentence],
+    [
+      replies.lastTrains(name, day, joinClauses(departures, lang), departures.length),
+      shortTrainSentence,
+    ],
     lang,
   );
 }
@@ -112,7 +116,7 @@ function describeTimes(
     const departures = directions.map(({ heading, firstMinute }) =>
       replies.departure(formatMinute(request, firstMinute), formatHeading(heading, lang), false),
     );
-    return replies.firstTrains(name, day, joinClauses(departures, lang));
+    return replies.firstTrains(name, day, joinClauses(departures, lang), departures.length);
   }
   const firstTime = formatMinute(request, getEarliestMinute(directions));
   return replies.trainHours(

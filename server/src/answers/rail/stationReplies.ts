@@ -8,12 +8,12 @@ const en = {
   tonight: 'tonight',
   departure: (time: string, heading: string, hasLeft: boolean) =>
     `${time} ${heading}${hasLeft ? ' (already left)' : ''}`,
-  firstTrains: (station: string, day: string, departures: string) =>
-    `First trains from ${station} ${day}: ${departures}.`,
-  lastTrains: (station: string, day: string, departures: string) =>
-    `Last trains from ${station} ${day}: ${departures}.`,
+  firstTrains: (station: string, day: string, departures: string, directionCount: number) =>
+    `First ${directionCount === 1 ? 'train' : 'trains'} from ${station} ${day}: ${departures}.`,
+  lastTrains: (station: string, day: string, departures: string, directionCount: number) =>
+    `Last ${directionCount === 1 ? 'train' : 'trains'} from ${station} ${day}: ${departures}.`,
   shortTrain: (time: string, terminus: string) =>
-    `Later trains end early; the very last is at ${time}, to ${terminus} only.`,
+    `Later trains end early; the last of them is at ${time}, to ${terminus} only.`,
   trainHours: (station: string, day: string, firstTime: string, lastTime: string) =>
     `Trains leave ${station} from ${firstTime} to ${lastTime} ${day}. Check your direction, as some finish earlier.`,
   lastTrainGone: (station: string, time: string) =>
@@ -38,7 +38,7 @@ const en = {
     `I have no crowd forecast for ${station} at that time. LTA only forecasts the current day.`,
 
   takeExit: (station: string, exit: string, destination: string) =>
-    `At ${station}, take Exit ${exit} for ${destination}.`,
+    `At ${station}, take ${exit.includes(' ') ? `the ${exit} exit` : `Exit ${exit}`} for ${destination}.`,
   closerStation: (destination: string, station: string) =>
     `The nearest station to ${destination} is ${station}.`,
   landmarkUnknown: (station: string) => `I couldn't find that place near ${station}.`,

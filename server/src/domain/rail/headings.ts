@@ -7,7 +7,7 @@ function getCircleLineHeading(
   codes: readonly string[],
   codesAhead: readonly string[],
 ): Omit<TrainHeading, 'terminus'> {
-  const viaCode = codesAhead.find((code) => getStation(code).lines.length > 1);
+  const viaCode = codesAhead.find((code) => getStation(code).lines.length > 1) ?? codesAhead[0];
   // Station numbers ascend anticlockwise.
   const isAscending = codes[codes.indexOf('CC5') + 1] === 'CC6';
   return {

@@ -3,9 +3,11 @@ import type { TrainHeading } from '../../schemas/station.ts';
 import { getHeading } from './headings.ts';
 import type { Station } from './stations.ts';
 import { getDepartureSpan, type DayTimetable, type DepartureSpan } from './timetable.ts';
-import { isAllStationsTrip } from './tracks.ts';
 
-export interface ShortTrain {
+/** A service that ends this long before a direction's very last train runs only in the daytime. */
+const DAYTIME_SERVICE_GAP_MINUTES = 120;
+
+interface ShortTrain {
   minute: number;
   terminusCode: string;
 }
@@ -29,7 +31,7 @@ interface Call extends DepartureSpan {
 
 function listCalls({ tripGroups }: DayTimetable, code: string): Call[] {
   return tripGroups
-    .filter(({ codes }) => codes.includes(code) && isAllStationsTrip(codes))
+    .filter(({ codes, callsAtAllStations }) => callsAtAllStations && codes.includes(code))
     .flatMap((group) =>
       group.codes.flatMap((callCode, callIndex, codes) => {
         if (callCode !== code) return [];
@@ -48,10 +50,19 @@ function listCalls({ tripGroups }: DayTimetable, code: string): Call[] {
     );
 }
 
-/** The longest trip runs the whole line. On the Circle Line a full loop wins a tie. */
-function compareCompleteness(a: Call, b: Call): number {
-  const countLoops = ({ codes, terminusCode }: Call): number => Number(codes[0] === terminusCode);
-  return b.codes.length - a.codes.length || countLoops(b) - countLoops(a);
+/** The longest trip of the late evening runs the whole line. A full loop wins a tie. */
+function getFullTripCall(calls: [Call, ...Call[]]): Call {
+  const lateMinute =
+    Math.max(...calls.map((call) => call.lastMinute)) - DAYTIME_SERVICE_GAP_MINUTES;
+  const isLate = ({ lastMinute }: Call): boolean => lastMinute >= lateMinute;
+  const isLoop = ({ codes, terminusCode }: Call): boolean => codes[0] === terminusCode;
+  const [fullTripCall] = calls.sort(
+    (a, b) =>
+      Number(isLate(b)) - Number(isLate(a)) ||
+      b.codes.length - a.codes.length ||
+      Number(isLoop(b)) - Number(isLoop(a)),
+  );
+  return fullTripCall;
 }
 
 /** Lists the trains after `lastMinute` that are the last chance to reach their terminus. */
@@ -67,7 +78,7 @@ function listLaterTrains(calls: readonly Call[], lastMinute: number): ShortTrain
 }
 
 function buildDirection(code: string, calls: [Call, ...Call[]]): StationDirection {
-  const [{ codes, callIndex, codesAhead, terminusCode }] = calls.sort(compareCompleteness);
+  const { codes, callIndex, codesAhead, terminusCode } = getFullTripCall(calls);
   const fullCalls = calls.filter((call) => call.codesAhead.includes(terminusCode));
   const lastMinute = Math.max(...fullCalls.map((call) => call.lastMinute));
   return {

@@ -5,6 +5,7 @@ import type { ServiceCalendar } from '../calendar/serviceCalendar.ts';
 import { getLineOfCode } from './lines.ts';
 import type { ScheduleRow, TripGroupRow } from './railTables.ts';
 import { clampToSchedules, listActiveSchedules } from './schedules.ts';
+import { isAllStationsTrip } from './tracks.ts';
 
 /** Trips with the same calls and run times. A trip's time at a call is its start plus the offset. */
 export interface TripGroup {
@@ -12,6 +13,8 @@ export interface TripGroup {
   line: RailLine;
   /** The code of each call on `line`. */
   codes: string[];
+  /** False for the few depot movements that skip stations. */
+  callsAtAllStations: boolean;
   arrivalOffsets: number[];
   departureOffsets: number[];
   /** Ascending, in seconds after the midnight that starts the service day. */
@@ -48,6 +51,7 @@ function toTripGroup(row: TripGroupRow): TripGroup {
     scheduleId: row.schedule_id,
     line: getLineOfCode(row.station_codes[0]),
     codes: row.station_codes,
+    callsAtAllStations: isAllStationsTrip(row.station_codes),
     arrivalOffsets: row.arrival_offsets,
     departureOffsets: row.departure_offsets,
     startSeconds: row.start_seconds,

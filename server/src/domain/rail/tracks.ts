@@ -43,7 +43,6 @@ const TRACK_HOPS = new Set(
   TRACKS.flatMap(({ codes }) => [...listHopKeys(codes), ...listHopKeys(codes.toReversed())]),
 );
 
-/** False for a trip that skips stations, which is a depot movement rather than a service. */
 export function isAllStationsTrip(codes: readonly string[]): boolean {
   return listHopKeys(codes).every((key) => TRACK_HOPS.has(key));
 }
