@@ -1,10 +1,54 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/ui';
+import { StationCodeBadge } from '../components/transit';
+import { Row, Screen } from '../components/ui';
+import { DirectionsButton } from '../features/answers/DirectionsButton';
+import { RefreshBanner } from '../features/answers/RefreshBanner';
+import { ShowOnMapButton } from '../features/answers/ShowOnMapButton';
+import { SourceNote } from '../features/answers/SourceNote';
+import { StationSections } from '../features/rail/StationSections';
+import { useLocalName } from '../hooks/useLocalName';
+import { useRefreshedCard } from '../hooks/useRefreshedCard';
+import type { MapPoint } from '../lib/mapFocus';
 import type { StackScreenProps } from '../lib/routes';
 
-export function StationScreen({ navigation }: StackScreenProps<'Station'>): ReactElement {
+const REFRESH_INTERVAL_MS = 60_000;
+
+export function StationScreen({
+  navigation,
+  route: { params },
+}: StackScreenProps<'Station'>): ReactElement {
   const { t } = useTranslation('rail');
-  return <Screen title={t('stationTitle')} onBack={navigation.goBack} />;
+  const getLocalName = useLocalName();
+  const { card, isError, refresh } = useRefreshedCard(
+    params.card,
+    params.query,
+    REFRESH_INTERVAL_MS,
+  );
+  const station = card.payload;
+  const title = getLocalName(station);
+  const exitPoints = station.exits.flatMap(({ name, coordinates, landmarks }): MapPoint[] =>
+    coordinates ? [{ ...coordinates, name: t('exit', { name }), detail: landmarks[0] }] : [],
+  );
+  const points =
+    exitPoints.length > 0 ? exitPoints : [{ name: title, lat: station.lat, lng: station.lng }];
+
+  return (
+    <Screen
+      title={title}
+      subtitle={title === station.name ? station.nameZh : station.name}
+      actions={<DirectionsButton to={station} />}
+      footer={<ShowOnMapButton focus={{ kind: 'points', points }} />}
+      onBack={navigation.goBack}
+      onRefresh={refresh}
+    >
+      <RefreshBanner isError={isError} onRetry={() => void refresh()} />
+      <Row>
+        <StationCodeBadge codes={station.platforms.map(({ code }) => code)} />
+      </Row>
+      <SourceNote card={card} />
+      <StationSections station={station} />
+    </Screen>
+  );
 }
