@@ -1,10 +1,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/ui';
+import { Card } from '../components/ui';
+import { InfoScreen } from '../features/answers/InfoScreen';
+import { AirSummary } from '../features/weather/AirSummary';
+import { RegionGrid } from '../features/weather/RegionGrid';
+import { useLocalName } from '../hooks/useLocalName';
+import { useRefreshedCard } from '../hooks/useRefreshedCard';
 import type { StackScreenProps } from '../lib/routes';
 
-export function AirScreen({ navigation }: StackScreenProps<'Air'>): ReactElement {
+export function AirScreen({ route: { params } }: StackScreenProps<'Air'>): ReactElement {
   const { t } = useTranslation('weather');
-  return <Screen title={t('airTitle')} onBack={navigation.goBack} />;
+  const getLocalName = useLocalName();
+  const cardState = useRefreshedCard(params.card, params.query);
+  const { near, primary, secondary } = cardState.card.payload;
+  const indexes = secondary ? [primary, secondary] : [primary];
+
+  return (
+    <InfoScreen
+      title={t('airTitle')}
+      subtitle={near ? getLocalName(near) : t('highestReading')}
+      cardState={cardState}
+      footnote={t('airSource')}
+    >
+      {indexes.map((index) => (
+        <Card key={index.measure}>
+          <AirSummary index={index} />
+          <RegionGrid index={index} />
+        </Card>
+      ))}
+    </InfoScreen>
+  );
 }

@@ -1,10 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/ui';
+import { InfoScreen } from '../features/answers/InfoScreen';
+import { ShowSitesOnMapButton, SiteList } from '../features/answers/NearbySites';
+import { useBikeSites } from '../features/bike/useBikeSites';
+import { useLocalName } from '../hooks/useLocalName';
+import { useRefreshedCard } from '../hooks/useRefreshedCard';
 import type { StackScreenProps } from '../lib/routes';
 
-export function BikeScreen({ navigation }: StackScreenProps<'Bike'>): ReactElement {
+export function BikeScreen({ route: { params } }: StackScreenProps<'Bike'>): ReactElement {
   const { t } = useTranslation('bike');
-  return <Screen title={t('title')} onBack={navigation.goBack} />;
+  const getLocalName = useLocalName();
+  const cardState = useRefreshedCard(params.card, params.query);
+  const { payload } = cardState.card;
+  const sites = useBikeSites(payload.sites);
+
+  return (
+    <InfoScreen
+      title={t('title')}
+      subtitle={getLocalName(payload.near)}
+      cardState={cardState}
+      footnote={t('source')}
+      footer={<ShowSitesOnMapButton sites={sites} />}
+    >
+      <SiteList sites={sites} origin={payload.near} />
+    </InfoScreen>
+  );
 }

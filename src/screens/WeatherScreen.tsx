@@ -1,10 +1,36 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/ui';
+import { Card } from '../components/ui';
+import { InfoScreen } from '../features/answers/InfoScreen';
+import { ForecastSection } from '../features/weather/ForecastSection';
+import { ForecastSummary } from '../features/weather/ForecastSummary';
+import { useWeatherPlace } from '../features/weather/useWeatherPlace';
+import { useRefreshedCard } from '../hooks/useRefreshedCard';
+import { joinDetails } from '../lib/format';
 import type { StackScreenProps } from '../lib/routes';
 
-export function WeatherScreen({ navigation }: StackScreenProps<'Weather'>): ReactElement {
+export function WeatherScreen({ route: { params } }: StackScreenProps<'Weather'>): ReactElement {
   const { t } = useTranslation('weather');
-  return <Screen title={t('weatherTitle')} onBack={navigation.goBack} />;
+  const cardState = useRefreshedCard(params.card, params.query);
+  const { placeName, areaNote } = useWeatherPlace(cardState.card);
+  const { selected, forecasts } = cardState.card.payload;
+
+  return (
+    <InfoScreen
+      title={t('weatherTitle')}
+      subtitle={joinDetails(placeName, areaNote)}
+      cardState={cardState}
+      footnote={t('weatherSource')}
+    >
+      <Card>
+        <ForecastSummary forecast={selected} topic={params.query?.topic} />
+      </Card>
+      {selected.horizon !== 'twoHour' && (
+        <ForecastSection horizon="twoHour" forecasts={forecasts} />
+      )}
+      <ForecastSection horizon="twentyFourHour" forecasts={forecasts} />
+      <ForecastSection horizon="fourDay" forecasts={forecasts} />
+    </InfoScreen>
+  );
 }
