@@ -1,40 +1,42 @@
-// STARTER: replace this file.
+import type { Interpretation } from '../domain/language/interpretation.ts';
 import type { Services } from '../domain/services.ts';
 import { isInServiceArea } from '../lib/geo.ts';
 import type { AskRequest, AskResponse } from '../schemas/ask.ts';
+import type { Answer, AnswerContext } from './answer.ts';
 import { answerQuery } from './answerQuery.ts';
+import { offerPlaces, offerStops, offerToSavePlace } from './conversation/clarifications.ts';
+
+function answerInterpretation(
+  interpretation: Interpretation,
+  context: AnswerContext,
+): Answer | Promise<Answer> {
+  switch (interpretation.kind) {
+    case 'resolved':
+      return answerQuery(interpretation.query, context);
+    case 'ambiguousStop':
+      return offerStops(interpretation.stops, interpretation.query, context);
+    case 'ambiguousPlace':
+      return offerPlaces(interpretation.choices, context);
+    case 'unknownName':
+      return offerToSavePlace(interpretation.name, context);
+  }
+}
 
 export async function answerQuestion(
   request: AskRequest,
   services: Services,
 ): Promise<AskResponse> {
-  const { lang } = request;
+  const { text, lang, savedPlaces, previousQuery, selectedQuery } = request;
   const location =
     request.location && isInServiceArea(request.location) ? request.location : undefined;
-  const context = { services, lang, now: services.clock.now(), location };
-  if (request.selectedQuery)
-    return {
-      ...(await answerQuery(request.selectedQuery, context)),
-      lang,
-      query: request.selectedQuery,
-    };
-  const [serviceNo = '', ...words] = request.text.toLowerCase().split(' ');
-  const options = services.busNetwork
-    .listPatterns(serviceNo)
-    .flatMap(({ calls }) => calls)
-    .filter(({ stop }) => stop.name.toLowerCase().includes(words[0] ?? ''))
-    .slice(0, 5)
-    .map(({ stop }) => ({
-      label: stop.name,
-      detail: `${stop.roadName} · ${stop.code}`,
-      query: { intent: 'busArrival' as const, serviceNo, stopCode: stop.code },
-    }));
-  if (!options[0]) return { text: '?', lang, cards: [], query: { intent: 'outOfScope' } };
-  return {
-    text: 'Which stop?',
+  const interpretation: Interpretation = selectedQuery
+    ? { kind: 'resolved', query: selectedQuery }
+    : services.interpreter.interpret(text, { location, savedPlaces, previousQuery });
+  const answer = await answerInterpretation(interpretation, {
+    services,
     lang,
-    cards: [],
-    query: options[0].query,
-    clarification: { kind: 'picker', options },
-  };
+    now: services.clock.now(),
+    location,
+  });
+  return { ...answer, lang, query: interpretation.query };
 }

@@ -51,6 +51,7 @@ export const parsedQuerySchema = z
     near: namedLocationSchema.optional(),
     station: z.object({ code: z.string().max(8), name: nameSchema }).optional(),
     line: railLineSchema.optional(),
+    avoidLine: railLineSchema.optional(),
     checkpoint: checkpointIdSchema.optional(),
     campus: campusIdSchema.optional(),
     shuttleStopId: nameSchema.optional(),

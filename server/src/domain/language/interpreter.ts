@@ -1,6 +1,101 @@
-// STARTER: replace this file.
-export type Interpreter = object;
+import type { Clock } from '../../lib/clock.ts';
+import { getCalendarDate } from '../../lib/singaporeTime.ts';
+import { fillSlots } from '../../nlu/fillSlots.ts';
+import type { Gazetteer } from '../../nlu/gazetteer/gazetteer.ts';
+import { buildLexicon } from '../../nlu/matching/lexicon.ts';
+import { PhraseIndex } from '../../nlu/matching/phraseIndex.ts';
+import { parseQuestion, type Question } from '../../nlu/parseQuestion.ts';
+import { checkpointIdSchema } from '../../schemas/common.ts';
+import type { ParsedQuery } from '../../schemas/query.ts';
+import type { BusNetwork } from '../bus/busNetwork.ts';
+import { DISH_PHRASES, SHOP_PHRASES } from '../places/searchVocabulary.ts';
+import { getBaseQuery } from './followUp.ts';
+import { SUBJECTS, type Interpretation, type UserContext } from './interpretation.ts';
+import { resolveArea } from './resolveArea.ts';
+import { resolveCampus } from './resolveCampus.ts';
+import { resolveLineStation, resolveStation } from './resolveStation.ts';
+import { resolveStop, type StopContext } from './resolveStop.ts';
+import { resolveTrip } from './resolveTrip.ts';
+import { StopFinder } from './stopFinder.ts';
 
-export function createInterpreter(_dependencies: object): Interpreter {
-  return {};
+interface InterpreterDependencies {
+  gazetteer: Gazetteer;
+  busNetwork: BusNetwork;
+  clock: Clock;
+}
+
+export interface Interpreter {
+  parse: (text: string) => Question;
+  interpret: (
+    text: string,
+    context: UserContext & { previousQuery?: ParsedQuery },
+  ) => Interpretation;
+}
+
+/** "Tuas jam?" names the checkpoint by its town. A question that names both asks about both. */
+function resolveCheckpoint(query: ParsedQuery, { spans }: Question): ParsedQuery {
+  const checkpoints = checkpointIdSchema.options.filter((id) =>
+    spans.some(
+      ({ slots, places }) =>
+        slots?.checkpoint === id || places?.[0]?.entry.name.toLowerCase().startsWith(id),
+    ),
+  );
+  if (checkpoints.length === 0) return query;
+  return { ...query, checkpoint: checkpoints.length === 1 ? checkpoints[0] : undefined };
+}
+
+function resolveSubject(
+  query: ParsedQuery,
+  question: Question,
+  context: StopContext,
+): Interpretation {
+  switch (SUBJECTS[query.intent]) {
+    case 'stop':
+      return resolveStop(query, question, context);
+    case 'trip':
+      return resolveTrip(query, question, context);
+    case 'area':
+      return resolveArea(query, question, context);
+    case 'station':
+      return { kind: 'resolved', query: resolveStation(query, question, context) };
+    case 'line':
+      return { kind: 'resolved', query: resolveLineStation(query, question) };
+    case 'campus':
+      return { kind: 'resolved', query: resolveCampus(query, question) };
+    case 'checkpoint':
+      return { kind: 'resolved', query: resolveCheckpoint(query, question) };
+    case undefined:
+      return { kind: 'resolved', query };
+  }
+}
+
+function applySlots(baseQuery: ParsedQuery, question: Question, now: Date): ParsedQuery {
+  const slots = fillSlots(baseQuery.intent, question);
+  if (!slots.time) return { ...baseQuery, ...slots };
+  // Except in a forecast, "today" with no clock time means now.
+  const isNow =
+    !slots.timeMode &&
+    baseQuery.intent !== 'weather' &&
+    slots.time.startsWith(getCalendarDate(now));
+  return { ...baseQuery, ...slots, time: isNow ? undefined : slots.time, timeMode: slots.timeMode };
+}
+
+export function createInterpreter({
+  gazetteer,
+  busNetwork,
+  clock,
+}: InterpreterDependencies): Interpreter {
+  const phraseIndex = new PhraseIndex(buildLexicon([...DISH_PHRASES, ...SHOP_PHRASES]), gazetteer);
+  const stopFinder = new StopFinder(busNetwork);
+  const parse = (text: string): Question =>
+    parseQuestion(text, { gazetteer, phraseIndex }, clock.now());
+  return {
+    parse,
+    interpret(text, { previousQuery, location, savedPlaces }) {
+      const question = parse(text);
+      const context = { location, savedPlaces, busNetwork, stopFinder };
+      const baseQuery = getBaseQuery(question, previousQuery, context);
+      return resolveSubject(applySlots(baseQuery, question, clock.now()), question, context);
+    },
+  };
 }

@@ -3,7 +3,7 @@ import { ABBREVIATIONS } from '../vocabulary/abbreviations.ts';
 import { mergeNumberWords } from './numbers.ts';
 import { isChinese, type Token } from './token.ts';
 
-const toSimplified = Converter({ from: 'tw', to: 'cn' }) as (text: string) => string;
+export const toSimplified = Converter({ from: 'tw', to: 'cn' }) as (text: string) => string;
 
 const CANONICAL_SPELLINGS = new Map(
   Object.entries(ABBREVIATIONS).flatMap(([canonical, words]) =>
@@ -18,6 +18,7 @@ const TOKEN_PATTERNS = {
   number: /\d+/,
   word: /[a-z]+/,
   characterOrSymbol: /[\p{Script=Han}$@&>→👍🙏👋🖕]/u,
+  punctuation: /[,.;!?。、\n]/,
 };
 const TOKEN_PATTERN = new RegExp(
   Object.values(TOKEN_PATTERNS)
@@ -35,13 +36,19 @@ function foldCharacters(text: string): string {
   return isChinese(folded) ? toSimplified(folded) : folded;
 }
 
-export function createToken(typedText: string): Token {
-  return { text: CANONICAL_SPELLINGS.get(typedText) ?? typedText, typedText };
+export function createToken(typedText: string, startsClause = false): Token {
+  return { text: CANONICAL_SPELLINGS.get(typedText) ?? typedText, typedText, startsClause };
 }
 
 export function tokenize(text: string): Token[] {
-  const words = foldCharacters(text).match(TOKEN_PATTERN) ?? [];
-  return mergeNumberWords(words.map(createToken));
+  const tokens: Token[] = [];
+  let followsPunctuation = false;
+  for (const word of foldCharacters(text).match(TOKEN_PATTERN) ?? []) {
+    const isPunctuation = TOKEN_PATTERNS.punctuation.test(word.charAt(0));
+    if (!isPunctuation) tokens.push(createToken(word, followsPunctuation));
+    followsPunctuation = isPunctuation;
+  }
+  return mergeNumberWords(tokens);
 }
 
 /**

@@ -4,7 +4,7 @@ import {
   WEEKDAY_PREFIXES,
   ZERO_LETTERS,
 } from '../vocabulary/numberWords.ts';
-import { isChinese, type Token } from './token.ts';
+import { isChinese, joinTokens, type Token } from './token.ts';
 
 const VALUES = new Map(Object.entries(NUMBER_WORDS));
 
@@ -56,26 +56,27 @@ function formatDigits(values: number[]): string {
 /** Replaces each spoken number with one token: "nine sixty three" and 九百六十三 become 963. */
 export function mergeNumberWords(tokens: Token[]): Token[] {
   const merged: Token[] = [];
-  let words: string[] = [];
+  let numberTokens: Token[] = [];
   let values: number[] = [];
 
   function endNumber(): void {
-    if (words.length === 0) return;
-    const isChineseNumber = words.some(isChinese);
-    const text = formatDigits(isChineseNumber ? multiplyTens(values) : values);
-    merged.push({ text, typedText: words.join(isChineseNumber ? '' : ' ') });
-    words = [];
+    if (numberTokens.length === 0) return;
+    const token = joinTokens(numberTokens);
+    const text = formatDigits(isChinese(token.text) ? multiplyTens(values) : values);
+    merged.push({ ...token, text });
+    numberTokens = [];
     values = [];
   }
 
   for (const [index, token] of tokens.entries()) {
+    if (token.startsClause) endNumber();
     const addedValues = findValues(token.text, tokens[index + 1]?.text ?? '', values);
     if (!addedValues) {
       endNumber();
       merged.push(token);
       continue;
     }
-    words.push(token.typedText);
+    numberTokens.push(token);
     values.push(...addedValues);
     if (WEEKDAY_PREFIXES.has(tokens[index - 1]?.text ?? '')) endNumber();
   }

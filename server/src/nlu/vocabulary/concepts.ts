@@ -19,13 +19,13 @@ export const CONCEPT_TERMS = {
 type ValueConcept =
   | 'railLine' | 'checkpointName' | 'campusName' | 'campusRoute' | 'properName'
   | 'first' | 'last' | 'opens' | 'closes' | 'preference' | 'berth' | 'lift' | 'stepFree'
-  | 'weather' | 'climateWord' | 'air' | 'airWord' | 'category' | 'searchTerm' | 'time';
+  | 'weather' | 'climateWord' | 'air' | 'airWord' | 'category' | 'searchTerm' | 'day' | 'dayPart';
 
 /** The concepts that the parser assigns to spans. */
 // prettier-ignore
 type EntityConcept =
   | 'place' | 'commonWordPlace' | 'placeholder' | 'stopCode' | 'number' | 'service'
-  | 'markedService' | 'exitName' | 'unknown' | 'unknownName' | 'negated';
+  | 'markedService' | 'exitName' | 'unknown' | 'unknownName' | 'clock';
 
 export type Concept = keyof typeof CONCEPT_TERMS | ValueConcept | EntityConcept;
 

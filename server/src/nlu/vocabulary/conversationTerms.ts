@@ -9,7 +9,7 @@ export const CONVERSATION_TERMS = {
     想, 要, 想要, 需要, 推荐, 介绍, 买, 卖`,
   greeting: `hi, hii, hiii, hai, hello, helo, hallo, halo, hullo, harlow, harlo, hey, heya, hiya, yo,
     oi, oei, sup, wassup, whats up, howdy, greetings, hi there, hello there, hey there, gm,
-    good morning, good afternoon, good evening, good day, gd morning, morning, afternoon, evening,
+    good morning, good afternoon, good evening, good day, gd morning,
     how are you, how r u, how are u, how you doing, hows it going, hows your day, nice to meet you,
     anyone there, anybody there, anybody home, anyone home, you there, u there, are you there, ni hao,
     selamat pagi, apa khabar, zao an, jiak ba buay, knock knock, testing, 你好, 您好, 你们好, 大家好,
@@ -22,7 +22,7 @@ export const CONVERSATION_TERMS = {
     👍, 🙏, 谢, 谢谢, 多谢, 感谢, 感恩, 感激, 谢了, 辛苦, 辛苦了, 麻烦你了, 有心, 帮了大忙, 帮大忙,
     很有用, 很有帮助, 太好了, 太棒了, 真棒, 好棒, 厉害`,
   /** Praise or a goodbye, which gets the reply for thanks when it stands alone. */
-  closing: `ok, okay, okie, k, kk, noted, got it, alright, great, nice, perfect, awesome, cool,
+  closing: `ok, okay, okie, k, noted, got it, alright, great, nice, perfect, awesome, cool,
     excellent, brilliant, wonderful, amazing, shiok, steady, swee, solid, power, bye, goodbye, byebye,
     see you, see ya, good night, 好的, 好吧, 明白, 了解, 知道了, 收到, 不错, 赞, 棒, 再见, 拜拜, 晚安`,
   help: `what can you do, what can u do, what you can do, what u can do, wat can u do, you can do what,

@@ -26,6 +26,7 @@ export const GRAMMAR_TERMS = {
   nearMe: `near me, around me, close to me, near to me, next to me, closest to me, nearest to me,
     我附近, 我的附近, 这附近, 我周围, 离我`,
   there: `there, that place, that station, that stop, 那里, 那边, 那儿, 那附近`,
+  article: `the, a, my, our, 这个, 那个, 我的`,
   self: `i, im, i am, am, we, we are, were, now, currently, still, standing, 我, 我们, 人, 现在,
     目前, 还, 正`,
   /** A place that follows one of these is where the user has to be. */
@@ -44,6 +45,8 @@ export const GRAMMAR_TERMS = {
   before: `before`,
   after: `after`,
   block: `block, 大牌, 座, 栋`,
+  /** Follows the number or letter that it labels: 123座, B出口. */
+  labelSuffix: `座, 栋, 出口, 出入口, 入口`,
   /** Names that only the user can locate. */
   personalName: `home, house, my place, office, work, workplace, company, school, gym, church, hostel,
     dorm, hotel, camp, 家, 家里, 我家, 住家, 公司, 办公室, 学校, 宿舍, 酒店, 上班, 做工, 工作的地方`,
@@ -51,6 +54,7 @@ export const GRAMMAR_TERMS = {
   unit: `minute, minutes, min, mins, hour, hours, hr, hrs, day, days, week, weeks, month, months,
     year, years, yr, yrs, dollar, dollars, bucks, cent, cents, sgd, km, metres, meters, kg, pax,
     people, ppl, persons, adults, kids, room, rooms, rm, degrees, percent, times, star, of us,
+    buses, stops,
     分, 分钟, 小时, 钟头, 个, 天, 年, 岁, 块, 元, 毛, 位, 辆, 次, 度, 房, 公里, 米, 条, 间, 张, 只, 趟,
     万, 千, 楼, 件, 杯, 碗, 遍, 种, 首, 篇, 封`,
   /** A number after one of these is not a bus service. */

@@ -9,7 +9,9 @@ export const TIME_TERMS = {
   fromNow: `in, later, from now, 后, 之后, 以后`,
   /** Makes a bare number a clock time. */
   clockPrefix: `at, by, before, after, around, about, until, till, leave, leaving`,
-  deadline: `by, before, latest, latest by, no later than, 前, 之前, 以前`,
+  deadline: `by, before, latest, latest by, no later than`,
+  deadlineSuffix: `前, 之前, 以前`,
+  leaveVerb: `leave, leaving, depart, departing, start, starting, set off`,
   month: `jan, january, feb, february, mar, march, apr, april, of may, jun, june, jul, july, aug,
     august, sep, sept, september, oct, october, nov, november, dec, december`,
   monthSuffix: `月`,

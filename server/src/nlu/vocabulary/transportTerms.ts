@@ -34,7 +34,7 @@ export const TRANSPORT_TERMS = {
     opening hours, running hours, first and last, first last, first n last, first or last,
     start and end, 首末班, 首末班车, 首尾班车, 头尾班车, 首末车, 运营时间, 营运时间, 服务时间, 运行时间,
     首班车和末班车, 首班和末班, 头班车和尾班车`,
-  howToGo: `how to go, how go, how to get to, how to get from, how to get there, how to get home,
+  howToGo: `how to go, how go, how to get to, how to get there, how to get home,
     how to reach, how to travel, how to take, how do i get, how do i go, how do i reach, how can i get,
     how can i go, how can i reach, how do we get, how do we go, how should i go, how should we go,
     how do you get, how i go, how would i get, hw to go, go how, directions, direction, route, routes,

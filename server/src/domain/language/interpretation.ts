@@ -1,0 +1,49 @@
+import type { GazetteerEntry } from '../../nlu/gazetteer/types.ts';
+import type { SavedPlaceReference } from '../../schemas/ask.ts';
+import type { Coordinates } from '../../schemas/common.ts';
+import type { Intent, ParsedQuery } from '../../schemas/query.ts';
+import type { BusStop } from '../bus/types.ts';
+
+export const MAX_CHOICE_COUNT = 5;
+
+export interface UserContext {
+  location?: Coordinates;
+  savedPlaces?: readonly SavedPlaceReference[];
+}
+
+export interface PlaceChoice {
+  entry: GazetteerEntry;
+  query: ParsedQuery;
+}
+
+/** With several readings, `query` holds the first. */
+export type Interpretation = { query: ParsedQuery } & (
+  | { kind: 'resolved' }
+  | { kind: 'ambiguousStop'; stops: BusStop[] }
+  | { kind: 'ambiguousPlace'; choices: PlaceChoice[] }
+  | { kind: 'unknownName'; name: string }
+);
+
+/** What a question must locate: a bus stop, two endpoints, a station or the center of an area. */
+export type Subject = 'stop' | 'trip' | 'station' | 'area' | 'campus' | 'checkpoint' | 'line';
+
+export const SUBJECTS: Partial<Record<Intent, Subject>> = {
+  busArrival: 'stop',
+  busFirstLast: 'stop',
+  route: 'trip',
+  fare: 'trip',
+  drive: 'trip',
+  trainFirstLast: 'station',
+  stationCrowd: 'station',
+  stationExits: 'station',
+  nearbyStops: 'area',
+  carPark: 'area',
+  weather: 'area',
+  air: 'area',
+  taxi: 'area',
+  bike: 'area',
+  places: 'area',
+  campusShuttle: 'campus',
+  checkpoint: 'checkpoint',
+  trainStatus: 'line',
+};

@@ -1,0 +1,111 @@
+import { getDistanceMeters } from '../../lib/geo.ts';
+import type { Mention } from '../../nlu/entities/mentions.ts';
+import { hasConcept } from '../../nlu/matching/span.ts';
+import type { Question } from '../../nlu/parseQuestion.ts';
+import type { Coordinates } from '../../schemas/common.ts';
+import type { ParsedQuery } from '../../schemas/query.ts';
+import type { BusNetwork } from '../bus/busNetwork.ts';
+import { isTerminating } from '../bus/headings.ts';
+import { findOppositeStop } from '../bus/oppositeStop.ts';
+import type { BusCall, BusStop } from '../bus/types.ts';
+import { MAX_CHOICE_COUNT, type Interpretation, type UserContext } from './interpretation.ts';
+import { findLocation } from './resolveLocations.ts';
+import { narrow, type StopFinder } from './stopFinder.ts';
+
+/** A bus goes to a place when it later calls this close to it. */
+const DESTINATION_METERS = 600;
+
+const QUALIFIER_CONCEPTS = ['opposite', 'interchange', 'station', 'before', 'after'] as const;
+
+export interface StopContext extends UserContext {
+  busNetwork: BusNetwork;
+  stopFinder: StopFinder;
+}
+
+function listQualifiers({ spans }: Question): string[] {
+  return [
+    ...spans.filter((span) => hasConcept(span, 'exitName')).map(({ text }) => text),
+    ...QUALIFIER_CONCEPTS.filter((concept) =>
+      spans.some((span) => hasConcept(span, concept) || span.text.endsWith(` ${concept}`)),
+    ),
+  ];
+}
+
+function goesTo({ pattern, position }: BusCall, destination: Coordinates): boolean {
+  return pattern.calls
+    .slice(position + 1)
+    .some(({ stop }) => getDistanceMeters(stop, destination) <= DESTINATION_METERS);
+}
+
+function listDescribedStops(
+  mentions: Mention[],
+  question: Question,
+  isEligible: (stop: BusStop) => boolean,
+  context: StopContext,
+): BusStop[] {
+  const { stopFinder, busNetwork } = context;
+  const [mention] = mentions;
+  const description = {
+    names: mentions.flatMap(({ parts }) => parts.filter(({ places }) => places)),
+    place: mention && (mention.matches[0]?.entry ?? findLocation(mention, context)),
+    qualifiers: listQualifiers(question),
+  };
+  const stops = stopFinder.listStops(description, isEligible);
+  const needsOtherSide =
+    description.qualifiers.includes('opposite') &&
+    !stops.some((stop) => stopFinder.hasWords(stop, 'opposite'));
+  if (!needsOtherSide) return stops;
+  // The stop across the road from a place often has an unrelated name.
+  const oppositeStops = stopFinder
+    .listStops(description, () => true)
+    .flatMap((stop) => findOppositeStop(busNetwork, stop) ?? [])
+    .filter(isEligible);
+  return oppositeStops.length > 0 ? oppositeStops : stops;
+}
+
+export function resolveStop(
+  query: ParsedQuery,
+  question: Question,
+  context: StopContext,
+): Interpretation {
+  const { busNetwork, location } = context;
+  const serviceNo = query.serviceNo && busNetwork.findServiceNo(query.serviceNo);
+  const listCalls = (stop: BusStop): readonly BusCall[] =>
+    busNetwork.listCalls(stop.code, serviceNo ?? '');
+  const isServed = (stop: BusStop): boolean => !serviceNo || listCalls(stop).length > 0;
+
+  const located = question.mentions.filter(
+    ({ kind }) => kind === 'place' || kind === 'placeholder',
+  );
+  if (question.features.has('stopCode') || (query.stopCode && located.length === 0)) {
+    return { kind: 'resolved', query };
+  }
+  if (located.length === 0) {
+    const [nearest] = location
+      ? busNetwork.stopIndex.listNearest(location, { maxCount: 1, filter: isServed })
+      : [];
+    return { kind: 'resolved', query: { ...query, stopCode: nearest?.item.code } };
+  }
+
+  const mentions = narrow(located, ({ role }) => role !== 'to' && role !== 'towards');
+  let stops = listDescribedStops(mentions, question, isServed, context);
+  // When the service does not call there, the answer says so and lists the services that do.
+  if (stops.length === 0) stops = listDescribedStops(mentions, question, () => true, context);
+
+  const direction = located.find((mention) => !mentions.includes(mention));
+  const destination = direction && findLocation(direction, context);
+  if (destination)
+    stops = narrow(stops, (stop) => listCalls(stop).some((call) => goesTo(call, destination)));
+
+  const getSortKey = (stop: BusStop): number => {
+    if (serviceNo && listCalls(stop).every(isTerminating)) return Number.MAX_SAFE_INTEGER;
+    return location ? getDistanceMeters(location, stop) : 0;
+  };
+  stops = stops
+    .toSorted((left, right) => getSortKey(left) - getSortKey(right))
+    .slice(0, MAX_CHOICE_COUNT);
+  const stopQuery = { ...query, stopCode: stops[0]?.code };
+  return stops.length > 1
+    ? { kind: 'ambiguousStop', query: stopQuery, stops }
+    : { kind: 'resolved', query: stopQuery };
+}

@@ -1,0 +1,62 @@
+import { toUserLocation } from '../../lib/userLocation.ts';
+import type { Mention } from '../../nlu/entities/mentions.ts';
+import type { Question } from '../../nlu/parseQuestion.ts';
+import type { ParsedQuery } from '../../schemas/query.ts';
+import type { Interpretation, UserContext } from './interpretation.ts';
+import { resolveLocations } from './resolveLocations.ts';
+
+/** Separates the place names of a mention: "bugis suntec" can be one place or two. */
+export function splitMention(mention: Mention): Mention[] {
+  const placeParts = mention.parts.filter(({ places }) => places);
+  if (placeParts.length < 2 || mention.matches[0]?.entry.kind === 'address') return [mention];
+  return placeParts.map((part) => ({
+    ...mention,
+    text: part.typedText,
+    parts: [part],
+    matches: part.places ?? [],
+  }));
+}
+
+function listEndpointMentions({ mentions, intent }: Question): readonly Mention[] {
+  // In "going to work from Bedok to Bugis", the two known places are the endpoints.
+  const located = mentions.filter(({ kind }) => kind === 'place' || kind === 'placeholder');
+  if (located.length >= 2) return located;
+  const isUnmarkedFare = intent === 'fare' && mentions.length === 1 && !mentions[0]?.role;
+  if (isUnmarkedFare) return mentions.flatMap(splitMention);
+  return mentions.filter(
+    (mention) => located.includes(mention) || !mention.role || mention.role !== located[0]?.role,
+  );
+}
+
+function assignEndpoints(
+  mentions: readonly Mention[],
+  isOriginAwaited: boolean,
+): [from?: Mention, to?: Mention] {
+  const origin =
+    mentions.findLast(({ role }) => role === 'from') ??
+    mentions.find(({ kind, role }) => kind === 'userLocation' && role !== 'to');
+  const others = mentions.filter((mention) => mention !== origin);
+  const destination =
+    others.findLast(({ role }) => role === 'to') ?? others.find(({ role }) => role === 'towards');
+  if (origin) return [origin, destination ?? others[0]];
+  if (destination) return [others.find((mention) => mention !== destination), destination];
+  return others.length > 1 || isOriginAwaited ? [others[0], others[1]] : [undefined, others[0]];
+}
+
+export function resolveTrip(
+  query: ParsedQuery,
+  question: Question,
+  context: UserContext,
+): Interpretation {
+  const isOriginAwaited = query.to !== undefined && query.from === undefined;
+  const [origin, destination] = assignEndpoints(listEndpointMentions(question), isOriginAwaited);
+  const from = query.from ?? (context.location && toUserLocation(context.location));
+  return resolveLocations(
+    { ...query, from },
+    [
+      ['from', origin],
+      ['to', destination],
+    ],
+    context,
+  );
+}

@@ -1,0 +1,133 @@
+import { getDistanceMeters } from '../../lib/geo.ts';
+import type { Gazetteer } from '../gazetteer/gazetteer.ts';
+import type { PlaceMatch } from '../gazetteer/types.ts';
+import { hasConcept, type Span } from '../matching/span.ts';
+import { joinTokens } from '../text/token.ts';
+import type { Concept } from '../vocabulary/concepts.ts';
+import { isBlock, listCompoundMatches, listPartMatches } from './placeMatches.ts';
+import { findRole, type Role } from './roles.ts';
+
+/** One location that a question refers to. */
+export interface Mention {
+  /** `unknownName`: a name that only the user can locate, such as "home". */
+  kind: 'place' | 'userLocation' | 'placeholder' | 'unknownName';
+  role?: Role;
+  /** As typed. */
+  text: string;
+  parts: Span[];
+  /** Best first. */
+  matches: readonly PlaceMatch[];
+}
+
+/** Adjacent names this close describe one place: "lucky plaza orchard". */
+const SAME_PLACE_METERS = 2000;
+
+// prettier-ignore
+const NAME_CONCEPTS: Concept[] = [
+  'place', 'commonWordPlace', 'personalName', 'unknown', 'number', 'category',
+];
+
+interface Run {
+  start: number;
+  parts: Span[];
+}
+
+function describesSamePlace(first: Span, second: Span): boolean {
+  if (isBlock(first) !== isBlock(second)) return true;
+  const [firstEntry, secondEntry] = [first, second].map(({ places }) => places?.[0]?.entry);
+  if (!firstEntry || !secondEntry || firstEntry.kind === secondEntry.kind) return false;
+  return getDistanceMeters(firstEntry, secondEntry) <= SAME_PLACE_METERS;
+}
+
+function continuesRun({ parts }: Run, span: Span): boolean {
+  if (!hasConcept(parts[0], ...NAME_CONCEPTS)) return false;
+  const place = parts.findLast((part) => hasConcept(part, 'place'));
+  if (place && hasConcept(span, 'place', 'commonWordPlace')) {
+    return describesSamePlace(place, span) && (!span.startsClause || isBlock(place));
+  }
+  return !span.startsClause && hasConcept(span, ...NAME_CONCEPTS, 'station', 'interchange');
+}
+
+/** Lists the runs of consecutive spans that can be one name. */
+function listRuns(spans: readonly Span[]): Run[] {
+  const runs: Run[] = [];
+  for (const [index, span] of spans.entries()) {
+    const run = runs.at(-1);
+    if (run && run.start + run.parts.length === index && continuesRun(run, span)) {
+      run.parts.push(span);
+    } else if (hasConcept(span, ...NAME_CONCEPTS, 'placeholder', 'here')) {
+      runs.push({ start: index, parts: [span] });
+    }
+  }
+  return runs;
+}
+
+/** Whether the run stands where only an endpoint can: after "go to", or before "to bedok". */
+function isEndpoint(spans: readonly Span[], { start, parts }: Run, role?: Role): boolean {
+  const isLocation = (span?: Span): boolean =>
+    hasConcept(span, 'place', 'commonWordPlace', 'placeholder', 'personalName', 'here', 'station');
+  const end = start + parts.length;
+  const isName = parts.some(
+    (part) => isLocation(part) || hasConcept(part, 'unknownName', 'number'),
+  );
+  if (isName && hasConcept(spans[end], 'to') && spans.slice(end + 1, end + 3).some(isLocation)) {
+    return true;
+  }
+  if (hasConcept(spans[start - 1], 'howToGo')) return !parts[0]?.startsClause;
+  if (role === undefined || role === 'at') return false;
+  // An ordinary word after "to" is usually a verb.
+  const beforeMarker = spans[start - 2];
+  return isName || isLocation(beforeMarker) || hasConcept(beforeMarker, 'to', 'howToGo');
+}
+
+function findMention(spans: readonly Span[], run: Run, gazetteer: Gazetteer): Mention | undefined {
+  const { start, parts } = run;
+  const hasPart = (concept: Concept): boolean => parts.some((part) => hasConcept(part, concept));
+  const role = findRole(spans, start, start + parts.length);
+  const mention = { role, text: joinTokens(parts).typedText, parts, matches: [] };
+  if (hasPart('placeholder')) return { ...mention, kind: 'placeholder' };
+  if (hasPart('here')) return { ...mention, kind: 'userLocation' };
+
+  const isRouteEnd = isEndpoint(spans, run, role);
+  const isPersonal = parts.length === 1 && hasPart('personalName');
+  const compoundMatches = isPersonal
+    ? []
+    : listCompoundMatches(parts, gazetteer, isRouteEnd ? 'endpoint' : role);
+  if (compoundMatches.length > 0) return { ...mention, kind: 'place', matches: compoundMatches };
+
+  const isAllUnderstood = !spans.some((span) => hasConcept(span, 'unknown'));
+  if (hasPart('place') || (hasPart('commonWordPlace') && (role || isRouteEnd || isAllUnderstood))) {
+    return { ...mention, kind: 'place', matches: listPartMatches(parts) };
+  }
+  const isUnknown = hasPart('personalName') || (hasPart('unknown') && !hasPart('category'));
+  return isRouteEnd && isUnknown ? { ...mention, kind: 'unknownName' } : undefined;
+}
+
+/** "my office at Raffles Place" and "blk 123 in Bedok" are one location each. */
+function mergeLocatedNames(
+  mentions: Mention[],
+  spans: readonly Span[],
+  gazetteer: Gazetteer,
+): Mention[] {
+  const merged: Mention[] = [];
+  for (const mention of mentions) {
+    const name = merged.at(-1);
+    const start = spans.findIndex((span) => span === mention.parts[0]);
+    const isLocated = name?.parts.at(-1) === spans[start - 2] && hasConcept(spans[start - 1], 'at');
+    const isVague = name?.kind === 'unknownName' || name?.parts.every(isBlock);
+    if (!name || !isLocated || !isVague || mention.kind !== 'place') {
+      merged.push(mention);
+      continue;
+    }
+    const parts = [...name.parts, ...mention.parts];
+    const compoundMatches = listCompoundMatches(parts, gazetteer, 'at');
+    const matches = compoundMatches.length > 0 ? compoundMatches : listPartMatches(parts);
+    merged.splice(-1, 1, { ...mention, role: name.role, parts, matches });
+  }
+  return merged;
+}
+
+export function listMentions(spans: readonly Span[], gazetteer: Gazetteer): Mention[] {
+  const mentions = listRuns(spans).flatMap((run) => findMention(spans, run, gazetteer) ?? []);
+  return mergeLocatedNames(mentions, spans, gazetteer);
+}

@@ -1,0 +1,78 @@
+import { getDistanceMeters } from '../../lib/geo.ts';
+import type { Gazetteer } from '../gazetteer/gazetteer.ts';
+import type { GazetteerEntry, PlaceMatch } from '../gazetteer/types.ts';
+import { hasConcept, type Span } from '../matching/span.ts';
+import { joinTokens } from '../text/token.ts';
+import type { Role } from './roles.ts';
+
+/** How far a place can be from the town or road that qualifies it: "ikea tampines". */
+const QUALIFIER_RADIUS_METERS = 3000;
+
+/** From the least precise kind to the most. Every other kind is a single site. */
+const AREA_KINDS: GazetteerEntry['kind'][] = ['town', 'station', 'road'];
+
+export function isBlock({ text }: Span): boolean {
+  return /\bblock \d/.test(text);
+}
+
+function isNear({ entry }: PlaceMatch, qualifier: Span | undefined): boolean {
+  const center = qualifier?.places?.[0]?.entry;
+  return !center || getDistanceMeters(center, entry) <= QUALIFIER_RADIUS_METERS;
+}
+
+function getPrecision(span: Span): number {
+  const areaIndex = AREA_KINDS.findIndex((kind) => kind === span.places?.[0]?.entry.kind);
+  if (areaIndex >= 0) return areaIndex;
+  return AREA_KINDS.length + (isBlock(span) ? 1 : 0);
+}
+
+/** Lists the places of the most precise part that lie in the area that the other parts name. */
+export function listPartMatches(parts: readonly Span[]): readonly PlaceMatch[] {
+  const placeParts = parts
+    .filter(({ places }) => places)
+    .sort((left, right) => getPrecision(left) - getPrecision(right));
+  const [area, site] = [placeParts[0], placeParts.at(-1)];
+  const siteMatches = site === area ? [] : site?.places?.filter((match) => isNear(match, area));
+  const matches = siteMatches?.length ? siteMatches : (area?.places ?? []);
+  const isStation = parts.some((part) => hasConcept(part, 'station'));
+  const stationMatches = isStation ? matches.filter(({ entry }) => entry.kind === 'station') : [];
+  return stationMatches.length > 0 ? stationMatches : matches;
+}
+
+function listAddressMatches(parts: readonly Span[], gazetteer: Gazetteer): PlaceMatch[] {
+  const address = gazetteer.findAddress(joinTokens(parts).text);
+  if (!address) return [];
+  return [{ entry: { ...address, kind: 'address', altNames: [], prominence: 0 }, weight: 1 }];
+}
+
+/**
+ * Looks up the whole text of several spans, or of words that are no known name: an address, a
+ * building or part of a name. The less the position suggests a place, the less is tried.
+ */
+export function listCompoundMatches(
+  allParts: readonly Span[],
+  gazetteer: Gazetteer,
+  position: Role | 'endpoint' | undefined,
+): PlaceMatch[] {
+  const addressParts = allParts.filter((part) => hasConcept(part, 'place', 'number'));
+  if (addressParts.some((part) => isBlock(part) || hasConcept(part, 'number'))) {
+    const addressMatches = listAddressMatches(addressParts, gazetteer);
+    if (addressMatches.length > 0) return addressMatches;
+  }
+  if (!position || allParts.some((part) => hasConcept(part, 'station', 'interchange'))) return [];
+
+  const isEndpoint = position === 'endpoint';
+  const hasPart = (concept: 'unknown' | 'unknownName'): boolean =>
+    allParts.some((part) => hasConcept(part, concept));
+  const mayBeName =
+    hasPart('unknownName') || (allParts.length > 1 && (isEndpoint || hasPart('unknown')));
+  if (!mayBeName && !(isEndpoint && hasConcept(allParts[0], 'searchTerm'))) return [];
+
+  const qualifier = allParts.find((part) => hasConcept(part, 'place') && !isBlock(part));
+  const searchMatches = gazetteer
+    .search(joinTokens(allParts).text)
+    .map((entry, index) => ({ entry, weight: 1 - index / 100 }));
+  const matches =
+    searchMatches.length > 0 ? searchMatches : listAddressMatches(allParts, gazetteer);
+  return matches.filter((match) => isNear(match, qualifier));
+}

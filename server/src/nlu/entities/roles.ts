@@ -1,0 +1,32 @@
+import { hasConcept, type Span } from '../matching/span.ts';
+
+/** `towards` is a direction of travel, and `at` locates something without making it an endpoint. */
+export type Role = 'from' | 'to' | 'towards' | 'at';
+
+/** "I'm at" and "start at" give an origin; "alight at" and "meeting at" give a destination. */
+function getRoleOfAt(spansBefore: readonly Span[]): Role {
+  const subject = spansBefore.findLast(
+    (span) => !hasConcept(span, 'filler', 'day', 'dayPart', 'at') || hasConcept(span, 'self'),
+  );
+  if (hasConcept(subject, 'self', 'from')) return 'from';
+  return hasConcept(subject, 'to', 'event') ? 'to' : 'at';
+}
+
+/** Reads the words around the spans from `start` up to `end`. */
+export function findRole(spans: readonly Span[], start: number, end: number): Role | undefined {
+  const next = spans[end]?.startsClause ? undefined : spans[end];
+  if (hasConcept(next, 'departs')) return 'from';
+
+  const spansBefore = spans.slice(0, start);
+  const markerIndex = spans[start]?.startsClause
+    ? -1
+    : spansBefore.findLastIndex((span) => !hasConcept(span, 'article', 'stop', 'opposite'));
+  const marker = spans[markerIndex];
+  if (hasConcept(marker, 'from')) return 'from';
+  // In "A怎么去B" the phrase belongs to B.
+  if (hasConcept(next, 'arrives') && (spans[end + 1]?.startsClause ?? true)) return 'to';
+  if (hasConcept(marker, 'to')) return 'to';
+  if (hasConcept(marker, 'towards')) return 'towards';
+  if (!hasConcept(marker, 'at', 'near')) return undefined;
+  return marker?.startsClause ? 'at' : getRoleOfAt(spans.slice(0, markerIndex));
+}

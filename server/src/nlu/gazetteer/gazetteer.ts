@@ -1,0 +1,90 @@
+import { groupBy, uniqueBy } from '../../lib/collections.ts';
+import { getDistanceMeters } from '../../lib/geo.ts';
+import type { Coordinates, NamedLocation } from '../../schemas/common.ts';
+import { tokenize } from '../text/normalize.ts';
+import { buildKey } from '../text/token.ts';
+import { splitPhrases } from '../vocabulary/concepts.ts';
+import { PLACE_ALIASES } from '../vocabulary/placeAliases.ts';
+import { createName, listNames } from './names.ts';
+import { NameSearch } from './nameSearch.ts';
+import type { GazetteerEntry, IndexedName, PlaceMatch } from './types.ts';
+
+/** Above any prominence, so that an alias has one meaning: "changi" is the airport. */
+const ALIAS_WEIGHT = 1.2;
+
+const WEIGHT_LOSS_PER_METER = 0.1 / 20_000;
+const MAX_RESULT_COUNT = 10;
+
+interface SearchOptions {
+  near?: Coordinates;
+  /** The last word may be incomplete. */
+  prefix?: boolean;
+}
+
+interface BusService {
+  serviceNo: string;
+  stopNames: IndexedName[];
+}
+
+/** Sorts by weight, reduced by the distance from `near`, and keeps each entry once. */
+export function rankMatches(matches: readonly PlaceMatch[], near?: Coordinates): PlaceMatch[] {
+  const rankedMatches = matches
+    .map((match) => {
+      const distanceMeters = near ? getDistanceMeters(near, match.entry) : 0;
+      return { match, score: match.weight - distanceMeters * WEIGHT_LOSS_PER_METER };
+    })
+    .sort((left, right) => right.score - left.score)
+    .map(({ match }) => match);
+  return uniqueBy(rankedMatches, ({ entry }) => entry);
+}
+
+function groupByKey(names: readonly IndexedName[]): Map<string, IndexedName[]> {
+  return groupBy(
+    names.toSorted((left, right) => right.weight - left.weight),
+    ({ key }) => key,
+  );
+}
+
+function listAliases(names: readonly IndexedName[]): IndexedName[] {
+  const namesByKey = groupByKey(names);
+  return PLACE_ALIASES.map(splitPhrases).flatMap((texts) => {
+    const [known] = texts.flatMap((text) => namesByKey.get(buildKey(tokenize(text))) ?? []);
+    return known ? texts.map((text) => createName(text, known.entry, ALIAS_WEIGHT)) : [];
+  });
+}
+
+/** Every stop, station and named place, under each name that people use for it. */
+export class Gazetteer {
+  /** Each list starts with the heaviest name. */
+  readonly namesByKey: ReadonlyMap<string, readonly IndexedName[]>;
+  private readonly servicesByKey = new Map<string, BusService>();
+  private readonly nameSearch: NameSearch;
+
+  constructor(
+    entries: readonly GazetteerEntry[],
+    readonly findAddress: (text: string) => NamedLocation | undefined,
+  ) {
+    const entryNames = entries.flatMap(listNames);
+    const names = [...entryNames, ...listAliases(entryNames)];
+    this.namesByKey = groupByKey(names);
+    this.nameSearch = new NameSearch(names);
+    for (const name of entryNames) {
+      for (const serviceNo of name.entry.serviceNos ?? []) {
+        const service = this.findService(serviceNo) ?? { serviceNo, stopNames: [] };
+        service.stopNames.push(name);
+        this.servicesByKey.set(serviceNo.toLowerCase(), service);
+      }
+    }
+  }
+
+  findService(serviceNo: string): BusService | undefined {
+    return this.servicesByKey.get(serviceNo.toLowerCase());
+  }
+
+  /** Lists the best places for a whole, partial or mistyped name, best first. */
+  search(text: string, { near, prefix = false }: SearchOptions = {}): GazetteerEntry[] {
+    return rankMatches(this.nameSearch.listMatches(tokenize(text), prefix), near)
+      .slice(0, MAX_RESULT_COUNT)
+      .map(({ entry }) => entry);
+  }
+}

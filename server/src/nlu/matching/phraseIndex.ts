@@ -1,0 +1,97 @@
+import SearchableMap from 'minisearch/SearchableMap';
+import type { Gazetteer } from '../gazetteer/gazetteer.ts';
+import type { IndexedName } from '../gazetteer/types.ts';
+import { tokenize } from '../text/normalize.ts';
+import { isEnglishWord, listSimilarWords } from '../text/spelling.ts';
+import { buildKey, isChinese, startsWithDigit } from '../text/token.ts';
+import { splitPhrases } from '../vocabulary/concepts.ts';
+import { FACILITY_SUFFIXES } from '../vocabulary/nameWords.ts';
+import type { Phrase } from './lexicon.ts';
+import { hasConcept } from './span.ts';
+
+/** A lighter name that reads like ordinary words is more likely to be those words. */
+const WELL_KNOWN_WEIGHT = 0.55;
+
+const FACILITY_KEYS = splitPhrases(FACILITY_SUFFIXES).map((phrase) => buildKey(tokenize(phrase)));
+
+type Lexicon = ReadonlyMap<string, Phrase>;
+
+function isMadeOfTerms(words: readonly string[], lexicon: Lexicon): boolean {
+  if (words.length === 0) return true;
+  return words.some(
+    (_, index) =>
+      lexicon.has(
+        words
+          .slice(0, index + 1)
+          .join('')
+          .replaceAll(' ', ''),
+      ) && isMadeOfTerms(words.slice(index + 1), lexicon),
+  );
+}
+
+/** Whether matching the name as a whole would hide words that the question needs. */
+function hidesTerms(
+  { entry, words, key, typedKey, weight }: IndexedName,
+  lexicon: Lexicon,
+): boolean {
+  if (entry.kind === 'station' || key === entry.code) return false;
+  if (weight < WELL_KNOWN_WEIGHT && isMadeOfTerms(words, lexicon)) return true;
+  // The number of "10 Anson" or "111 Somerset" is more often a bus service.
+  if (startsWithDigit(typedKey) || words.every(startsWithDigit)) return true;
+  return entry.kind !== 'stop' && FACILITY_KEYS.some((suffix) => key.endsWith(suffix));
+}
+
+function isCommonWord({ entry, words, weight }: IndexedName): boolean {
+  const text = words.filter((word) => word !== 'the').join('');
+  if (isChinese(text)) return text.length <= 2 && weight < WELL_KNOWN_WEIGHT;
+  if (entry.kind === 'station' && text === entry.name.toLowerCase()) return false;
+  return isEnglishWord(text) || text.length <= (weight < WELL_KNOWN_WEIGHT ? 3 : 2);
+}
+
+/** The vocabulary and the place names, looked up by key. A term hides a place of the same key. */
+export class PhraseIndex {
+  private readonly phrasesByKey: Map<string, Phrase>;
+  private readonly sortedKeys: string[];
+  private readonly words = new SearchableMap<true>();
+
+  constructor(lexicon: Lexicon, gazetteer: Gazetteer) {
+    this.phrasesByKey = new Map(lexicon);
+    for (const [key, names] of gazetteer.namesByKey) {
+      const term = lexicon.get(key);
+      const places = names.filter((name) => !hidesTerms(name, lexicon));
+      const [bestName] = places;
+      if (!bestName || (term && !hasConcept(term, 'properName'))) continue;
+      this.phrasesByKey.set(key, {
+        concepts: [...(term?.concepts ?? []), isCommonWord(bestName) ? 'commonWordPlace' : 'place'],
+        slots: term?.slots,
+        places,
+        words: bestName.words,
+      });
+    }
+    this.sortedKeys = [...this.phrasesByKey.keys()].sort();
+
+    const words = new Set([...this.phrasesByKey.values()].flatMap((phrase) => phrase.words));
+    for (const word of words) {
+      if (!isChinese(word) && !startsWithDigit(word)) this.words.set(word, true);
+    }
+  }
+
+  findPhrase(key: string): Phrase | undefined {
+    return this.phrasesByKey.get(key);
+  }
+
+  hasKeyPrefix(prefix: string): boolean {
+    let low = 0;
+    let high = this.sortedKeys.length;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if ((this.sortedKeys[middle] ?? '') < prefix) low = middle + 1;
+      else high = middle;
+    }
+    return this.sortedKeys[low]?.startsWith(prefix) ?? false;
+  }
+
+  listSimilarWords(word: string, maxEditCount: number): string[] {
+    return listSimilarWords(this.words, word, maxEditCount);
+  }
+}
