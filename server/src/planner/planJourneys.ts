@@ -1,0 +1,84 @@
+import type { RoutePreference } from '../schemas/journey.ts';
+import { searchPaths, type SearchProfile, type SearchRequest } from './raptor.ts';
+import { DEPARTURE_MARGIN_SECONDS, MINUTE_SECONDS, schedulePath } from './schedulePath.ts';
+import { selectOptions } from './selectOptions.ts';
+import type { Timetable } from './timetable.ts';
+import type { Endpoints, Journey, Path, Pattern, ServiceTime, Timing, Walk } from './types.ts';
+
+export interface PlanRequest extends Endpoints {
+  timing: Timing;
+  /** The walk from the origin to the destination, when it is short enough to offer. */
+  directWalk?: Walk;
+  mode?: Pattern['mode'];
+  preference?: RoutePreference;
+}
+
+export const EARLIEST_ARRIVAL_PROFILE: SearchProfile = { maxRideCount: 6, walkFactor: 1 };
+
+/** Each profile favors another kind of path. Their paths are timed again at the real walking speed. */
+const ALTERNATIVE_PROFILES: SearchProfile[] = [
+  { maxRideCount: 4, walkFactor: 1.75 },
+  { maxRideCount: 4, walkFactor: 4 },
+  { maxRideCount: 4, walkFactor: 1.75, mode: 'mrt' },
+  { maxRideCount: 2, walkFactor: 1.75, mode: 'bus' },
+];
+
+/** Where the search for the latest departure starts. Any time gives the same result, more slowly. */
+const TYPICAL_JOURNEY_SECONDS = 3600;
+const LATE_EVENING_TIME = 23 * 3600;
+
+type SearchOptions = Omit<SearchRequest, keyof Endpoints>;
+type Search<P extends Pattern> = (options: SearchOptions) => Journey<P>[];
+
+/** Searches again just after the latest departure found so far, until that is too late. */
+function listLatestJourneys<P extends Pattern>(
+  search: Search<P>,
+  earliestTime: ServiceTime,
+  deadline: ServiceTime,
+): Journey<P>[] {
+  const searchFrom = (departureTime: ServiceTime): Journey<P>[] =>
+    search({ ...EARLIEST_ARRIVAL_PROFILE, departureTime });
+  const guessTime = Math.min(deadline - TYPICAL_JOURNEY_SECONDS, LATE_EVENING_TIME);
+  let found = guessTime > earliestTime ? searchFrom(guessTime) : [];
+  if (found.length === 0) found = searchFrom(earliestTime);
+
+  const journeys: Journey<P>[] = [];
+  let departureTime = earliestTime;
+  while (found.length > 0) {
+    journeys.push(...found);
+    const latestTimes = found.map((journey) => journey.departureTime + DEPARTURE_MARGIN_SECONDS);
+    departureTime = Math.max(departureTime, ...latestTimes) + MINUTE_SECONDS;
+    found = search({ ...EARLIEST_ARRIVAL_PROFILE, departureTime, deadline });
+  }
+  return journeys;
+}
+
+function listCandidates<P extends Pattern>(
+  timetable: Timetable<P>,
+  { access, egress, mode, timing, directWalk }: PlanRequest,
+): Journey<P>[] {
+  const schedulePaths = (paths: Path<P>[]): Journey<P>[] =>
+    paths.flatMap((path) => schedulePath(timetable, path, timing) ?? []);
+  const search: Search<P> = (options) =>
+    schedulePaths(searchPaths(timetable, { access, egress, mode, ...options }));
+
+  const walks = schedulePaths(directWalk ? [{ rides: [], finalWalk: directWalk }] : []);
+  const optimal =
+    timing.kind === 'departAt'
+      ? search({ ...EARLIEST_ARRIVAL_PROFILE, departureTime: timing.earliestTime })
+      : listLatestJourneys(search, timing.earliestTime, timing.deadline);
+  const departureTime = optimal.at(-1)?.departureTime;
+  if (departureTime === undefined) return walks;
+
+  const profiles = ALTERNATIVE_PROFILES.filter((profile) => !mode || !profile.mode);
+  const alternatives = profiles.flatMap((profile) => search({ ...profile, departureTime }));
+  return [...walks, ...optimal, ...alternatives];
+}
+
+/** The planner's entry point. Returns up to three journeys, the best answer to `request` first. */
+export function planJourneys<P extends Pattern>(
+  timetable: Timetable<P>,
+  request: PlanRequest,
+): Journey<P>[] {
+  return selectOptions(listCandidates(timetable, request), request.timing, request.preference);
+}
