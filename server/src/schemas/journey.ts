@@ -1,31 +1,130 @@
 import { z } from 'zod';
+import { busLoadSchema } from './bus.ts';
 import { cardFields } from './cardFields.ts';
-import { namedLocationSchema } from './common.ts';
+import { isoTimeSchema, namedLocationSchema, railLineSchema, serviceNoSchema } from './common.ts';
+import { polylineSchema } from './map.ts';
+import { stationNameSchema, trainHeadingSchema } from './station.ts';
+import { bilingualNameSchema } from './weather.ts';
+
+export const routePreferenceSchema = z
+  .enum(['fastest', 'fewestTransfers', 'leastWalking'])
+  .meta({ id: 'RoutePreference' });
+export type RoutePreference = z.infer<typeof routePreferenceSchema>;
+
+const stopCodeSchema = z.string().meta({ description: 'A bus stop code or a station code' });
+
+const legFields = {
+  from: z.string(),
+  fromZh: z.string().optional(),
+  to: z.string(),
+  toZh: z.string().optional(),
+  departureIso: isoTimeSchema,
+  arrivalIso: isoTimeSchema,
+  minutes: z.int(),
+  polyline: polylineSchema,
+};
+
+const rideFields = {
+  ...legFields,
+  fromCode: stopCodeSchema,
+  toCode: stopCodeSchema,
+  stops: z.int(),
+  intermediateStops: z.array(bilingualNameSchema),
+  transferWaitMin: z.int().meta({ description: '0 for the first ride: see firstWaitMin' }),
+};
+
+const walkLegSchema = z
+  .object({
+    mode: z.literal('walk'),
+    ...legFields,
+    distanceM: z.int().optional().meta({ description: 'Absent between platforms of one station' }),
+    exitName: z.string().optional().meta({ description: 'The station exit to enter or leave by' }),
+  })
+  .meta({ id: 'WalkLeg' });
+export type WalkLeg = z.infer<typeof walkLegSchema>;
+
+const legServiceSchema = z
+  .object({ serviceNo: serviceNoSchema, destinationName: z.string(), berth: z.string().optional() })
+  .meta({ id: 'LegService' });
+
+const nextBusSchema = z
+  .object({ serviceNo: serviceNoSchema, etaIso: isoTimeSchema, load: busLoadSchema.nullable() })
+  .meta({ id: 'NextBus', description: 'The first bus in the live feed that the rider can reach' });
+export type NextBus = z.infer<typeof nextBusSchema>;
+
+const busLegSchema = z
+  .object({
+    mode: z.literal('bus'),
+    line: serviceNoSchema,
+    ...rideFields,
+    services: z.array(legServiceSchema).meta({ description: '`line` and its alternatives' }),
+    nextBus: nextBusSchema.optional(),
+  })
+  .meta({ id: 'BusLeg' });
+export type BusLeg = z.infer<typeof busLegSchema>;
+
+const trainLegSchema = z
+  .object({
+    mode: z.literal('mrt'),
+    line: railLineSchema,
+    ...rideFields,
+    heading: trainHeadingSchema,
+  })
+  .meta({ id: 'TrainLeg' });
+export type TrainLeg = z.infer<typeof trainLegSchema>;
 
 const routeLegSchema = z
-  .object({
-    mode: z.enum(['walk', 'bus', 'mrt']),
-    from: z.string(),
-    to: z.string(),
-    line: z.string().optional().meta({ description: 'A bus service number or a RailLine' }),
-    stops: z.int().optional(),
-    minutes: z.int(),
-    polyline: z.string().meta({ description: 'Encoded polyline, precision 5' }),
-  })
+  .discriminatedUnion('mode', [walkLegSchema, busLegSchema, trainLegSchema])
   .meta({ id: 'RouteLeg' });
+export type RouteLeg = z.infer<typeof routeLegSchema>;
 
 const routeOptionSchema = z
-  .object({ totalMin: z.int(), fareCents: z.int(), walkM: z.int(), legs: z.array(routeLegSchema) })
+  .object({
+    totalMin: z.int().meta({ description: 'Walks, rides and transfer waits' }),
+    firstWaitMin: z.int().meta({ description: 'Counted in arrivalIso, but not in totalMin' }),
+    departureIso: isoTimeSchema,
+    arrivalIso: isoTimeSchema,
+    fareCents: z.int(),
+    isFareEstimate: z.boolean(),
+    prePeakDiscountCents: z.int().meta({ description: 'Already deducted from fareCents' }),
+    walkM: z.int(),
+    transfers: z.int(),
+    tags: z.array(routePreferenceSchema).meta({ description: 'Where it beats the other options' }),
+    legs: z.array(routeLegSchema),
+  })
   .meta({ id: 'RouteOption' });
+export type RouteOption = z.infer<typeof routeOptionSchema>;
+
+const routeTimingSchema = z
+  .enum(['now', 'departAt', 'arriveBy', 'first', 'last', 'tooLate', 'nextMorning'])
+  .meta({
+    id: 'RouteTiming',
+    description:
+      'tooLate: the earliest arrival, which misses the requested one. nextMorning: the first journeys, because nothing runs at the requested time.',
+  });
+export type RouteTiming = z.infer<typeof routeTimingSchema>;
+
+const routeSchema = z
+  .object({
+    from: namedLocationSchema,
+    to: namedLocationSchema,
+    options: z.array(routeOptionSchema),
+    timing: routeTimingSchema,
+    unavailableMode: z
+      .enum(['bus', 'mrt', 'walk'])
+      .optional()
+      .meta({ description: 'The requested mode, when no journey uses it alone' }),
+    disruption: z
+      .object({ line: railLineSchema, from: stationNameSchema, to: stationNameSchema })
+      .optional()
+      .meta({ description: 'A closed segment of the usual route, which the options avoid' }),
+    rainArea: bilingualNameSchema
+      .optional()
+      .meta({ description: 'The forecast area at either end in which rain is expected' }),
+  })
+  .meta({ id: 'Route' });
+export type Route = z.infer<typeof routeSchema>;
 
 export const routeCardSchema = z
-  .object({
-    type: z.literal('route'),
-    payload: z.object({
-      from: namedLocationSchema,
-      to: namedLocationSchema,
-      options: z.array(routeOptionSchema),
-    }),
-    ...cardFields,
-  })
+  .object({ type: z.literal('route'), payload: routeSchema, ...cardFields })
   .meta({ id: 'RouteCard' });

@@ -1,7 +1,23 @@
-// STARTER: replace this file.
+import { findStationAt } from '../../domain/journey/endpointFinder.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
+import { joinSentences } from '../phrases.ts';
+import { answerWithRoute } from './answerWithRoute.ts';
+import { formatFare } from './optionPhrases.ts';
+import { ROUTE_REPLIES } from './routeReplies.ts';
 
-export function answerFare(query: ParsedQuery, _context: AnswerContext): Answer {
-  return { text: query.intent, cards: [] };
+/** The fare between two stations is the train fare, unless the question names another mode. */
+function getMode({ from, to, mode }: ParsedQuery): ParsedQuery['mode'] {
+  const isStationPair = from && to && findStationAt(from) && findStationAt(to);
+  return mode ?? (isStationPair ? 'mrt' : undefined);
+}
+
+export function answerFare(query: ParsedQuery, context: AnswerContext): Promise<Answer> {
+  const replies = ROUTE_REPLIES[context.lang];
+  return answerWithRoute({ ...query, mode: getMode(query) }, context, (phrases, option) => {
+    const { fareCents, prePeakDiscountCents } = option;
+    const standardFare = formatFare(fareCents + prePeakDiscountCents);
+    const discountSentence = prePeakDiscountCents > 0 && replies.prePeakFare(standardFare);
+    return joinSentences([replies.fare(phrases), discountSentence], context.lang);
+  });
 }

@@ -1,0 +1,97 @@
+import type { Localized } from '../answer.ts';
+
+/** The parts of a sentence about one option, already in the reply's language. */
+export interface OptionPhrases {
+  from: string;
+  to: string;
+  /** "bus 10 or 14, then the East-West Line" */
+  rides: string;
+  boardingStop: string;
+  boardingTime: string;
+  departureTime: string;
+  arrivalTime: string;
+  day: string;
+  duration: string;
+  distance: string;
+  fare: string;
+}
+
+const ALTERNATIVES_FORMAT: Localized<Intl.ListFormat> = {
+  en: new Intl.ListFormat('en-SG', { type: 'disjunction' }),
+  zh: new Intl.ListFormat('zh-SG', { type: 'disjunction' }),
+};
+
+const en = {
+  joinRides: (rides: string[]): string => rides.join(', then '),
+  nameBuses: (serviceNos: string[]): string => `bus ${ALTERNATIVES_FORMAT.en.format(serviceNos)}`,
+  nameLine: (lineName: string): string => `the ${lineName}`,
+  nameConnectingTrain: (stationName: string): string => `the connecting train at ${stationName}`,
+  alreadyThere: "That's the same place, so you're already there!",
+  noRoute: (from: string, to: string): string =>
+    `I can't find a way from ${from} to ${to} by bus or train. Try a station or a bus stop nearby.`,
+  walk: (trip: OptionPhrases): string =>
+    `You can walk to ${trip.to} in about ${trip.duration} (${trip.distance}).`,
+  now: (trip: OptionPhrases): string =>
+    `Take ${trip.rides}. It's about ${trip.duration} to ${trip.to} and costs ${trip.fare}.`,
+  departAt: (trip: OptionPhrases): string =>
+    `Leave at ${trip.departureTime} ${trip.day} and take ${trip.rides}. You'll reach ${trip.to} at about ${trip.arrivalTime}, for ${trip.fare}.`,
+  arriveBy: (trip: OptionPhrases): string =>
+    `Leave by ${trip.departureTime} ${trip.day} and take ${trip.rides}. You'll reach ${trip.to} at about ${trip.arrivalTime}.`,
+  tooLate: (trip: OptionPhrases): string =>
+    `The earliest you can reach ${trip.to} is about ${trip.arrivalTime}. Leave at ${trip.departureTime} and take ${trip.rides}.`,
+  first: (trip: OptionPhrases): string =>
+    `The first connection to ${trip.to} leaves ${trip.boardingStop} at ${trip.boardingTime} ${trip.day}. Take ${trip.rides}.`,
+  last: (trip: OptionPhrases): string =>
+    `The last connection to ${trip.to} leaves ${trip.boardingStop} at ${trip.boardingTime}. Take ${trip.rides}, and get there a little early.`,
+  nextMorning: (trip: OptionPhrases): string =>
+    `Nothing runs to ${trip.to} at that time of night. The first connection is ${trip.rides}, from ${trip.boardingStop} at ${trip.boardingTime} ${trip.day}.`,
+  fare: (trip: OptionPhrases): string =>
+    `${trip.from} to ${trip.to} costs ${trip.fare} with an adult card. It's about ${trip.duration} on ${trip.rides}.`,
+  estimatedFare: (fare: string): string => `about ${fare}`,
+  prePeakFare: (standardFare: string): string =>
+    `That's the fare for tapping in before 07:45; later it's ${standardFare}.`,
+  unavailableMode: {
+    bus: "Buses alone won't get you there.",
+    mrt: "The MRT alone won't get you there.",
+    walk: "That's too far to walk.",
+  },
+  disruption: (lineName: string, from: string, to: string): string =>
+    `There are no ${lineName} trains between ${from} and ${to}, so I've routed around them.`,
+  rain: (area: string): string => `Rain is forecast in ${area}, so bring an umbrella.`,
+};
+
+const zh: typeof en = {
+  joinRides: (rides) => rides.join('，再转'),
+  nameBuses: (serviceNos) => ` ${ALTERNATIVES_FORMAT.zh.format(serviceNos)} 号巴士`,
+  nameLine: (lineName) => lineName,
+  nameConnectingTrain: (stationName) => `${stationName}站的接驳列车`,
+  alreadyThere: '起点和终点是同一个地方，你已经到啦！',
+  noRoute: (from, to) => `我找不到从${from}到${to}的巴士或地铁路线，试试附近的地铁站或巴士站吧。`,
+  walk: (trip) => `走路到${trip.to}大约 ${trip.duration}（${trip.distance}）。`,
+  now: (trip) => `搭${trip.rides}。到${trip.to}大约 ${trip.duration}，车资 ${trip.fare}。`,
+  departAt: (trip) =>
+    `${trip.day} ${trip.departureTime} 出发，搭${trip.rides}。大约 ${trip.arrivalTime} 到${trip.to}，车资 ${trip.fare}。`,
+  arriveBy: (trip) =>
+    `最迟${trip.day} ${trip.departureTime} 出发，搭${trip.rides}。大约 ${trip.arrivalTime} 到${trip.to}。`,
+  tooLate: (trip) =>
+    `来不及了，最早大约 ${trip.arrivalTime} 到${trip.to}。${trip.departureTime} 出发，搭${trip.rides}。`,
+  first: (trip) =>
+    `去${trip.to}的第一趟车${trip.day} ${trip.boardingTime} 从${trip.boardingStop}开出。搭${trip.rides}。`,
+  last: (trip) =>
+    `去${trip.to}的最后一趟车 ${trip.boardingTime} 从${trip.boardingStop}开出。搭${trip.rides}，记得早点到。`,
+  nextMorning: (trip) =>
+    `这个时间没有车去${trip.to}了。第一趟车${trip.day} ${trip.boardingTime} 从${trip.boardingStop}开出，搭${trip.rides}。`,
+  fare: (trip) =>
+    `从${trip.from}到${trip.to}，成人车资是 ${trip.fare}。搭${trip.rides}，大约 ${trip.duration}。`,
+  estimatedFare: (fare) => `${fare} 左右`,
+  prePeakFare: (standardFare) => `这是 07:45 前进站的优惠价，之后是 ${standardFare}。`,
+  unavailableMode: {
+    bus: '只搭巴士到不了。',
+    mrt: '只搭地铁到不了。',
+    walk: '走路太远了。',
+  },
+  disruption: (lineName, from, to) => `${lineName}${from}至${to}之间暂停服务，我已经帮你绕开。`,
+  rain: (area) => `${area}一带预计有雨，记得带伞。`,
+};
+
+export const ROUTE_REPLIES: Localized<typeof en> = { en, zh };

@@ -1,0 +1,102 @@
+import { sumBy } from '../../lib/aggregates.ts';
+import { formatIsoTime, type IsoDate } from '../../lib/singaporeTime.ts';
+import type { ServiceTime, Walk } from '../../planner/types.ts';
+import type { WalkNetwork } from '../../routing/streets/walkNetwork.ts';
+import type { NamedLocation } from '../../schemas/common.ts';
+import {
+  routePreferenceSchema,
+  type RouteLeg,
+  type RouteOption,
+  type RoutePreference,
+} from '../../schemas/journey.ts';
+import type { BusNetwork } from '../bus/busNetwork.ts';
+import type { FareService } from '../rail/fareService.ts';
+import { getMinutesBetween, toInstant } from './legFields.ts';
+import { buildRideLeg, getRideStop, toFareRide } from './rideLegs.ts';
+import type { TransitJourney } from './timetables.ts';
+import { buildWalkLeg } from './walkLegs.ts';
+
+interface OptionContext {
+  from: NamedLocation;
+  to: NamedLocation;
+  serviceDate: IsoDate;
+  busNetwork: BusNetwork;
+  walkNetwork: WalkNetwork;
+  fares: FareService;
+}
+
+type UntaggedOption = Omit<RouteOption, 'tags'>;
+
+const TAG_FIELDS = {
+  fastest: 'totalMin',
+  fewestTransfers: 'transfers',
+  leastWalking: 'walkM',
+} as const;
+
+function listLegs(journey: TransitJourney, context: OptionContext): RouteLeg[] {
+  const { serviceDate, busNetwork, walkNetwork } = context;
+  const legs: RouteLeg[] = [];
+  let from = context.from;
+  let departureTime: ServiceTime = journey.departureTime;
+  const addWalkLeg = (walk: Walk, to: NamedLocation): void => {
+    if (walk.seconds === 0) return;
+    const span = {
+      from,
+      to,
+      serviceDate,
+      departureTime,
+      arrivalTime: departureTime + walk.seconds,
+    };
+    legs.push(buildWalkLeg(walk, span, walkNetwork));
+  };
+
+  for (const [index, ride] of journey.rides.entries()) {
+    addWalkLeg(ride.approach, getRideStop(ride.pattern, ride.boardPosition));
+    const transferWaitMin = index === 0 ? 0 : getMinutesBetween(ride.readyTime, ride.departureTime);
+    legs.push(buildRideLeg(ride, transferWaitMin, serviceDate, busNetwork));
+    from = getRideStop(ride.pattern, ride.alightPosition);
+    departureTime = ride.arrivalTime;
+  }
+  addWalkLeg(journey.finalWalk, context.to);
+  return legs;
+}
+
+function buildOption(journey: TransitJourney, context: OptionContext): UntaggedOption {
+  const { rides, finalWalk, departureTime, arrivalTime } = journey;
+  const { serviceDate, fares } = context;
+  const [firstRide] = rides;
+  const firstWaitMin = firstRide
+    ? getMinutesBetween(firstRide.readyTime, firstRide.departureTime)
+    : 0;
+  const fare = fares.priceJourney(rides.map((ride) => toFareRide(ride, serviceDate)));
+  return {
+    totalMin: getMinutesBetween(departureTime, arrivalTime) - firstWaitMin,
+    firstWaitMin,
+    departureIso: formatIsoTime(toInstant(serviceDate, departureTime)),
+    arrivalIso: formatIsoTime(toInstant(serviceDate, arrivalTime)),
+    fareCents: fare.fareCents,
+    isFareEstimate: fare.isEstimate,
+    prePeakDiscountCents: fare.prePeakDiscountCents,
+    walkM: sumBy(rides, ({ approach }) => approach.meters) + finalWalk.meters,
+    transfers: Math.max(0, rides.length - 1),
+    legs: listLegs(journey, context),
+  };
+}
+
+function listTags(option: UntaggedOption, others: UntaggedOption[]): RoutePreference[] {
+  if (others.length === 0) return [];
+  return routePreferenceSchema.options.filter((tag) =>
+    others.every((other) => option[TAG_FIELDS[tag]] < other[TAG_FIELDS[tag]]),
+  );
+}
+
+export function buildRouteOptions(
+  journeys: TransitJourney[],
+  context: OptionContext,
+): RouteOption[] {
+  const options = journeys.map((journey) => buildOption(journey, context));
+  return options.map((option, index) => ({
+    ...option,
+    tags: listTags(option, options.toSpliced(index, 1)),
+  }));
+}

@@ -1,0 +1,17 @@
+import type { Walk } from '../../planner/types.ts';
+
+/** 4.8 km/h, an ordinary pace: 400 m in five minutes. */
+const WALK_METERS_PER_MINUTE = 80;
+
+/** For the fare gates and escalators between an exit and the platform. */
+const STATION_ENTRY_MINUTES = 0.5;
+
+/** Walks take whole minutes, so that the times shown for a journey add up. */
+export function createWalk({
+  meters,
+  isStation,
+  exit,
+}: Omit<Walk, 'seconds'> & { isStation?: boolean }): Walk {
+  const minutes = meters / WALK_METERS_PER_MINUTE + (isStation ? STATION_ENTRY_MINUTES : 0);
+  return { seconds: Math.max(1, Math.round(minutes)) * 60, meters, exit };
+}
