@@ -1,4 +1,3 @@
-// STARTER: replace this file.
 import { Router } from 'express';
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
 import type { Services } from '../../domain/services.ts';
@@ -14,6 +13,13 @@ export const geocodePaths: ZodOpenApiPathsObject = {
   },
 };
 
-export function createGeocodeRouter(_services: Services): Router {
-  return Router();
+export function createGeocodeRouter({ geocoder }: Services): Router {
+  const router = Router();
+
+  router.get('/geocode', (request, response) => {
+    const { q } = geocodeQuerySchema.parse(request.query);
+    response.json({ results: geocoder.search(q) });
+  });
+
+  return router;
 }

@@ -1,3 +1,4 @@
+import type { GeocodeResult } from '../../schemas/places.ts';
 import type { Address } from './types.ts';
 
 /** "123 Ang Mo Kio Avenue 6". */
@@ -6,7 +7,7 @@ export function formatStreetAddress({ block, road }: Pick<Address, 'block' | 'ro
 }
 
 /** "Ion Orchard, 2 Orchard Turn, Singapore 238801". */
-export function formatFullAddress(address: Address): string {
+function formatFullAddress(address: Address): string {
   const { building, postalCode } = address;
   return joinAddressParts([building, formatStreetAddress(address)], postalCode);
 }
@@ -16,4 +17,11 @@ export function joinAddressParts(
   postalCode?: string | null,
 ): string {
   return [...parts, postalCode && `Singapore ${postalCode}`].filter(Boolean).join(', ');
+}
+
+export function toGeocodeResult(
+  address: Address,
+  name = formatStreetAddress(address),
+): GeocodeResult {
+  return { name, address: formatFullAddress(address), lat: address.lat, lng: address.lng };
 }

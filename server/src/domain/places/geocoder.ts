@@ -1,6 +1,73 @@
-// STARTER: replace this file.
-export type Geocoder = object;
+import { getDistanceMeters } from '../../lib/geo.ts';
+import type { Gazetteer } from '../../nlu/gazetteer/gazetteer.ts';
+import type { GazetteerEntry } from '../../nlu/gazetteer/types.ts';
+import { normalizeText, tokenize } from '../../nlu/text/normalize.ts';
+import { buildKey } from '../../nlu/text/token.ts';
+import type { GeocodeResult } from '../../schemas/places.ts';
+import type { AddressIndex } from './addressIndex.ts';
+import type { BuildingIndex } from './buildingIndex.ts';
+import type { Places } from './loadPlaces.ts';
 
-export function createGeocoder(_dependencies: object): Geocoder {
-  return {};
+const MAX_RESULT_COUNT = 8;
+
+/** Results with one name within this distance are one place, such as a town and its station. */
+const SAME_PLACE_RADIUS_METERS = 1000;
+
+function formatEntryAddress({ kind, name, code, address }: GazetteerEntry): string {
+  if (kind === 'station') return `${name} Station (${code})`;
+  if (kind === 'stop') return `${address} (${code})`;
+  return address ?? 'Singapore';
+}
+
+function toResult(entry: GazetteerEntry): GeocodeResult {
+  const { name, nameZh, lat, lng } = entry;
+  return { name, nameZh, address: formatEntryAddress(entry), lat, lng };
+}
+
+function isSamePlace(left: GeocodeResult, right: GeocodeResult): boolean {
+  return (
+    getDistanceMeters(left, right) <= SAME_PLACE_RADIUS_METERS &&
+    normalizeText(left.name) === normalizeText(right.name)
+  );
+}
+
+function isStop({ kind }: GazetteerEntry): boolean {
+  return kind === 'stop' || kind === 'shuttleStop';
+}
+
+/** Searches addresses and named places as the user types. */
+export class Geocoder {
+  constructor(
+    private readonly gazetteer: Gazetteer,
+    private readonly addresses: AddressIndex,
+    private readonly buildings: BuildingIndex,
+  ) {}
+
+  search(text: string): GeocodeResult[] {
+    const results: GeocodeResult[] = [];
+    for (const candidate of this.listCandidates(text)) {
+      if (!results.some((result) => isSamePlace(result, candidate))) results.push(candidate);
+      if (results.length === MAX_RESULT_COUNT) break;
+    }
+    return results;
+  }
+
+  /** Whole names are first. Stops are last, because most borrow the name of a place beside them. */
+  private listCandidates(text: string): GeocodeResult[] {
+    const wholeNames = this.gazetteer.namesByKey.get(buildKey(tokenize(text))) ?? [];
+    const entries = this.gazetteer.search(text, { prefix: true });
+    return [
+      wholeNames.filter(({ entry }) => !isStop(entry)).map(({ entry }) => toResult(entry)),
+      this.buildings.find(text) ?? [],
+      this.addresses.search(text),
+      entries.filter((entry) => !isStop(entry)).map(toResult),
+      this.buildings.search(text),
+      entries.filter(isStop).map(toResult),
+    ].flat();
+  }
+}
+
+export function createGeocoder(dependencies: { gazetteer: Gazetteer; places: Places }): Geocoder {
+  const { gazetteer, places } = dependencies;
+  return new Geocoder(gazetteer, places.addresses, places.buildings);
 }

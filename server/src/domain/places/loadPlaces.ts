@@ -1,6 +1,7 @@
 import type { NamedLocation } from '../../schemas/common.ts';
 import type { LoadContext } from '../loadContext.ts';
 import { AddressIndex } from './addressIndex.ts';
+import { BuildingIndex } from './buildingIndex.ts';
 import { NearbySearch } from './nearbySearch.ts';
 import { listAddresses, listPlaces } from './placeRepository.ts';
 import type { NamedPlace } from './types.ts';
@@ -9,6 +10,7 @@ export interface Places {
   /** The places that a question can name, most prominent first. */
   namedPlaces: NamedPlace[];
   addresses: AddressIndex;
+  buildings: BuildingIndex;
   nearby: NearbySearch;
   /** Resolves text that is wholly a postal code, a block and its road, or a building's name. */
   findAddress: (text: string) => NamedLocation | undefined;
@@ -18,13 +20,16 @@ export async function loadPlaces({ snapshot }: Pick<LoadContext, 'snapshot'>): P
   const places = await listPlaces(snapshot);
   const namedPlaces = places.filter((place): place is NamedPlace => place.kind !== undefined);
   const roads = namedPlaces.filter(({ kind }) => kind === 'road');
-  const addresses = new AddressIndex(await listAddresses(snapshot), roads);
+  const addressRows = await listAddresses(snapshot);
+  const addresses = new AddressIndex(addressRows, roads);
+  const buildings = new BuildingIndex(addressRows);
   return {
     namedPlaces,
     addresses,
+    buildings,
     nearby: new NearbySearch(places),
     findAddress: (text) => {
-      const result = addresses.find(text);
+      const result = addresses.find(text) ?? buildings.find(text);
       return result && { name: result.name, lat: result.lat, lng: result.lng };
     },
   };

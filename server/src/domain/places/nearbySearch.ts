@@ -20,6 +20,8 @@ const ACCEPTED_CATEGORIES: Partial<Record<PlaceCategory, PlaceCategory[]>> = {
   toilet: ['toilet', 'mall', 'hawker'],
 };
 
+const SPECIALIST_KEYWORDS = ['dentist', 'veterinary'];
+
 interface Venue extends Place {
   category: PlaceCategory;
 }
@@ -40,7 +42,7 @@ export function isFoodCategory(category: PlaceCategory): boolean {
 
 /** A stall known only from its licence, or a dentist among clinics, is listed only on request. */
 function isListedByDefault({ prominence, keywords }: Venue): boolean {
-  return prominence > 0 && !keywords.includes('dentist');
+  return prominence > 0 && !keywords.some((keyword) => SPECIALIST_KEYWORDS.includes(keyword));
 }
 
 function getSearchText({ name, nameZh, altNames, keywords }: Venue): string {

@@ -90,6 +90,8 @@ export const DISH_PHRASES = [
   'indonesian, 印尼',
   'italian, 意大利',
   'western, 西餐',
+  'buffet, 自助餐',
+  'otah, otak, 乌达',
   'fast food, 快餐',
 ];
 
@@ -134,6 +136,7 @@ export const SHOP_PHRASES = [
   'mosque, masjid, 清真寺, 回教堂',
   'church, cathedral, christian, 教堂',
   'temple, buddhist, taoist, hindu, 寺庙, 庙',
+  'swimming pool, swimming, 游泳',
   'cinema, movie, 电影院, 戏院',
   'money changer, bureau de change, 钱币兑换, 换钱',
   'hairdresser, haircut, barber, hair salon, 理发, 剪头发',
