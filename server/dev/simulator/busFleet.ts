@@ -1,4 +1,5 @@
 import type { BusCall } from '../../src/domain/bus/types.ts';
+import { interpolatePosition } from '../../src/lib/polyline.ts';
 import { getMinuteOfDate, getServiceDate, getTimeAtMinute } from '../../src/lib/singaporeTime.ts';
 import type { Coordinates } from '../../src/schemas/common.ts';
 import { getSeededFraction } from './seededValues.ts';
@@ -25,10 +26,7 @@ function findPosition(call: BusCall, minutesAway: number): Coordinates | undefin
   if (!previous || !next) return undefined;
   const fraction =
     (distanceMeters - previous.distanceMeters) / (next.distanceMeters - previous.distanceMeters);
-  return {
-    lat: previous.stop.lat + (next.stop.lat - previous.stop.lat) * fraction,
-    lng: previous.stop.lng + (next.stop.lng - previous.stop.lng) * fraction,
-  };
+  return interpolatePosition(previous.stop, next.stop, fraction);
 }
 
 /** Buses leave the first stop at a fixed headway and travel at a constant speed. */
