@@ -10,6 +10,7 @@ import { prepareDatabase } from './database.ts';
 import { readDevEnvironment } from './devConfig.ts';
 import { createPreviewHeaderMiddleware } from './previewHeaders.ts';
 import { createPreviewMapFrameRouter } from './previewMapFrame.ts';
+import { createSimulatorControlRouter } from './simulator/control.ts';
 import { startSimulator } from './simulator/simulator.ts';
 
 const clockConfigSchema = z.object({
@@ -36,11 +37,14 @@ await runCommand(async () => {
   if (!dataDirectory) notices.push('sampleData');
   if (simulator) notices.push('simulatedFeeds');
 
+  const devRouters = [createPreviewMapFrameRouter()];
+  if (simulator) devRouters.push(createSimulatorControlRouter(simulator.state));
+
   const server = await startServer({
     config: parseConfig(serverConfigSchema, { ...environment, ...simulator?.environment }),
     clock,
     logger,
-    headerMiddleware: [...createPreviewHeaderMiddleware(), createPreviewMapFrameRouter()],
+    headerMiddleware: [...createPreviewHeaderMiddleware(), ...devRouters],
     notices,
   });
   closeOnSignal(async () => {

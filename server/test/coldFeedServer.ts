@@ -21,6 +21,7 @@ export async function setUpColdFeedServer() {
     friday = addDays(friday, 7);
     clock.setTime(getIsoTime('12:00'));
     simulator.state.fault = 'none';
+    simulator.state.alertScenario = 'normal';
     simulator.state.bodyOverrides.clear();
     simulator.state.requestCounts.clear();
   });

@@ -1,9 +1,9 @@
 import { Router } from 'express';
 import { formatTimeOfDay } from '../../src/answers/phrases.ts';
 import { getCalendarDate } from '../../src/lib/singaporeTime.ts';
-import type { SimulatorContext } from './simulatorContext.ts';
+import type { SimulatorContext, SimulatorState } from './simulatorContext.ts';
 import { createStationCrowdRouter } from './stationCrowdFeeds.ts';
-import { ALERT_SCENARIOS, scenarioNameSchema, type ScenarioName } from './trainAlertScenarios.ts';
+import { ALERT_SCENARIOS, type ScenarioName } from './trainAlertScenarios.ts';
 
 const LIFTS_UNDER_MAINTENANCE = [
   {
@@ -35,22 +35,10 @@ function buildAlerts(scenarioName: ScenarioName, publicationTime: Date): object 
   };
 }
 
-/** `PUT /control/train-alerts/<scenario>` selects what the alert feed reports. */
-export function createRailFeedsRouter(context: SimulatorContext): Router {
-  let alerts = buildAlerts('normal', context.clock.now());
-
+export function createRailFeedsRouter(context: SimulatorContext, state: SimulatorState): Router {
   const router = Router();
-  router.put('/control/train-alerts/:scenario', (request, response) => {
-    const { data: scenarioName } = scenarioNameSchema.safeParse(request.params.scenario);
-    if (!scenarioName) {
-      response.status(404).json({ scenarios: scenarioNameSchema.options });
-      return;
-    }
-    alerts = buildAlerts(scenarioName, context.clock.now());
-    response.status(204).end();
-  });
   router.get('/datamall/TrainServiceAlerts', (_request, response) => {
-    response.json({ value: alerts });
+    response.json({ value: buildAlerts(state.alertScenario, context.clock.now()) });
   });
   router.get('/datamall/v2/FacilitiesMaintenance', (_request, response) => {
     response.json({ value: LIFTS_UNDER_MAINTENANCE });

@@ -8,19 +8,12 @@ import type { DatabaseOptions } from '../database.ts';
 import { createBusArrivalFeedRouter } from './busArrivalFeed.ts';
 import { createCarParkFeedRouter } from './carParkFeed.ts';
 import { createDownloadsRouter } from './downloads.ts';
-import { applyFault, faultSchema, type Fault } from './faults.ts';
+import { applyFault } from './faults.ts';
 import { createInfoFeedsRouter } from './infoFeeds.ts';
 import { createRailFeedsRouter } from './railFeeds.ts';
+import type { SimulatorState } from './simulatorContext.ts';
 
 export const SIMULATOR_ACCOUNT_KEY = 'simulator-account-key';
-
-export interface SimulatorState {
-  /** Applies to every feed. `PUT /control/fault/<name>` also sets it. */
-  fault: Fault;
-  /** JSON bodies that replace the simulated ones, by request path. */
-  bodyOverrides: Map<string, unknown>;
-  requestCounts: Map<string, number>;
-}
 
 export interface Simulator {
   url: string;
@@ -32,10 +25,6 @@ export interface Simulator {
 
 function createGatewayRouter(state: SimulatorState): express.Router {
   const router = express.Router();
-  router.put('/control/fault/:name', (request, response) => {
-    state.fault = faultSchema.parse(request.params.name);
-    response.status(204).end();
-  });
   router.get('/*path', (request, response, next) => {
     state.requestCounts.set(request.path, (state.requestCounts.get(request.path) ?? 0) + 1);
     applyFault(state.fault, request, response, next);
@@ -62,6 +51,7 @@ export async function startSimulator(options: DatabaseOptions): Promise<Simulato
   }));
   const state: SimulatorState = {
     fault: 'none',
+    alertScenario: 'normal',
     bodyOverrides: new Map(),
     requestCounts: new Map(),
   };
@@ -69,7 +59,7 @@ export async function startSimulator(options: DatabaseOptions): Promise<Simulato
   const app = express().use(
     createGatewayRouter(state),
     createBusArrivalFeedRouter(context),
-    createRailFeedsRouter(context),
+    createRailFeedsRouter(context, state),
     createCarParkFeedRouter(context),
     createInfoFeedsRouter(context),
   );
