@@ -33,7 +33,7 @@ const SECTION_START_PATTERN = new RegExp(`(?=${HEADER_PATTERN.source})`);
 const CLAUSE_BOUNDARY_PATTERN = /\. | while | but |, please /;
 
 /** Advice names lines and segments that are alternatives, not affected ones. */
-const ADVICE_PATTERN = /^free\b|\b(take|use|consider|transfer)\b/i;
+const ADVICE_PATTERN = /^free\b|\b(take(?! longer| (an )?additional)|use|consider|transfer)\b/i;
 const ROAD_NOTICE_PATTERN = /\bdiver(t|sion)|\broad closure|\bbus services? \d/i;
 const PLANNED_PATTERN =
   /\b(planned|reminder|service adjustments?)\b|\b(from|on) \d\d? (to \d\d? )?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
