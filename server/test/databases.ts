@@ -60,3 +60,12 @@ export async function setUpTemplateDatabase(project: TestProject, dataDirectory?
   project.provide('templateDatabaseName', name);
   return tearDown;
 }
+
+/** Ends every other connection to the database, as a restart of PostgreSQL does. */
+export async function terminateConnections(databaseUrl: string) {
+  await runQuery(
+    databaseUrl,
+    `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+     WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
+  );
+}
