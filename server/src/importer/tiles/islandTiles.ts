@@ -11,7 +11,7 @@ const CONCURRENT_READ_COUNT = 8;
 const compress = promisify(gzip);
 
 /** Returns the Web Mercator tile that contains a position. */
-function getTileAddress({ lat, lng }: Coordinates, z: number): TileAddress {
+export function getTileAddress({ lat, lng }: Coordinates, z: number): TileAddress {
   const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI;
   return {
     z,
