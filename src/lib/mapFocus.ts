@@ -8,7 +8,7 @@ export interface MapPoint extends Coordinates {
 }
 
 /** Replaces the default heading of the map's panel. */
-interface PanelHeading {
+export interface PanelHeading {
   title?: string;
   subtitle?: string;
 }
