@@ -1,11 +1,24 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { StoreApi } from 'zustand';
 
+import { useBookmarkStore } from '../src/stores/bookmarkStore';
 import { useChatStore } from '../src/stores/chatStore';
+import { useDraftStore } from '../src/stores/draftStore';
+import { useStorageFailureStore } from '../src/stores/persistence';
+import { usePlaceStore } from '../src/stores/placeStore';
 import { useSettingsStore } from '../src/stores/settingsStore';
+import { useSnackbarStore } from '../src/stores/snackbarStore';
 
-/** Restores the state of a fresh install. */
-export async function resetStores(): Promise<void> {
-  useChatStore.setState(useChatStore.getInitialState(), true);
-  useSettingsStore.setState(useSettingsStore.getInitialState(), true);
-  await AsyncStorage.clear();
+function resetStore<State>(store: StoreApi<State>): void {
+  store.setState(store.getInitialState(), true);
+}
+
+/** Restores the in-memory state of a new process. */
+export function resetStores(): void {
+  resetStore(useBookmarkStore);
+  resetStore(useChatStore);
+  resetStore(useDraftStore);
+  resetStore(usePlaceStore);
+  resetStore(useSettingsStore);
+  resetStore(useSnackbarStore);
+  resetStore(useStorageFailureStore);
 }

@@ -1,10 +1,10 @@
 import { resetStores } from './resetStores';
 import { TEST_NOW_MS } from './time';
 
-beforeEach(async () => {
+beforeEach(() => {
   jest.useFakeTimers({
     now: TEST_NOW_MS,
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'hrtime'],
   });
-  await resetStores();
+  resetStores();
 });

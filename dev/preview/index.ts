@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 
 import { createHttpTransport } from '../../src/services/api/transport';
@@ -13,6 +14,7 @@ import './preview.css';
 registerRootComponent(
   createDevApp({
     transport: createHttpTransport(getPreviewApiUrl()),
+    storage: AsyncStorage,
     deviceLanguage: getDeviceLanguage(),
     locator: browserLocator,
     speech: browserSpeech,

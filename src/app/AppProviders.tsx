@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AdaptersContext, type Adapters } from '../context/AdaptersContext';
+import { usePersistence } from '../hooks/usePersistence';
 import { useUiLanguage } from '../hooks/useUiLanguage';
 import { LanguageProvider } from '../i18n';
 import { createQueryClient, subscribeToAppState, subscribeToConnectivity } from './queryClient';
@@ -13,13 +14,15 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
-export function AppProviders({ adapters, children }: AppProvidersProps): ReactElement {
+export function AppProviders({ adapters, children }: AppProvidersProps): ReactElement | null {
   const [queryClient] = useState(createQueryClient);
+  const areStoresLoaded = usePersistence(adapters.storage);
   const language = useUiLanguage(adapters.deviceLanguage);
 
   useEffect(() => subscribeToAppState(), []);
   useEffect(() => subscribeToConnectivity(), []);
 
+  if (!areStoresLoaded) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type { Adapters } from '../context/AdaptersContext';
 import { HouseAdSlot } from '../features/ads/HouseAdSlot';
 import { createHttpTransport } from '../services/api/transport';
@@ -12,6 +14,7 @@ import { deviceSpeech } from '../services/speech/deviceSpeech';
 export function createDeviceAdapters(apiUrl: string): Adapters {
   return {
     transport: createHttpTransport(apiUrl),
+    storage: AsyncStorage,
     clock: systemClock,
     deviceLanguage: getDeviceLanguage(),
     locator: deviceLocator,

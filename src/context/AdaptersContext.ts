@@ -8,10 +8,12 @@ import type { Clock } from '../services/clock';
 import type { Locator } from '../services/location/locator';
 import type { MapView } from '../services/mapView/mapView';
 import type { Speech } from '../services/speech/speech';
+import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 
 /** The app's external dependencies. Each entry point passes its own implementations. */
 export interface Adapters {
   transport: Transport;
+  storage: KeyValueStorage;
   clock: Clock;
   deviceLanguage: Language;
   locator: Locator;

@@ -6,7 +6,7 @@ import type { AskRequest, AskResponse } from '../lib/apiSchema.generated';
 import type { ChatMessage, Question } from '../lib/chatMessage';
 import { getAnswerLanguage } from '../lib/language';
 import { fetchAnswer } from '../services/api/endpoints';
-import { useChatStore } from '../stores/chatStore';
+import { removeMessage, useChatStore } from '../stores/chatStore';
 import { useSettingsStore } from '../stores/settingsStore';
 import { useAdapters } from './useAdapters';
 import { useAppendMessage } from './useMessages';
@@ -61,7 +61,7 @@ export function useAsk(onAnswer?: (answer: AskResponse) => void): AskActions {
 
     function retryMessage({ id, failedQuestion }: ChatMessage): void {
       if (!failedQuestion) return;
-      useChatStore.getState().removeMessage(id);
+      removeMessage(id);
       sendQuestion(failedQuestion);
     }
 

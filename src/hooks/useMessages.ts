@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useCallback } from 'react';
 
 import type { ChatMessage } from '../lib/chatMessage';
-import { useChatStore } from '../stores/chatStore';
+import { appendMessage, useChatStore } from '../stores/chatStore';
 import { useAdapters } from './useAdapters';
 
 export function useMessages(): ChatMessage[] {
@@ -12,7 +12,6 @@ export function useMessages(): ChatMessage[] {
 /** Returns a function that adds a message to the chat without sending a request. */
 export function useAppendMessage(): (content: Omit<ChatMessage, 'id' | 'createdAt'>) => void {
   const { clock } = useAdapters();
-  const appendMessage = useChatStore((state) => state.appendMessage);
 
   return useCallback(
     (content) =>
@@ -21,6 +20,6 @@ export function useAppendMessage(): (content: Omit<ChatMessage, 'id' | 'createdA
         id: randomUUID(),
         createdAt: new Date(clock.now()).toISOString(),
       }),
-    [appendMessage, clock],
+    [clock],
   );
 }

@@ -1,20 +1,26 @@
 import { create } from 'zustand';
 
-import type { ChatMessage } from '../lib/chatMessage';
-
-export const MAX_MESSAGE_COUNT = 2000;
+import { MAX_MESSAGE_COUNT, type ChatMessage } from '../lib/chatMessage';
 
 interface ChatState {
   /** Oldest first. */
   messages: ChatMessage[];
-  appendMessage: (message: ChatMessage) => void;
-  removeMessage: (messageId: string) => void;
 }
 
-export const useChatStore = create<ChatState>()((set) => ({
-  messages: [],
-  appendMessage: (message) =>
-    set(({ messages }) => ({ messages: [...messages, message].slice(-MAX_MESSAGE_COUNT) })),
-  removeMessage: (messageId) =>
-    set(({ messages }) => ({ messages: messages.filter(({ id }) => id !== messageId) })),
-}));
+export const useChatStore = create<ChatState>()(() => ({ messages: [] }));
+
+export function appendMessage(message: ChatMessage): void {
+  useChatStore.setState(({ messages }) => ({
+    messages: [...messages, message].slice(-MAX_MESSAGE_COUNT),
+  }));
+}
+
+export function removeMessage(messageId: string): void {
+  useChatStore.setState(({ messages }) => ({
+    messages: messages.filter(({ id }) => id !== messageId),
+  }));
+}
+
+export function clearMessages(): void {
+  useChatStore.setState({ messages: [] });
+}

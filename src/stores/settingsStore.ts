@@ -1,9 +1,14 @@
 import { create } from 'zustand';
 
-import type { LanguageSetting } from '../lib/language';
+import type { Settings } from '../lib/settings';
 
-interface SettingsState {
-  lang: LanguageSetting;
+export const useSettingsStore = create<Settings>()(() => ({
+  lang: 'auto',
+  locationOn: true,
+  jokesOn: true,
+  jokeCount: 0,
+}));
+
+export function updateSettings(changes: Partial<Settings>): void {
+  useSettingsStore.setState(changes);
 }
-
-export const useSettingsStore = create<SettingsState>()(() => ({ lang: 'auto' }));

@@ -7,6 +7,8 @@ export interface Locator {
   getPermission(): Promise<LocationPermission>;
   /** Shows the system prompt if the system still allows one. */
   requestPermission(): Promise<LocationPermission>;
-  /** Rejects without permission or without a position fix. */
+  /** Never prompts. Rejects without permission or with location services off, and may not settle. */
   getPosition(): Promise<Coordinates>;
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
 }

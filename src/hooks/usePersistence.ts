@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+
+import type { KeyValueStorage } from '../services/storage/keyValueStorage';
+import { persistStores, useStorageFailureStore, type StorageFailure } from '../stores/persistence';
+
+/** Keeps the stores saved in `storage` while mounted. Returns whether they have loaded. */
+export function usePersistence(storage: KeyValueStorage): boolean {
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => {
+    const subscription = persistStores(storage);
+    void subscription.then(() => setIsLoaded(true));
+    return () => void subscription.then((unsubscribe) => unsubscribe());
+  }, [storage]);
+
+  return isLoaded;
+}
+
+/** Returns one of the unresolved storage failures. */
+export function useStorageFailure(): StorageFailure | undefined {
+  return useStorageFailureStore((failures) => Object.values(failures).find(Boolean));
+}

@@ -1,0 +1,43 @@
+import { MAX_MESSAGE_COUNT, type ChatMessage } from '../../lib/chatMessage';
+
+/** Ten answers of the largest kind stay far below Android's limit of 2 MB per value. */
+const PAGE_MESSAGE_COUNT = 20;
+
+export interface MessagePage {
+  index: number;
+  /** Undefined when the page is corrupt or its read failed. Such a page is never written. */
+  messages: ChatMessage[] | undefined;
+}
+
+function retainMessages(page: MessagePage, retainedMessages: Set<ChatMessage>): MessagePage {
+  const messages = page.messages?.filter((message) => retainedMessages.has(message));
+  return messages?.length === page.messages?.length ? page : { ...page, messages };
+}
+
+function appendToPages(pages: MessagePage[], message: ChatMessage): MessagePage[] {
+  const { index = -1, messages } = pages.at(-1) ?? {};
+  return messages && messages.length < PAGE_MESSAGE_COUNT
+    ? [...pages.slice(0, -1), { index, messages: [...messages, message] }]
+    : [...pages, { index: index + 1, messages: [message] }];
+}
+
+/**
+ * Returns the pages that hold `messages`, oldest first. An unchanged page keeps its identity.
+ * An unreadable page remains until the chat is cleared or a full history is newer than it.
+ */
+export function updatePages(pages: MessagePage[], messages: ChatMessage[]): MessagePage[] {
+  if (messages.length === 0) return [];
+
+  const storedMessages = new Set(pages.flatMap((page) => page.messages ?? []));
+  const retainedMessages = new Set(messages);
+  const nextPages = messages
+    .filter((message) => !storedMessages.has(message))
+    .reduce(
+      appendToPages,
+      pages.map((page) => retainMessages(page, retainedMessages)),
+    )
+    .filter((page) => page.messages?.length !== 0);
+
+  if (messages.length < MAX_MESSAGE_COUNT) return nextPages;
+  return nextPages.slice(nextPages.findIndex((page) => page.messages));
+}
