@@ -10,6 +10,9 @@ export type StylePart = Pick<StyleSpecification, 'sources' | 'layers'>;
 
 export const TILE_SOURCE_ID = 'tiles';
 
+/** The page draws its own rail lines, and district boundaries would read as routes. */
+const OMITTED_LAYER_IDS = ['roads_rail', 'boundaries'];
+
 const NAME_FIELDS: Record<Lang, ExpressionSpecification> = {
   en: ['coalesce', ['get', 'name:en'], ['get', 'name']],
   zh: ['coalesce', ['get', 'name:zh-Hans'], ['get', 'name:zh'], ['get', 'name']],
@@ -49,6 +52,7 @@ function listLabelLayers({ colorScheme, lang }: MapScene): LayerSpecification[] 
 
 export function createBasemapStyle(basemap: BasemapResponse, scene: MapScene): StylePart {
   const tilesUrl = new URL('../tiles', location.href).href;
+  const layers = listProtomapsLayers(TILE_SOURCE_ID, createFlavor(scene.colorScheme));
   return {
     sources: {
       [TILE_SOURCE_ID]: {
@@ -59,7 +63,7 @@ export function createBasemapStyle(basemap: BasemapResponse, scene: MapScene): S
       },
     },
     layers: [
-      ...listProtomapsLayers(TILE_SOURCE_ID, createFlavor(scene.colorScheme)),
+      ...layers.filter(({ id }) => !OMITTED_LAYER_IDS.includes(id)),
       ...listLabelLayers(scene),
     ],
   };

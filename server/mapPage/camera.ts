@@ -1,59 +1,76 @@
-import { LngLatBounds, type Map as MapLibreMap } from 'maplibre-gl';
+import { LngLatBounds, type Map as MapLibreMap, type FitBoundsOptions } from 'maplibre-gl';
 import { decodePolyline } from '../src/lib/polyline.ts';
 import type { Coordinates } from '../src/schemas/common.ts';
 import type { MapScene } from '../src/schemas/mapProtocol.ts';
 
-const MAX_FIT_ZOOM = 15.5;
-const MARGIN_PX = 52;
+const MAX_FIT_ZOOM = 16;
+/** The camera stays still until the content would fit at this many more zoom levels. */
+const ZOOM_TOLERANCE = 1;
+/** Room for the pins and labels at the edge of the content. Pins extend upwards. */
+const MARGINS_PX = { top: 64, bottom: 56, left: 48, right: 48 };
 
-function getBounds({ camera, paths }: MapScene): LngLatBounds {
-  const pathPoints = camera.includesPaths
-    ? paths.flatMap(({ polyline }) => decodePolyline(polyline))
-    : [];
+function getBounds({ points, polylines }: MapScene['camera']): LngLatBounds {
   const bounds = new LngLatBounds();
-  for (const point of [...camera.points, ...pathPoints]) bounds.extend(point);
+  for (const point of [...points, ...polylines.flatMap(decodePolyline)]) bounds.extend(point);
   return bounds;
 }
 
 /** Keeps the scene in view until the user moves the map, and resumes when the camera key changes. */
 export class Camera {
-  private key: string | undefined;
+  private key: number | undefined;
   private insets: MapScene['insets'] = { top: 0, bottom: 0 };
-  private isFollowing = true;
+  private state: 'unfitted' | 'fitted' | 'panned' = 'unfitted';
+  private isFirstFit = true;
 
-  constructor(private readonly map: MapLibreMap) {
-    map.on('movestart', ({ originalEvent }) => {
-      if (originalEvent) this.isFollowing = false;
+  constructor(
+    private readonly map: MapLibreMap,
+    onPan: (center: Coordinates) => void,
+  ) {
+    map.on('move', ({ originalEvent }) => {
+      if (originalEvent) this.state = 'panned';
+    });
+    map.on('moveend', () => {
+      if (this.state === 'panned') onPan(this.getVisibleBounds().getCenter());
     });
   }
 
-  /** Returns the center of the area that the app's controls leave visible. */
-  getCenter(): Coordinates {
+  followScene({ camera, insets }: MapScene): void {
+    const isResized = insets.top !== this.insets.top || insets.bottom !== this.insets.bottom;
+    if (camera.key !== this.key || (isResized && this.state === 'fitted')) this.state = 'unfitted';
+    this.key = camera.key;
+    this.insets = insets;
+
+    const bounds = getBounds(camera);
+    if (this.state === 'panned' || bounds.isEmpty()) return;
+    if (this.state === 'fitted' && this.isFramed(bounds)) return;
+    this.map.fitBounds(bounds, { ...this.getFitOptions(), animate: !this.isFirstFit });
+    this.state = 'fitted';
+    this.isFirstFit = false;
+  }
+
+  private getFitOptions(): FitBoundsOptions {
+    const top = this.insets.top + MARGINS_PX.top;
+    const bottom = this.insets.bottom + MARGINS_PX.bottom;
+    return { padding: { ...MARGINS_PX, top, bottom }, maxZoom: MAX_FIT_ZOOM, linear: true };
+  }
+
+  /** Returns the area that the app's controls leave uncovered. */
+  private getVisibleBounds(): LngLatBounds {
     const { clientWidth, clientHeight } = this.map.getContainer();
-    const { top, bottom } = this.insets;
-    const { lat, lng } = this.map.unproject([clientWidth / 2, (top + clientHeight - bottom) / 2]);
-    return { lat, lng };
+    return new LngLatBounds(
+      this.map.unproject([0, clientHeight - this.insets.bottom]),
+      this.map.unproject([clientWidth, this.insets.top]),
+    );
   }
 
-  followScene(scene: MapScene): void {
-    const isFirstScene = this.key === undefined;
-    if (scene.camera.key !== this.key) this.isFollowing = true;
-    this.key = scene.camera.key;
-    this.insets = scene.insets;
-
-    const bounds = getBounds(scene);
-    if (!this.isFollowing || bounds.isEmpty()) return;
-    const { top, bottom } = scene.insets;
-    this.map.fitBounds(bounds, {
-      padding: {
-        top: top + MARGIN_PX,
-        bottom: bottom + MARGIN_PX,
-        left: MARGIN_PX,
-        right: MARGIN_PX,
-      },
-      maxZoom: MAX_FIT_ZOOM,
-      linear: true,
-      animate: !isFirstScene,
-    });
+  private isFramed(bounds: LngLatBounds): boolean {
+    const visibleBounds = this.getVisibleBounds();
+    const fitZoom = this.map.cameraForBounds(bounds, this.getFitOptions())?.zoom ?? 0;
+    return (
+      !this.map.isMoving() &&
+      visibleBounds.contains(bounds.getSouthWest()) &&
+      visibleBounds.contains(bounds.getNorthEast()) &&
+      fitZoom - this.map.getZoom() < ZOOM_TOLERANCE
+    );
   }
 }

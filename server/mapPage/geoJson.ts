@@ -2,6 +2,8 @@ import { toGeoJSON } from '@mapbox/polyline';
 import type { Feature } from 'geojson';
 import type { GeoJSONSourceSpecification } from 'maplibre-gl';
 import type { Coordinates } from '../src/schemas/common.ts';
+import type { MapPath } from '../src/schemas/mapProtocol.ts';
+import { interpolateCurve } from './curve.ts';
 
 function createSource(features: Feature[]): GeoJSONSourceSpecification {
   return { type: 'geojson', data: { type: 'FeatureCollection', features } };
@@ -18,13 +20,13 @@ export function createPointSource(points: Coordinates[]): GeoJSONSourceSpecifica
   );
 }
 
-/** The other fields of each line become the properties of its feature. */
-export function createLineSource(lines: { polyline: string }[]): GeoJSONSourceSpecification {
+/** The train timetable has no track shapes, so a rail path is a curve through its stations. */
+export function createLineSource(paths: MapPath[]): GeoJSONSourceSpecification {
   return createSource(
-    lines.map(({ polyline, ...properties }) => ({
-      type: 'Feature',
-      geometry: toGeoJSON(polyline),
-      properties,
-    })),
+    paths.map(({ polyline, ...properties }) => {
+      const geometry = toGeoJSON(polyline);
+      if (properties.kind === 'rail') geometry.coordinates = interpolateCurve(geometry.coordinates);
+      return { type: 'Feature', geometry, properties };
+    }),
   );
 }

@@ -1,9 +1,17 @@
 import type { SymbolLayerSpecification } from 'maplibre-gl';
 
-// The style has no glyph URL, so MapLibre draws labels with the phone's own fonts. It reads the
+// The style has no glyph URL, so MapLibre draws labels with the page's own fonts. It reads the
 // weight from the first name.
-export const REGULAR_FONT = ['system-ui'];
-export const MEDIUM_FONT = ['Semibold', 'system-ui'];
+export const REGULAR_FONT = ['Inter'];
+const MEDIUM_FONT = ['Inter Medium', 'Inter'];
+
+const REGULAR_CSS_FONT = '14px Inter';
+export const MEDIUM_CSS_FONT = `500 ${REGULAR_CSS_FONT}`;
+
+/** MapLibre caches each glyph, so one drawn before its font has loaded would keep the fallback. */
+export async function loadFonts(): Promise<void> {
+  await Promise.all([REGULAR_CSS_FONT, MEDIUM_CSS_FONT].map((font) => document.fonts.load(font)));
+}
 
 export function getLabelPaint(color: string, haloColor: string): SymbolLayerSpecification['paint'] {
   return { 'text-color': color, 'text-halo-color': haloColor, 'text-halo-width': 1.5 };
@@ -12,7 +20,7 @@ export function getLabelPaint(color: string, haloColor: string): SymbolLayerSpec
 /** Lays out the `label` property on whichever side of its point is free. */
 export function getPointLabelLayout(
   fontSize: number,
-  offsetEm: number,
+  offsetPx: number,
 ): SymbolLayerSpecification['layout'] {
   return {
     'text-field': ['get', 'label'],
@@ -20,7 +28,7 @@ export function getPointLabelLayout(
     'text-size': fontSize,
     'text-max-width': 8,
     'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-    'text-radial-offset': offsetEm,
+    'text-radial-offset': offsetPx / fontSize,
     'text-justify': 'auto',
   };
 }

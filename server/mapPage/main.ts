@@ -1,9 +1,12 @@
 import { AttributionControl, Map as MapLibreMap, setWorkerUrl, type Point } from 'maplibre-gl';
+import { minBy } from '../src/lib/aggregates.ts';
 import type { BasemapResponse } from '../src/schemas/map.ts';
 import type { MapPin, MapScene } from '../src/schemas/mapProtocol.ts';
 import { TILE_SOURCE_ID } from './basemapStyle.ts';
 import { sendEvent, subscribeToScenes } from './bridge.ts';
 import { Camera } from './camera.ts';
+import { addIcon } from './icons.ts';
+import { loadFonts } from './labels.ts';
 import { createMapStyle } from './mapStyle.ts';
 import { SceneMarkers } from './markers.ts';
 import { PALETTES } from './palettes.ts';
@@ -33,6 +36,13 @@ function createMap(): MapLibreMap {
     attributionControl: false,
   });
   map.touchZoomRotate.disableRotation();
+  map.on('styleimagemissing', ({ id }) => {
+    addIcon(map, id);
+  });
+  // MapLibre does not request a failed tile again by itself.
+  window.addEventListener('online', () => {
+    map.refreshTiles(TILE_SOURCE_ID);
+  });
   return map.addControl(new AttributionControl({ compact: false }), 'bottom-left');
 }
 
@@ -45,18 +55,18 @@ function applyPageStyle({ colorScheme, lang, insets }: MapScene): void {
 }
 
 function findPressedPinId(map: MapLibreMap, pins: MapPin[], point: Point): string | undefined {
-  const [nearest] = pins
-    .map((pin) => ({ id: pin.id, distancePx: map.project(pin).dist(point) }))
-    .filter(({ id, distancePx }) => id !== undefined && distancePx <= TAP_RADIUS_PX)
-    .sort((left, right) => left.distancePx - right.distancePx);
-  return nearest?.id;
+  const getDistancePx = (pin: MapPin): number => map.project(pin).dist(point);
+  const candidates = pins.filter((pin) => pin.id && getDistancePx(pin) <= TAP_RADIUS_PX);
+  return minBy(candidates, getDistancePx)?.id;
 }
 
 async function startPage(): Promise<void> {
-  const basemap = await fetchBasemap();
+  const [basemap] = await Promise.all([fetchBasemap(), loadFonts()]);
   const map = createMap();
-  const camera = new Camera(map);
   const markers = new SceneMarkers(map);
+  const camera = new Camera(map, (center) => {
+    sendEvent({ type: 'panned', center });
+  });
   let pins: MapPin[] = [];
 
   subscribeToScenes((scene) => {
@@ -68,14 +78,7 @@ async function startPage(): Promise<void> {
   });
   map.on('click', ({ point }) => {
     const id = findPressedPinId(map, pins, point);
-    if (id !== undefined) sendEvent({ type: 'pinPressed', id });
-  });
-  map.on('moveend', () => {
-    sendEvent({ type: 'centerChanged', center: camera.getCenter() });
-  });
-  // MapLibre does not request a failed tile again by itself.
-  window.addEventListener('online', () => {
-    map.refreshTiles(TILE_SOURCE_ID);
+    if (id) sendEvent({ type: 'pinPressed', id });
   });
   sendEvent({ type: 'ready' });
 }

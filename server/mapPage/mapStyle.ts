@@ -1,15 +1,21 @@
-import type { StyleSpecification } from 'maplibre-gl';
+import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
 import type { BasemapResponse } from '../src/schemas/map.ts';
 import type { MapScene } from '../src/schemas/mapProtocol.ts';
 import { createBasemapStyle } from './basemapStyle.ts';
 import { createPathStyle } from './pathStyle.ts';
 import { createPinStyle } from './pinStyle.ts';
 import { createRailStyle } from './railStyle.ts';
+import { createSearchAreaStyle } from './searchAreaStyle.ts';
+
+function isPointSymbol(layer: LayerSpecification): boolean {
+  return layer.type === 'symbol' && layer.layout?.['symbol-placement'] !== 'line';
+}
 
 /** Returns the whole style of `scene`. MapLibre applies only what differs from the current one. */
 export function createMapStyle(basemap: BasemapResponse, scene: MapScene): StyleSpecification {
   const parts = [
     createBasemapStyle(basemap, scene),
+    createSearchAreaStyle(scene),
     createRailStyle(basemap, scene),
     createPathStyle(scene),
     createPinStyle(scene),
@@ -18,9 +24,6 @@ export function createMapStyle(basemap: BasemapResponse, scene: MapScene): Style
   return {
     version: 8,
     sources: Object.fromEntries(parts.flatMap(({ sources }) => Object.entries(sources))),
-    layers: [
-      ...layers.filter(({ type }) => type !== 'symbol'),
-      ...layers.filter(({ type }) => type === 'symbol'),
-    ],
+    layers: [...layers.filter((layer) => !isPointSymbol(layer)), ...layers.filter(isPointSymbol)],
   };
 }

@@ -16,15 +16,17 @@ function createMarker(className: string): Marker {
 
 class VehicleMarker {
   private readonly marker = createMarker('vehicle');
+  private readonly labelElement = document.createElement('span');
   private frameId = 0;
 
   constructor(map: MapLibreMap, position: Coordinates) {
+    this.marker.getElement().append(this.labelElement);
     this.marker.setLngLat(position).addTo(map);
   }
 
   showVehicle({ label, accessibilityLabel, color, isLive, lat, lng }: MapVehicle): void {
     const element = this.marker.getElement();
-    element.textContent = label;
+    this.labelElement.textContent = label;
     element.dataset.live = String(isLive);
     element.setAttribute('role', 'img');
     element.setAttribute('aria-label', accessibilityLabel);

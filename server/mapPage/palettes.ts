@@ -1,7 +1,11 @@
 import { namedFlavor, type Flavor } from '@protomaps/basemaps';
+import type { ExpressionSpecification } from 'maplibre-gl';
 import type { MapScene } from '../src/schemas/mapProtocol.ts';
 
 type ColorScheme = MapScene['colorScheme'];
+
+export const WHITE = '#FFFFFF';
+const DARK_THEME_WHITE_FRACTION = 0.25;
 
 // The basemap is muted, so that routes and vehicles stand out.
 const LIGHT_PALETTE = {
@@ -16,9 +20,10 @@ const LIGHT_PALETTE = {
   surface: '#FFFFFF',
   text: '#1C1730',
   secondaryText: '#5D5873',
+  accent: '#5B3FD0',
 };
 
-export type Palette = typeof LIGHT_PALETTE;
+type Palette = typeof LIGHT_PALETTE;
 
 export const PALETTES: Record<ColorScheme, Palette> = {
   light: LIGHT_PALETTE,
@@ -34,20 +39,25 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     surface: '#121019',
     text: '#F3F1FA',
     secondaryText: '#B1ABC7',
+    accent: '#B7A6FF',
   },
 };
 
+/** Returns a feature's `color`, lightened in the dark theme so that it contrasts with the land. */
+export function getLineColor(colorScheme: ColorScheme): ExpressionSpecification {
+  const whiteFraction = colorScheme === 'dark' ? DARK_THEME_WHITE_FRACTION : 0;
+  return ['interpolate-lab', ['linear'], whiteFraction, 0, ['get', 'color'], 1, WHITE];
+}
+
 /** The first pattern that matches the name of a Protomaps color decides its replacement. */
 const FLAVOR_COLORS: [RegExp, keyof Palette][] = [
-  [/_halo$/, 'land'],
-  [/_label/, 'secondaryText'],
   [/_casing|^tunnel_|other$/, 'roadCasing'],
   [/highway$/, 'expressway'],
   [/minor|major|link|runway/, 'road'],
   [/^(background|water)$/, 'water'],
   [/^earth$/, 'land'],
   [/^(park|wood|scrub|zoo)/, 'greenery'],
-  [/^(buildings|railway|boundaries)$/, 'building'],
+  [/^buildings$/, 'building'],
 ];
 
 export function createFlavor(colorScheme: ColorScheme): Flavor {

@@ -1,82 +1,114 @@
-import type { ExpressionSpecification } from 'maplibre-gl';
+import type { ExpressionSpecification, SymbolLayerSpecification } from 'maplibre-gl';
 import { decodePolyline } from '../src/lib/polyline.ts';
 import type { MapPath, MapPin, MapScene } from '../src/schemas/mapProtocol.ts';
 import type { StylePart } from './basemapStyle.ts';
 import { createPointSource } from './geoJson.ts';
-import { getLabelPaint, getPointLabelLayout, MEDIUM_FONT } from './labels.ts';
-import { PALETTES } from './palettes.ts';
+import { getIconId, type Icon } from './icons.ts';
+import { getLabelPaint, getPointLabelLayout } from './labels.ts';
+import { getLineColor, PALETTES, WHITE } from './palettes.ts';
 
-const WHITE = '#FFFFFF';
+type PinKind = MapPin['kind'];
+type SymbolOptions = Pick<SymbolLayerSpecification, 'minzoom' | 'layout' | 'paint'>;
 
-const IS_STOP: ExpressionSpecification = ['==', ['get', 'kind'], 'stop'];
-const IS_PLACE: ExpressionSpecification = ['==', ['get', 'kind'], 'place'];
+/** Below this zoom, a stop or a waypoint is a dot without a label. */
+const STREET_ZOOM = 13;
 
-function listWaypoints({ polyline, color, startLabel, endLabel }: MapPath): MapPin[] {
+const ICON_SHAPES: Partial<Record<PinKind, Icon['shape']>> = {
+  stop: 'sign',
+  place: 'disc',
+  endpoint: 'ring',
+  boarding: 'ring',
+  destination: 'teardrop',
+};
+
+function listPathPins({ kind, polyline, color, startPin, endPin }: MapPath): MapPin[] {
   const points = decodePolyline(polyline);
-  const ends = [
-    { point: points[0], label: startLabel },
-    { point: points.at(-1), label: endLabel },
-  ];
-  return ends.flatMap(({ point, label }) =>
-    point && label !== undefined ? { kind: 'waypoint', ...point, color, label } : [],
-  );
+  const stations = kind === 'rail' ? points : [];
+  const pins = stations.map((station): MapPin => ({ kind: 'waypoint', color, ...station }));
+  const [start, end] = [points[0], points.at(-1)];
+  if (start && startPin) pins.push({ ...startPin, ...start });
+  if (end && endPin) pins.push({ ...endPin, ...end });
+  return pins;
 }
 
-export function createPinStyle({ pins, paths, colorScheme }: MapScene): StylePart {
-  const { text, surface } = PALETTES[colorScheme];
-  const labelPaint = getLabelPaint(text, surface);
+function matchKinds(...kinds: PinKind[]): ExpressionSpecification {
+  return ['in', ['get', 'kind'], ['literal', kinds]];
+}
+
+function createSymbolLayer(
+  id: string,
+  kind: PinKind,
+  options: SymbolOptions,
+): SymbolLayerSpecification {
+  return { id, type: 'symbol', source: 'pins', filter: matchKinds(kind), ...options };
+}
+
+/** An earlier pin covers a later one. */
+function createIconLayer(kind: PinKind, minzoom = 0): SymbolLayerSpecification {
+  return createSymbolLayer(`${kind}-icons`, kind, {
+    minzoom,
+    layout: {
+      'icon-image': ['get', 'iconId'],
+      'icon-anchor': kind === 'destination' ? 'bottom' : 'center',
+      'icon-allow-overlap': true,
+      'icon-padding': 0,
+      'symbol-sort-key': ['-', ['get', 'index']],
+    },
+  });
+}
+
+/** Labels later in the list win a collision. */
+function listLabelLayers({ colorScheme }: MapScene): SymbolLayerSpecification[] {
+  const paint = getLabelPaint(PALETTES[colorScheme].text, PALETTES[colorScheme].surface);
+  const boardingOptions: SymbolOptions = {
+    layout: {
+      ...getPointLabelLayout(12, 21),
+      'text-max-width': 12,
+      'icon-image': ['get', 'plateId'],
+      'icon-text-fit': 'both',
+      'icon-text-fit-padding': [5, 8, 5, 8],
+      'icon-padding': 0,
+    },
+    paint: { 'text-color': ['get', 'labelColor'] },
+  };
+  const labels: [PinKind, SymbolOptions][] = [
+    ['waypoint', { minzoom: STREET_ZOOM, layout: getPointLabelLayout(11, 10), paint }],
+    ['stop', { minzoom: STREET_ZOOM, layout: getPointLabelLayout(11, 17), paint }],
+    ['place', { layout: getPointLabelLayout(12, 19), paint }],
+    ['endpoint', { layout: getPointLabelLayout(12, 16), paint }],
+    ['destination', { layout: getPointLabelLayout(14, 14), paint }],
+    ['boarding', boardingOptions],
+  ];
+  return labels.map(([kind, options]) => createSymbolLayer(`${kind}-labels`, kind, options));
+}
+
+export function createPinStyle(scene: MapScene): StylePart {
+  const pins = [...scene.pins, ...scene.paths.flatMap(listPathPins)].map((pin, index) => {
+    const shape = ICON_SHAPES[pin.kind];
+    const plateId = getIconId({ shape: 'plate', color: pin.color });
+    return { ...pin, index, iconId: shape && getIconId({ ...pin, shape }), plateId };
+  });
   return {
-    sources: { pins: createPointSource([...pins, ...paths.flatMap(listWaypoints)]) },
+    sources: { pins: createPointSource(pins) },
     layers: [
       {
-        id: 'stops',
+        id: 'dots',
         type: 'circle',
         source: 'pins',
-        filter: IS_STOP,
+        filter: matchKinds('waypoint', 'stop'),
         paint: {
-          'circle-radius': ['interpolate', ['linear'], ['zoom'], 11, 1.5, 16, 5.5],
+          'circle-radius': ['interpolate', ['linear'], ['zoom'], 11, 1.75, 16, 4.5],
           'circle-color': WHITE,
-          'circle-stroke-color': ['get', 'color'],
+          'circle-stroke-color': getLineColor(scene.colorScheme),
           'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 11, 1, 16, 3],
         },
       },
-      {
-        id: 'stop-labels',
-        type: 'symbol',
-        source: 'pins',
-        filter: IS_STOP,
-        minzoom: 13.5,
-        layout: { ...getPointLabelLayout(12, 0.9), 'text-padding': 8 },
-        paint: labelPaint,
-      },
-      {
-        id: 'pins',
-        type: 'circle',
-        source: 'pins',
-        filter: ['!', IS_STOP],
-        paint: {
-          'circle-radius': ['case', IS_PLACE, 11, 5.5],
-          'circle-color': ['case', IS_PLACE, ['get', 'color'], WHITE],
-          'circle-stroke-color': ['case', IS_PLACE, WHITE, ['get', 'color']],
-          'circle-stroke-width': ['case', IS_PLACE, 2, 4],
-        },
-      },
-      {
-        id: 'pin-labels',
-        type: 'symbol',
-        source: 'pins',
-        filter: ['!', IS_STOP],
-        layout: getPointLabelLayout(13, 1.25),
-        paint: labelPaint,
-      },
-      {
-        id: 'pin-badges',
-        type: 'symbol',
-        source: 'pins',
-        filter: ['has', 'badge'],
-        layout: { 'text-field': ['get', 'badge'], 'text-font': MEDIUM_FONT, 'text-size': 13 },
-        paint: { 'text-color': WHITE },
-      },
+      ...listLabelLayers(scene),
+      createIconLayer('stop', STREET_ZOOM),
+      createIconLayer('place'),
+      createIconLayer('endpoint'),
+      createIconLayer('boarding'),
+      createIconLayer('destination'),
     ],
   };
 }

@@ -3,7 +3,7 @@ import type { MapScene } from '../src/schemas/mapProtocol.ts';
 import type { StylePart } from './basemapStyle.ts';
 import { createLineSource, createPointSource } from './geoJson.ts';
 import { getLabelPaint, getPointLabelLayout } from './labels.ts';
-import { PALETTES } from './palettes.ts';
+import { getLineColor, PALETTES } from './palettes.ts';
 
 export function createRailStyle({ tracks, stations }: BasemapResponse, scene: MapScene): StylePart {
   const palette = PALETTES[scene.colorScheme];
@@ -16,7 +16,10 @@ export function createRailStyle({ tracks, stations }: BasemapResponse, scene: Ma
     lng,
   }));
   return {
-    sources: { tracks: createLineSource(tracks), stations: createPointSource(labelledStations) },
+    sources: {
+      tracks: createLineSource(tracks.map((track) => ({ kind: 'rail', ...track }))),
+      stations: createPointSource(labelledStations),
+    },
     layers: [
       {
         id: 'tracks',
@@ -24,7 +27,7 @@ export function createRailStyle({ tracks, stations }: BasemapResponse, scene: Ma
         source: 'tracks',
         layout: { 'line-join': 'round', 'line-cap': 'round' },
         paint: {
-          'line-color': ['get', 'color'],
+          'line-color': getLineColor(scene.colorScheme),
           'line-width': ['interpolate', ['linear'], ['zoom'], 9, 1.75, 15, 4],
           'line-opacity': opacity,
         },
@@ -34,11 +37,11 @@ export function createRailStyle({ tracks, stations }: BasemapResponse, scene: Ma
         type: 'circle',
         source: 'stations',
         paint: {
-          'circle-radius': ['interpolate', ['linear'], ['zoom'], 9, 0.8, 15, 5],
-          'circle-color': palette.text,
+          'circle-radius': ['interpolate', ['linear'], ['zoom'], 9, 1, 15, 5],
+          'circle-color': palette.surface,
           'circle-opacity': opacity,
-          'circle-stroke-color': palette.surface,
-          'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 9, 0.3, 15, 2],
+          'circle-stroke-color': palette.text,
+          'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], 9, 0.5, 15, 2.5],
           'circle-stroke-opacity': opacity,
         },
       },
@@ -47,7 +50,7 @@ export function createRailStyle({ tracks, stations }: BasemapResponse, scene: Ma
         type: 'symbol',
         source: 'stations',
         minzoom: 11,
-        layout: { ...getPointLabelLayout(12, 0.6), 'text-padding': isDimmed ? 16 : 6 },
+        layout: { ...getPointLabelLayout(12, 10), 'text-padding': isDimmed ? 16 : 6 },
         paint: getLabelPaint(isDimmed ? palette.secondaryText : palette.text, palette.land),
       },
     ],

@@ -1,3 +1,5 @@
+@import '@fontsource/inter/latin-400.css';
+@import '@fontsource/inter/latin-500.css';
 @import 'maplibre-gl/dist/maplibre-gl.css';
 
 /* main.ts sets --surface, --text and --bottom-inset, and each vehicle has its own --color. */
@@ -5,7 +7,7 @@
 #map {
   position: fixed;
   inset: 0;
-  font-family: system-ui, sans-serif;
+  font-family: Inter, sans-serif;
   user-select: none;
 }
 
@@ -19,9 +21,9 @@
   border-radius: 8px;
   background: var(--surface);
   color: var(--text);
-  font-size: 11px;
+  font-size: 10px;
   line-height: 16px;
-  opacity: 0.8;
+  opacity: 0.75;
 }
 
 .user-dot {
@@ -35,36 +37,41 @@
 }
 
 .vehicle {
-  display: flex;
-  align-items: center;
-  gap: 4px;
   border-radius: 999px;
-  font-weight: 600;
+  font-weight: 500;
   white-space: nowrap;
   pointer-events: none;
 }
 
+/* A live position is a bus in the fleet's green, under a label. */
 .vehicle[data-live='true'] {
-  padding: 4px 10px 4px 7px;
+  width: 28px;
+  height: 28px;
   border: 2px solid #fff;
+  background: #93d500 url('bus.svg') center / 17px no-repeat;
+  box-shadow: 0 1px 5px rgb(0 0 0 / 40%);
+}
+
+.vehicle[data-live='true'] span {
+  position: absolute;
+  bottom: 33px;
+  left: 50%;
+  padding: 1px 8px;
+  border: 1.5px solid #fff;
+  border-radius: 999px;
   background: var(--color);
-  box-shadow: 0 2px 6px rgb(0 0 0 / 35%);
   color: #fff;
   font-size: 14px;
+  transform: translateX(-50%);
 }
 
-.vehicle[data-live='true']::before {
-  width: 16px;
-  height: 16px;
-  background: url('bus.svg');
-  content: '';
-}
-
+/* Any other position is a hollow label with a dashed outline. */
 .vehicle[data-live='false'] {
   padding: 0 5px;
-  border: 2px dashed var(--color);
+  border: 1.5px dashed var(--color);
   background: #fff;
+  box-shadow: 0 0 0 1.5px #fff;
   color: var(--color);
   font-size: 12px;
-  line-height: 18px;
+  line-height: 16px;
 }

@@ -1,35 +1,40 @@
 // The messages between the app and the map page. The page imports these types, and the app's are
-// generated from the OpenAPI document.
+// generated from the OpenAPI document. Installed apps load the newest page, so changes are additive.
 import { z } from 'zod';
 import { coordinatesSchema, langSchema } from './common.ts';
 import { colorSchema, polylineSchema } from './map.ts';
 
-const mapPathSchema = z
+const pinAppearanceSchema = z
   .object({
-    polyline: polylineSchema,
+    kind: z.enum(['waypoint', 'stop', 'place', 'endpoint', 'boarding', 'destination']),
     color: colorSchema,
-    style: z
-      .enum(['solid', 'dashed', 'parallel'])
-      .meta({ description: 'Parallel paths are drawn side by side where they share a road' }),
-    startLabel: z.string().optional().meta({ description: 'Adds a waypoint at the first point' }),
-    endLabel: z.string().optional().meta({ description: 'Adds a waypoint at the last point' }),
+    label: z.string().optional(),
+    labelColor: colorSchema.optional().meta({ description: 'For a boarding label, on `color`' }),
+    badge: z.string().optional().meta({ description: 'Up to two characters inside the pin' }),
   })
-  .meta({ id: 'MapPath' });
-export type MapPath = z.infer<typeof mapPathSchema>;
+  .meta({ id: 'PinAppearance' });
 
 const mapPinSchema = z
   .object({
     id: z.string().optional().meta({ description: 'Present when a tap is to be reported' }),
-    kind: z
-      .enum(['stop', 'waypoint', 'place'])
-      .meta({ description: 'A small ring, a large ring or a filled disc' }),
+    ...pinAppearanceSchema.shape,
     ...coordinatesSchema.shape,
-    color: colorSchema,
-    label: z.string(),
-    badge: z.string().optional().meta({ description: 'Up to two characters inside a disc' }),
   })
   .meta({ id: 'MapPin' });
 export type MapPin = z.infer<typeof mapPinSchema>;
+
+const mapPathSchema = z
+  .object({
+    kind: z.enum(['road', 'rail', 'walk', 'parallel']).meta({
+      description: 'rail: each point is a station. parallel: drawn beside others on the same road',
+    }),
+    polyline: polylineSchema,
+    color: colorSchema,
+    startPin: pinAppearanceSchema.optional(),
+    endPin: pinAppearanceSchema.optional(),
+  })
+  .meta({ id: 'MapPath' });
+export type MapPath = z.infer<typeof mapPathSchema>;
 
 const mapVehicleSchema = z
   .object({
@@ -40,18 +45,18 @@ const mapVehicleSchema = z
     color: colorSchema,
     label: z.string(),
     accessibilityLabel: z.string(),
-    isLive: z.boolean().meta({ description: 'False when the position comes from a schedule' }),
+    isLive: z.boolean().meta({ description: 'False for a stale or scheduled position' }),
   })
   .meta({ id: 'MapVehicle' });
 export type MapVehicle = z.infer<typeof mapVehicleSchema>;
 
 const mapCameraSchema = z
   .object({
-    key: z.string().meta({ description: 'The camera moves only when this changes' }),
-    points: z.array(coordinatesSchema).meta({ description: 'What the camera brings into view' }),
-    includesPaths: z.boolean(),
+    key: z.int().meta({ description: 'A change undoes the panning and zooming of the user' }),
+    points: z.array(coordinatesSchema),
+    polylines: z.array(polylineSchema),
   })
-  .meta({ id: 'MapCamera' });
+  .meta({ id: 'MapCamera', description: 'What the camera keeps in view' });
 
 export const mapSceneSchema = z
   .object({
@@ -62,6 +67,7 @@ export const mapSceneSchema = z
       .meta({ description: "The heights, in points, that the app's controls cover" }),
     camera: mapCameraSchema,
     userLocation: coordinatesSchema.optional(),
+    searchArea: z.object({ ...coordinatesSchema.shape, radiusM: z.number() }).optional(),
     paths: z.array(mapPathSchema),
     pins: z.array(mapPinSchema),
     vehicles: z.array(mapVehicleSchema),
@@ -74,7 +80,7 @@ export const mapEventSchema = z
     z.object({ type: z.literal('ready') }),
     z.object({ type: z.literal('failed') }),
     z.object({ type: z.literal('pinPressed'), id: z.string() }),
-    z.object({ type: z.literal('centerChanged'), center: coordinatesSchema }),
+    z.object({ type: z.literal('panned'), center: coordinatesSchema }),
   ])
   .meta({ id: 'MapEvent', description: 'From the map page to the app' });
 export type MapEvent = z.infer<typeof mapEventSchema>;
