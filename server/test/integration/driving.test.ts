@@ -95,9 +95,12 @@ describe('a drive question', () => {
     expect(text).toContain('even leaving now');
   });
 
-  it('says that a drive to Johor excludes the checkpoint queue', async () => {
-    const { text } = await askDrive({ to: { name: 'Johor Bahru', lat: 1.465, lng: 103.767 } });
+  it('ends a drive to Johor at the nearer checkpoint, and says so', async () => {
+    const { text, payload } = await askDrive({
+      to: { name: 'Johor Bahru', lat: 1.465, lng: 103.767 },
+    });
 
+    expect(payload.to.name).toBe('Woodlands Checkpoint');
     expect(text).toContain("doesn't count the queue");
   });
 

@@ -1,3 +1,4 @@
+import { limitToSingapore } from '../../domain/driving/borderCrossing.ts';
 import { getDistanceMeters, isInServiceArea } from '../../lib/geo.ts';
 import { isInSingapore } from '../../lib/singaporeBorder.ts';
 import { getCalendarDate } from '../../lib/singaporeTime.ts';
@@ -63,24 +64,28 @@ function describeDrive(
 }
 
 export async function answerDrive(query: ParsedQuery, context: AnswerContext): Promise<Answer> {
-  const { from, to } = query;
   const { lang } = context;
   const replies = DRIVING_REPLIES[lang];
-  if (!to) return requestDestination(lang);
-  if (!from) return requestLocation(lang);
-  if (!isInServiceArea(from) || !isInServiceArea(to)) return declineOutsideSingapore(lang);
-  if (getDistanceMeters(from, to) < MIN_DRIVE_METERS)
+  if (!query.to) return requestDestination(lang);
+  if (!query.from) return requestLocation(lang);
+  const ends = [query.from, query.to];
+  if (!ends.every(isInServiceArea) || !ends.some(isInSingapore))
+    return declineOutsideSingapore(lang);
+  if (getDistanceMeters(query.from, query.to) < MIN_DRIVE_METERS) {
     return { text: replies.alreadyThere, cards: [] };
+  }
 
+  const from = limitToSingapore(query.from);
+  const to = limitToSingapore(query.to);
   const plan = findDrivePlan({ from, to }, query, context);
   if (!plan) return { text: replies.noRoute(getLocalName(to, lang)), cards: [] };
 
   const card = await buildDriveCard(to, context, plan.drive);
   const sentences = [
     describeDrive(plan, to, context),
-    isInSingapore(from) !== isInSingapore(to) && replies.crossesBorder,
+    !ends.every(isInSingapore) && replies.crossesBorder,
     // The lots that are free now say little about a later trip.
-    isInSingapore(to) && !query.time && describeParking(card, context),
+    isInSingapore(query.to) && !query.time && describeParking(card, context),
   ];
   return { text: joinSentences(sentences, lang), cards: [card] };
 }

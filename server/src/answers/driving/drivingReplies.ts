@@ -33,7 +33,7 @@ const ENGLISH_REPLIES = {
     `Leave by ${drive.departure}: the drive ${formatEnglishTrip(drive)} usually takes ${drive.duration} then.`,
   tooLate: (drive: DrivePhrases): string =>
     `The drive ${formatEnglishTrip(drive)} usually takes ${drive.duration}, so even leaving now you'd arrive around ${drive.arrival}.`,
-  crossesBorder: "That doesn't count the queue at the checkpoints.",
+  crossesBorder: "That doesn't count the queue at the checkpoint or the drive in Johor.",
   noRoute: (destination: string): string =>
     `I can't find a way to drive to ${destination} from there. Try a nearby address or landmark.`,
   alreadyThere: "That's just a short walk, so there's no need to drive.",
@@ -58,7 +58,7 @@ export const DRIVING_REPLIES: Localized<typeof ENGLISH_REPLIES> = {
       `${drive.departure} 前出发就来得及，那个时段${formatChineseTrip(drive)}一般要 ${drive.duration}。`,
     tooLate: (drive) =>
       `${formatChineseTrip(drive)}一般要 ${drive.duration}，现在出发也要 ${drive.arrival} 左右才到。`,
-    crossesBorder: '这不包括关卡排队的时间。',
+    crossesBorder: '这不包括关卡排队和柔佛境内的车程。',
     noRoute: (destination) => `找不到从那里开车去${destination}的路线。试试附近的地址或地标吧。`,
     alreadyThere: '走几步就到，不用开车啦。',
     nearestCarPark: (name, distance, lotCount) =>

@@ -8,7 +8,7 @@ type CurvePoint = [input: number, output: number];
 
 /**
  * Minutes lost at junctions and at both doors, by kilometers driven. It falls for long trips, which
- * are mostly on expressways. docs/driving.md gives the calibration method.
+ * are mostly on expressways. docs/places-and-driving.md gives the calibration method.
  */
 // prettier-ignore
 const DELAY_MINUTES_BY_KILOMETERS: Curve = [
