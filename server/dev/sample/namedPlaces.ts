@@ -10,13 +10,9 @@ export const SAMPLE_PLACE_GROUPS: SamplePlaceGroup[] = [
   {
     tags: { place: 'suburb' },
     places: [
-      ['Bukit Merah', '红山', 1.283, 103.818],
       ['Bukit Timah', '武吉知马', 1.335, 103.785],
       ['Changi', '樟宜', 1.357, 103.988],
       ['Changi Village', '樟宜村', 1.3895, 103.988],
-      ['Geylang', '芽笼', 1.315, 103.885],
-      ['Jurong West', '裕廊西', 1.34, 103.706],
-      ['Katong', '加东', 1.305, 103.905],
       ['Serangoon Garden', '实龙岗花园', 1.364, 103.866],
     ],
   },
@@ -35,12 +31,8 @@ export const SAMPLE_PLACE_GROUPS: SamplePlaceGroup[] = [
     ],
   },
   {
-    tags: { amenity: 'hospital' },
-    places: [
-      ['Khoo Teck Puat Hospital', '邱德拔医院', 1.4243, 103.8385],
-      ['Mount Alvernia Hospital', '安微尼亚山医院', 1.3418, 103.8378],
-      ['Tan Tock Seng Hospital', '陈笃生医院', 1.3214, 103.8458],
-    ],
+    tags: { amenity: 'hospital', emergency: 'yes' },
+    places: [['Mount Alvernia Hospital', '安微尼亚山医院', 1.3418, 103.8378]],
   },
   {
     tags: { amenity: 'college' },

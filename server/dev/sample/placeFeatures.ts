@@ -38,6 +38,7 @@ const TOWN_AMENITIES: Amenity[] = [
   ['Police Post', '警岗', { amenity: 'police' }],
   ['Fitness Studio', '健身房', { leisure: 'fitness_centre' }],
   ['Petrol Kiosk', '加油站', { amenity: 'fuel' }],
+  ['Community Club', '民众俱乐部', { amenity: 'community_centre' }],
   ['Bookshop', '书店', { shop: 'books' }],
 ];
 

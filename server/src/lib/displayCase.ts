@@ -1,7 +1,7 @@
 /** Initialisms with a vowel. One without, such as KFC, is recognized by its spelling. */
 // prettier-ignore
 const INITIALISMS = new Set([
-  'ABC', 'AMK', 'AVA', 'II', 'III', 'IKEA', 'IMM', 'ION', 'ITE', 'IV', 'NTU', 'NTUC', 'NUH', 'NUS',
+  'ABC', 'AMK', 'ATM', 'AVA', 'II', 'III', 'IKEA', 'IMM', 'ION', 'ITE', 'IV', 'NTU', 'NTUC', 'NUH', 'NUS',
   'OCBC', 'OUE', 'POSB', 'SAF', 'SAFRA', 'SMU', 'UOB', 'URA', 'YMCA',
 ]);
 

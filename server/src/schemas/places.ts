@@ -26,6 +26,8 @@ export const placeCategorySchema = z
     'gym',
     'school',
     'shop',
+    'attraction',
+    'communityClub',
     'station',
     'busStop',
   ])

@@ -67,6 +67,31 @@ describe('places', () => {
   });
 });
 
+describe('a typed question', () => {
+  it.each([
+    ['chicken rice near bedok', 'food'],
+    ['附近有什么吃的', 'hawker'],
+    ['nearest atm', 'atm'],
+    ['nearest mrt', 'station'],
+    ['things to do near marina bay', 'attraction'],
+  ])('"%s" lists a place of category %s first', async (text, expectedCategory) => {
+    const { cards } = await server.ask(text, { location: { lat: BEDOK.lat, lng: BEDOK.lng } });
+
+    expect(cards[0].payload.places[0].category).toBe(expectedCategory);
+  });
+
+  it.each(['560123 to bedok', 'blk 123 amk ave 6 to bedok'])(
+    '"%s" starts a route at the address',
+    async (text) => {
+      const { cards } = await server.ask(text);
+
+      expect(cards).toMatchObject([
+        { type: 'route', payload: { from: { name: '123 Ang Mo Kio Avenue 6' } } },
+      ]);
+    },
+  );
+});
+
 describe('nearbyStops', () => {
   it('gives the code and services of each stop', async () => {
     const near = { name: 'Dakota', lat: 1.3083, lng: 103.8885 };
@@ -107,6 +132,8 @@ describe('GET /geocode', () => {
     ['plaza singapura', 'Plaza Singapura'],
     ['怡丰城', 'VivoCity'],
     ['tan tock s', 'Tan Tock Seng Hospital'],
+    ['vivocty', 'VivoCity'],
+    ['junction 8 bishan', 'Junction 8'],
   ])('ranks the match for %s first', async (text, expectedName) => {
     expect((await geocode(text))[0].name).toBe(expectedName);
   });

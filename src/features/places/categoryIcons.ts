@@ -24,6 +24,8 @@ export const CATEGORY_ICONS: Record<PlaceCategory, IconName> = {
   gym: 'barbell-outline',
   school: 'school-outline',
   shop: 'storefront-outline',
+  attraction: 'camera-outline',
+  communityClub: 'people-circle-outline',
   station: 'subway-outline',
   busStop: 'bus-outline',
 };

@@ -5,7 +5,7 @@ export const places = defineStrings({
     title: 'Places',
     near: 'Near {{name}}',
     placesNote:
-      'Distances are in a straight line. Shops may have moved or closed since they were listed.',
+      'Distances are in a straight line. Check opening hours before you go: places can move or close.',
     stopsNote: 'Distances are in a straight line. Tap a stop for its next buses.',
     categories: {
       food: 'Food',
@@ -30,6 +30,8 @@ export const places = defineStrings({
       gym: 'Gyms',
       school: 'Schools',
       shop: 'Shops',
+      attraction: 'Attractions',
+      communityClub: 'Community clubs',
       station: 'MRT and LRT stations',
       busStop: 'Bus stops',
     },
@@ -37,7 +39,7 @@ export const places = defineStrings({
   zh: {
     title: '地点',
     near: '{{name}}附近',
-    placesNote: '距离为直线距离。店铺可能已搬迁或停业。',
+    placesNote: '距离为直线距离。地点可能已搬迁或停业，出发前请先确认营业时间。',
     stopsNote: '距离为直线距离。点按巴士站可查看到站时间。',
     categories: {
       food: '美食',
@@ -62,6 +64,8 @@ export const places = defineStrings({
       gym: '健身房',
       school: '学校',
       shop: '商店',
+      attraction: '景点',
+      communityClub: '民众俱乐部',
       station: '地铁站与轻轨站',
       busStop: '巴士站',
     },

@@ -1,4 +1,4 @@
-import { listNearestStops } from '../../domain/places/nearbyTransit.ts';
+import { listNearestStations, listNearestStops } from '../../domain/places/nearbyTransit.ts';
 import { isInServiceArea } from '../../lib/geo.ts';
 import type { Lang, NamedLocation } from '../../schemas/common.ts';
 import type { NearbyPlace } from '../../schemas/places.ts';
@@ -6,7 +6,7 @@ import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
 import { requestLocation } from '../locationRequest.ts';
 import { declineOutsideSingapore } from '../outsideSingapore.ts';
-import { formatList } from '../phrases.ts';
+import { formatList, getLocalName } from '../phrases.ts';
 import { CATEGORY_NOUNS, PLACE_REPLIES } from './placeReplies.ts';
 import { buildPlacesAnswer, describeDistance, findOriginName } from './placesAnswer.ts';
 
@@ -14,26 +14,29 @@ const MAX_LISTED_SERVICE_COUNT = 6;
 
 function describeStops([stop]: NearbyPlace[], near: NamedLocation, lang: Lang): string[] {
   const replies = PLACE_REPLIES[lang];
-  const noun = CATEGORY_NOUNS.busStop[lang];
+  const noun = CATEGORY_NOUNS[stop?.category ?? 'busStop'][lang];
   if (!stop) return [replies.categoryNotFound(noun, findOriginName(near, lang))];
-  const { name, serviceNos = [] } = stop;
+  const { serviceNos } = stop;
+  const lead = replies.nearest(noun, getLocalName(stop, lang), describeDistance(stop, near, lang));
+  if (!serviceNos) return [lead];
   return [
-    replies.nearest(noun, name, describeDistance(stop, near, lang)),
+    lead,
     serviceNos.length > MAX_LISTED_SERVICE_COUNT
       ? replies.serviceCount(serviceNos.length)
       : replies.services(formatList(serviceNos, lang)),
   ];
 }
 
-export function answerNearbyStops({ near }: ParsedQuery, context: AnswerContext): Answer {
+export function answerNearbyStops(query: ParsedQuery, context: AnswerContext): Answer {
+  const { near } = query;
   const { services, lang } = context;
   if (!near) return requestLocation(lang);
   if (!isInServiceArea(near)) return declineOutsideSingapore(lang);
 
-  const places = listNearestStops(services.busNetwork, near);
-  return buildPlacesAnswer(
-    describeStops(places, near, lang),
-    { near, category: 'busStop', places },
-    context,
-  );
+  const category = query.category === 'station' ? 'station' : 'busStop';
+  const places =
+    category === 'station'
+      ? listNearestStations(near)
+      : listNearestStops(services.busNetwork, near);
+  return buildPlacesAnswer(describeStops(places, near, lang), { near, category, places }, context);
 }

@@ -1,5 +1,4 @@
 import { isFoodCategory } from '../../domain/places/nearbySearch.ts';
-import { listNearestStations } from '../../domain/places/nearbyTransit.ts';
 import { isDish } from '../../domain/places/searchTerm.ts';
 import { isInServiceArea } from '../../lib/geo.ts';
 import type { Lang, NamedLocation } from '../../schemas/common.ts';
@@ -13,14 +12,18 @@ import { answerNearbyStops } from './answerNearbyStops.ts';
 import { CATEGORY_NOUNS, PLACE_REPLIES } from './placeReplies.ts';
 import { buildPlacesAnswer, describeDistance, findOriginName } from './placesAnswer.ts';
 
+/** People choose among these, and want the nearest of any other category. */
+const BROWSED_CATEGORIES: PlaceCategory[] = ['food', 'attraction'];
+
 function listCategory(
   near: NamedLocation,
   category: PlaceCategory,
   { services }: AnswerContext,
 ): NearbyPlace[] {
-  if (category === 'station') return listNearestStations(near);
   if (category === 'food') return services.places.nearby.listEateries(near);
-  return services.places.nearby.listByCategory(near, category);
+  const places = services.places.nearby.listByCategory(near, category);
+  // Sentosa is not an answer to "things to do at Sentosa".
+  return category === 'attraction' ? places.filter(({ name }) => name !== near.name) : places;
 }
 
 function describePlaces(
@@ -34,7 +37,7 @@ function describePlaces(
 
   const name = getLocalName(first, lang);
   const howFar = describeDistance(first, near, lang);
-  if (searchTerm ? isDish(searchTerm) : category === 'food') {
+  if (searchTerm ? isDish(searchTerm) : BROWSED_CATEGORIES.includes(category)) {
     const suggestion = replies.suggestion(name, howFar);
     return others.length > 0 ? [suggestion, replies.moreChoices(others.length)] : [suggestion];
   }
@@ -84,7 +87,7 @@ function searchPlaces(
 export function answerPlaces(query: ParsedQuery, context: AnswerContext): Answer {
   const { near, searchTerm, category } = query;
   const { lang } = context;
-  if (category === 'busStop') return answerNearbyStops(query, context);
+  if (category === 'busStop' || category === 'station') return answerNearbyStops(query, context);
   if (!near) return requestLocation(lang);
   if (!isInServiceArea(near)) return declineOutsideSingapore(lang);
 

@@ -24,6 +24,8 @@ export const CATEGORY_NOUNS: Record<PlaceCategory, Localized<string>> = {
   gym: { en: 'gym', zh: '健身房' },
   school: { en: 'school', zh: '学校' },
   shop: { en: 'shop', zh: '商店' },
+  attraction: { en: 'attraction', zh: '景点' },
+  communityClub: { en: 'community club', zh: '民众俱乐部' },
   station: { en: 'station', zh: '车站' },
   busStop: { en: 'bus stop', zh: '巴士站' },
 };

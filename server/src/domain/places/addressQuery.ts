@@ -25,17 +25,22 @@ function listWords(normalizedText: string): string[] {
     .filter((word) => word && !POSTAL_CODE.test(word));
 }
 
+/** A number follows "blk", precedes 座 or a final 号, and otherwise starts the address. */
+function getNumberIndex(normalizedText: string): number {
+  const label = BLOCK_LABEL.exec(normalizedText) ?? /号$/.exec(normalizedText);
+  if (!label) return 0;
+  const labelIndex = listWords(normalizedText.slice(0, label.index)).length;
+  return ['座', '号'].includes(label[0]) ? labelIndex - 1 : labelIndex;
+}
+
 export function parseAddressQuery(text: string): AddressQuery {
   const normalizedText = normalizeText(text.replaceAll(UNIT_NUMBER, ' '));
   const words = listWords(normalizedText);
-  const label = BLOCK_LABEL.exec(normalizedText);
-  const labelIndex = listWords(normalizedText.slice(0, label?.index ?? 0)).length;
-  // The Chinese label 座 follows its number.
-  const numberIndex = label?.[0] === '座' ? labelIndex - 1 : labelIndex;
+  const numberIndex = getNumberIndex(normalizedText);
   return {
     postalCode: normalizedText.split(' ').find((word) => POSTAL_CODE.test(word)),
     words,
     blockIndex: startsWithDigit(words[numberIndex] ?? '') ? numberIndex : -1,
-    hasBlockLabel: label !== null,
+    hasBlockLabel: BLOCK_LABEL.test(normalizedText),
   };
 }

@@ -9,6 +9,7 @@ import type { BuildingIndex } from './buildingIndex.ts';
 import type { Places } from './loadPlaces.ts';
 
 const MAX_RESULT_COUNT = 8;
+const MIN_SHORTENED_WORD_COUNT = 3;
 
 /** Results with one name within this distance are one place, such as a town and its station. */
 const SAME_PLACE_RADIUS_METERS = 1000;
@@ -31,6 +32,15 @@ function isSamePlace(left: GeocodeResult, right: GeocodeResult): boolean {
   );
 }
 
+function listDistinct(candidates: GeocodeResult[]): GeocodeResult[] {
+  const results: GeocodeResult[] = [];
+  for (const candidate of candidates) {
+    if (!results.some((result) => isSamePlace(result, candidate))) results.push(candidate);
+    if (results.length === MAX_RESULT_COUNT) break;
+  }
+  return results;
+}
+
 function isStop({ kind }: GazetteerEntry): boolean {
   return kind === 'stop' || kind === 'shuttleStop';
 }
@@ -43,13 +53,16 @@ export class Geocoder {
     private readonly buildings: BuildingIndex,
   ) {}
 
+  /** People add the town to a name, so text that matches nothing is tried without an end word. */
   search(text: string): GeocodeResult[] {
-    const results: GeocodeResult[] = [];
-    for (const candidate of this.listCandidates(text)) {
-      if (!results.some((result) => isSamePlace(result, candidate))) results.push(candidate);
-      if (results.length === MAX_RESULT_COUNT) break;
-    }
-    return results;
+    const candidates = this.listCandidates(text);
+    const words = text.split(/\s+/);
+    if (candidates.length > 0 || words.length < MIN_SHORTENED_WORD_COUNT)
+      return listDistinct(candidates);
+    const shortenedTexts = [words.slice(0, -1).join(' '), words.slice(1).join(' ')];
+    return listDistinct(
+      shortenedTexts.flatMap((shortenedText) => this.listCandidates(shortenedText)),
+    );
   }
 
   /** Whole names are first. Stops are last, because most borrow the name of a place beside them. */

@@ -18,9 +18,16 @@ const FEATURED_HAWKER_CENTRES = { maxCount: 2, radiusMeters: 600 };
 const ACCEPTED_CATEGORIES: Partial<Record<PlaceCategory, PlaceCategory[]>> = {
   food: ['food', 'cafe', 'hawker'],
   toilet: ['toilet', 'mall', 'hawker'],
+  shop: ['shop', 'supermarket'],
 };
 
-const SPECIALIST_KEYWORDS = ['dentist', 'veterinary'];
+const SPECIALIST_KEYWORDS = [
+  'dentist',
+  'veterinary',
+  'kindergarten',
+  'childcare',
+  'charging_station',
+];
 
 interface Venue extends Place {
   category: PlaceCategory;
@@ -40,8 +47,12 @@ export function isFoodCategory(category: PlaceCategory): boolean {
   return isInCategory(category, 'food');
 }
 
+/** Without a name of its own, a park is only a lawn, and a food centre a coffee shop of a chain. */
+const NAMED_CATEGORIES: PlaceCategory[] = ['park', 'hawker'];
+
 /** A stall known only from its licence, or a dentist among clinics, is listed only on request. */
-function isListedByDefault({ prominence, keywords }: Venue): boolean {
+function isListedByDefault({ kind, category, prominence, keywords }: Venue): boolean {
+  if (!kind && NAMED_CATEGORIES.includes(category)) return false;
   return prominence > 0 && !keywords.some((keyword) => SPECIALIST_KEYWORDS.includes(keyword));
 }
 
@@ -102,9 +113,9 @@ export class NearbySearch {
   listByTerm(center: Coordinates, searchTerm: string, category?: PlaceCategory): NearbyPlace[] {
     const searchText = toSearchText(searchTerm);
     const concept = findConcept(searchText);
+    const termCategory = category ?? concept?.category;
     // Sources disagree on whether a shop is a cafe, a restaurant or a hawker stall.
-    const isFood = category ? isFoodCategory(category) : concept?.isDish;
-    const requestedCategory = isFood ? 'food' : category;
+    const requestedCategory = termCategory && isFoodCategory(termCategory) ? 'food' : termCategory;
     const listMatches = (phrases: string[]): NearbyPlace[] =>
       listNearest(new SpatialIndex(this.phraseIndex.listMatches(phrases)), center, {
         radiusMeters: concept?.isDish ? DISH_RADIUS_METERS : MAX_RADIUS_METERS,

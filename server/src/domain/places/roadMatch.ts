@@ -6,11 +6,19 @@ const ROAD_TYPES = new Set('avenue street drive lorong road jalan 道 街 巷 �
 
 const MIN_MISTYPED_WORD_LENGTH = 3;
 
-/**
- * From the best match to the worst. `town`: the text has the right town and the wrong road.
- * `unnamed`: it has no name yet, so that any road can complete it.
- */
-export const ROAD_MATCHES = ['exact', 'partial', 'prefix', 'mistyped', 'town', 'unnamed'] as const;
+/** From the best match to the worst. */
+export const ROAD_MATCHES = [
+  'exact',
+  'partial',
+  'prefix',
+  'mistyped',
+  // The text adds words to the road, such as the name of a building.
+  'extended',
+  // The text has the right town and the wrong road.
+  'town',
+  // The text has no name yet, so that any road can complete it.
+  'unnamed',
+] as const;
 export type RoadMatch = (typeof ROAD_MATCHES)[number];
 
 function isMistypedWord(word: string, roadWord: string): boolean {
@@ -34,5 +42,6 @@ export function matchRoad(words: string[], roadWords: string[]): RoadMatch | und
     if (isCompleted && unmatchedWord === words.at(-1)) return 'prefix';
     if (roadWords.some((roadWord) => isMistypedWord(unmatchedWord, roadWord))) return 'mistyped';
   }
+  if (roadWords.every((roadWord) => words.includes(roadWord))) return 'extended';
   return nameWords.every(isInRoad) ? 'town' : undefined;
 }

@@ -1,9 +1,11 @@
 import { normalizeText } from '../../nlu/text/normalize.ts';
-import { DISH_PHRASES, SHOP_PHRASES } from './searchVocabulary.ts';
+import { placeCategorySchema, type PlaceCategory } from '../../schemas/places.ts';
+import { DISH_PHRASES, SHOP_PHRASES_BY_CATEGORY } from './searchVocabulary.ts';
 
 /** A dish, a brand or a trade, with every phrase for it as search text. */
-export interface SearchConcept {
+interface SearchConcept {
   phrases: string[];
+  category: PlaceCategory;
   isDish: boolean;
 }
 
@@ -15,13 +17,15 @@ export function toSearchText(text: string): string {
   return ` ${normalizeText(text)} `.replaceAll(/(?<=[a-z]{3})s /g, ' ');
 }
 
-function parseConcept(line: string, isDish: boolean): SearchConcept {
-  return { phrases: line.split(',').map(toSearchText), isDish };
+function parseConcept(line: string, category: PlaceCategory, isDish: boolean): SearchConcept {
+  return { phrases: line.split(',').map(toSearchText), category, isDish };
 }
 
 const PHRASES_LONGEST_FIRST = [
-  ...SHOP_PHRASES.map((line) => parseConcept(line, false)),
-  ...DISH_PHRASES.map((line) => parseConcept(line, true)),
+  ...placeCategorySchema.options.flatMap((category) =>
+    (SHOP_PHRASES_BY_CATEGORY[category] ?? []).map((line) => parseConcept(line, category, false)),
+  ),
+  ...DISH_PHRASES.map((line) => parseConcept(line, 'food', true)),
 ]
   .flatMap((concept) => concept.phrases.map((phrase, index) => ({ phrase, index, concept })))
   // A phrase in two lines means the one that lists it earlier.

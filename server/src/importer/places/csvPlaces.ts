@@ -6,7 +6,7 @@ import { SpatialIndex } from '../../lib/geo.ts';
 import { placeCategorySchema } from '../../schemas/places.ts';
 import { latitudeCellSchema, listCellSchema, longitudeCellSchema } from '../files/csvCells.ts';
 import { readOptionalCsvRows } from '../files/csvFile.ts';
-import { cleanTradeName, isGenericName } from './names.ts';
+import { cleanTradeName, isGenericName, parseShopName } from './names.ts';
 
 const MALL_PROMINENCE = 0.45;
 const SHOP_PROMINENCE = 0.1;
@@ -65,8 +65,7 @@ function getProminence({ category, source }: PlaceCsvRow): number {
 export async function readCsvPlaces(dataDirectory: string): Promise<Place[]> {
   const rows = await readOptionalCsvRows(dataDirectory, 'places.csv', rowSchema);
   return rows.filter(isUsable).map((row) => ({
-    name: cleanTradeName(row.name),
-    altNames: [],
+    ...parseShopName(row.name),
     kind: row.category === 'mall' ? 'mall' : undefined,
     category: row.category === 'food' && row.tags.includes('cafe') ? 'cafe' : row.category,
     keywords: row.tags,

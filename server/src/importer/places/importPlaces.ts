@@ -1,8 +1,6 @@
-import { formatStreetAddress, joinAddressParts } from '../../domain/places/formatAddress.ts';
 import { saveAddresses, savePlaces } from '../../domain/places/placeRepository.ts';
-import type { Address, Place } from '../../domain/places/types.ts';
+import type { Place } from '../../domain/places/types.ts';
 import { STATIONS } from '../../domain/rail/stations.ts';
-import { SpatialIndex } from '../../lib/geo.ts';
 import type { ImportContext } from '../importContext.ts';
 import { readAddresses } from './addresses.ts';
 import { addChineseNames } from './chineseNames.ts';
@@ -11,9 +9,8 @@ import { mergeHawkerCentres, readHawkerCentres } from './hawkerCentres.ts';
 import { mergePlaces } from './mergePlaces.ts';
 import { readOsmFeatures } from './osmFeatures.ts';
 import { listOsmPlaces } from './osmPlaces.ts';
+import { addAddresses } from './placeAddresses.ts';
 import { WELL_KNOWN_PLACES } from './wellKnownPlaces.ts';
-
-const NEAREST_ADDRESS_RADIUS_METERS = 150;
 
 const STATIONS_BY_NAME = new Map(STATIONS.map((station) => [station.name, station]));
 const WELL_KNOWN_NAMES_BY_ALT_NAME = new Map(
@@ -32,19 +29,6 @@ function applyWellKnownName(place: Place): Place {
   return name ? { ...place, name } : place;
 }
 
-function addNearestAddress(place: Place, addressIndex: SpatialIndex<Address>): Place {
-  if (place.address || place.kind === 'town' || place.kind === 'road') return place;
-  const [nearest] = addressIndex.listNearest(place, {
-    maxCount: 1,
-    radiusMeters: NEAREST_ADDRESS_RADIUS_METERS,
-  });
-  if (!nearest) return place;
-  // A shop is found by its building. A named place is usually the building itself.
-  const building = place.kind ? null : nearest.item.building;
-  const address = joinAddressParts([building, formatStreetAddress(nearest.item)]);
-  return { ...place, address, isAddressApproximate: true };
-}
-
 export async function importPlaces(context: ImportContext): Promise<void> {
   const { database, dataDirectory, readOsmElements } = context;
   const hawkerCentres = await readHawkerCentres(dataDirectory);
@@ -55,10 +39,7 @@ export async function importPlaces(context: ImportContext): Promise<void> {
   const osmPlaces = listOsmPlaces(osmFeatures).map(moveTownToStation).map(applyWellKnownName);
   const mappedPlaces = [...WELL_KNOWN_PLACES, ...mergeHawkerCentres(hawkerCentres, osmPlaces)];
   const mergedPlaces = mergePlaces([...mappedPlaces, ...omitMappedMalls(csvPlaces, mappedPlaces)]);
-  const addressIndex = new SpatialIndex(addresses);
-  const places = addChineseNames(mergedPlaces).map((place) =>
-    addNearestAddress(place, addressIndex),
-  );
+  const places = addAddresses(addChineseNames(mergedPlaces), addresses);
 
   await savePlaces(database, places);
   await saveAddresses(database, addresses);

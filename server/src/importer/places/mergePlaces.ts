@@ -1,7 +1,7 @@
 import type { Place, PlaceKind } from '../../domain/places/types.ts';
 import { groupBy, uniqueBy } from '../../lib/collections.ts';
 import { getDistanceMeters } from '../../lib/geo.ts';
-import { getNameKey } from './names.ts';
+import { getNameKey, listNameWords } from './names.ts';
 
 /** Sources put one shop anywhere within its building. */
 const SAME_SHOP_RADIUS_METERS = 100;
@@ -28,6 +28,7 @@ const MAX_NAMESAKE_COUNT = 2;
 
 interface KeyedPlace {
   place: Place;
+  words: string[];
   key: string;
 }
 
@@ -57,8 +58,16 @@ function getTrade({ category }: Place): Place['category'] {
   return category === 'cafe' || category === 'hawker' ? 'food' : category;
 }
 
-function isDuplicate(original: KeyedPlace, { place, key }: KeyedPlace): boolean {
-  if (!key.startsWith(original.key) && !original.key.startsWith(key)) return false;
+/** True when the name of `longer` adds words to the end or the middle of that of `shorter`. */
+function extendsName(longer: KeyedPlace, shorter: KeyedPlace): boolean {
+  return (
+    longer.key.startsWith(shorter.key) || shorter.words.every((word) => longer.words.includes(word))
+  );
+}
+
+function isDuplicate(original: KeyedPlace, candidate: KeyedPlace): boolean {
+  if (!extendsName(original, candidate) && !extendsName(candidate, original)) return false;
+  const { place, key } = candidate;
   const distanceMeters = getDistanceMeters(original.place, place);
   const isSameTrade = getTrade(original.place) === getTrade(place);
   if (!original.place.kind || !place.kind) {
@@ -99,7 +108,10 @@ function listAmbiguousPlaces(namedPlaces: KeyedPlace[]): Place[] {
 export function mergePlaces(records: Place[]): Place[] {
   const keyedRecords = records
     .toSorted((left, right) => right.prominence - left.prominence)
-    .map((place) => ({ place, key: getNameKey(place.name) }));
+    .map((place) => {
+      const words = listNameWords(place.name);
+      return { place, words, key: words.join('') };
+    });
   const candidateGroups = groupBy(keyedRecords, ({ key }) => key.slice(0, MIN_SHARED_KEY_LENGTH));
   const places = [...candidateGroups.values()].flatMap(mergeCandidates);
   const ambiguousPlaces = new Set(listAmbiguousPlaces(places.filter(({ place }) => place.kind)));

@@ -1,10 +1,11 @@
-import { Converter } from 'opencc-js/t2cn';
 import { joinAddressParts } from '../../domain/places/formatAddress.ts';
 import type { Place } from '../../domain/places/types.ts';
+import { sumBy } from '../../lib/aggregates.ts';
 import { groupBy } from '../../lib/collections.ts';
 import { SpatialIndex } from '../../lib/geo.ts';
+import { toSimplified } from '../../nlu/text/normalize.ts';
 import type { OsmTags } from '../osm/osmSource.ts';
-import { isGenericName } from './names.ts';
+import { isGenericName, parseShopName, type PlaceNames } from './names.ts';
 import type { OsmFeature } from './osmFeatures.ts';
 import { findOsmPlaceRule } from './osmPlaceRules.ts';
 
@@ -15,7 +16,7 @@ const ALT_NAME_KEYS = ['alt_name', 'short_name', 'loc_name', 'official_name'].fl
   key,
   `${key}:zh`,
 ]);
-const KEYWORD_KEYS = ['amenity', 'shop', 'cuisine', 'brand', 'brand:zh', 'religion'];
+const KEYWORD_KEYS = ['amenity', 'shop', 'tourism', 'cuisine', 'brand', 'brand:zh', 'religion'];
 const DIETS = ['halal', 'vegetarian', 'vegan'];
 const RESTRICTED_ACCESS_VALUES = ['private', 'no', 'permit'];
 
@@ -31,10 +32,6 @@ const ROAD_PROMINENCE: Partial<Record<string, number>> = {
   service: 0.1,
 };
 
-type PlaceNames = Pick<Place, 'name' | 'nameZh' | 'altNames'>;
-
-const toSimplified = Converter({ from: 'tw', to: 'cn' }) as (text: string) => string;
-
 function listTagValues(tags: OsmTags, keys: string[]): string[] {
   return keys
     .flatMap((key) => tags[key]?.split(';') ?? [])
@@ -42,12 +39,17 @@ function listTagValues(tags: OsmTags, keys: string[]): string[] {
     .filter(Boolean);
 }
 
-/** Toilets and cash machines are useful without a name, so they get a descriptive one. */
-function findDefaultNames({ amenity, brand, operator }: OsmTags): PlaceNames | undefined {
-  if (amenity === 'toilets') return { name: 'Public toilet', nameZh: '公共厕所', altNames: [] };
-  if (amenity !== 'atm') return undefined;
-  const bank = brand ?? operator;
-  return bank ? { name: bank, altNames: [] } : { name: 'ATM', nameZh: '提款机', altNames: [] };
+/** Amenities that are useful without a name get a descriptive one. */
+const DESCRIPTIVE_NAMES: Partial<Record<string, Omit<PlaceNames, 'altNames'>>> = {
+  toilets: { name: 'Public toilet', nameZh: '公共厕所' },
+  atm: { name: 'ATM', nameZh: '提款机' },
+  charging_station: { name: 'EV charger', nameZh: '电动车充电站' },
+};
+
+function findDefaultNames({ amenity = '', brand, operator }: OsmTags): PlaceNames | undefined {
+  const bank = amenity === 'atm' && (brand ?? operator);
+  const names = bank ? { name: bank } : DESCRIPTIVE_NAMES[amenity];
+  return names && { ...names, altNames: [] };
 }
 
 function findNames(tags: OsmTags): PlaceNames | undefined {
@@ -56,6 +58,15 @@ function findNames(tags: OsmTags): PlaceNames | undefined {
   const [nameZh] = listTagValues(tags, ['name:zh-Hans', 'name:zh']).map(toSimplified);
   const altNames = [...otherNames, ...listTagValues(tags, ALT_NAME_KEYS)];
   return { name, nameZh, altNames: altNames.filter((altName) => altName !== name) };
+}
+
+function toShopNames({ name, nameZh, altNames }: PlaceNames): PlaceNames {
+  const sign = parseShopName(name);
+  return {
+    name: sign.name,
+    nameZh: nameZh ?? sign.nameZh,
+    altNames: [...altNames, ...sign.altNames],
+  };
 }
 
 function findAddress(tags: OsmTags): string | undefined {
@@ -81,7 +92,7 @@ function findPlace({ tags, lat, lng }: OsmFeature): Place | undefined {
   // A town's node marks its center, and must not be outranked by its boundary relation.
   const isWidelyKnown = kind && kind !== 'town' && tags.wikidata;
   return {
-    ...names,
+    ...(rule.kind ? names : toShopNames(names)),
     kind,
     category: rule.category,
     keywords: listKeywords(tags),
@@ -102,8 +113,8 @@ function findRoadSegment({ tags, lat, lng }: OsmFeature): Place | undefined {
 /** Represents a road by the segment nearest to the mean position of all its segments. */
 function mergeRoadSegments(segments: [Place, ...Place[]]): Place {
   const center = {
-    lat: segments.reduce((sum, { lat }) => sum + lat, 0) / segments.length,
-    lng: segments.reduce((sum, { lng }) => sum + lng, 0) / segments.length,
+    lat: sumBy(segments, ({ lat }) => lat) / segments.length,
+    lng: sumBy(segments, ({ lng }) => lng) / segments.length,
   };
   const [middle] = new SpatialIndex(segments).listNearest(center, { maxCount: 1 });
   return {

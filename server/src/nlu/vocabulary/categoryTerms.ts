@@ -31,5 +31,7 @@ export const CATEGORY_TERMS: Partial<Record<PlaceCategory, string>> = {
   worship: `place of worship, pray, 祈祷`,
   hotel: `hotel, hotels, hostel, 酒店, 旅馆, 旅店`,
   gym: `gym, gyms, fitness, 健身房, 健身`,
+  attraction: `attraction, attractions, things to do, things to see, sightseeing, 景点, 好玩, 好玩的`,
+  communityClub: `community club, community centre, 民众俱乐部, 民众联络所, 联络所`,
   school: `school, schools, 学校`,
 };

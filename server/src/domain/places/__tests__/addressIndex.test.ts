@@ -5,7 +5,8 @@ import { AddressIndex } from '../addressIndex.ts';
 const index = new AddressIndex(
   [
     buildAddress('123', 'Ang Mo Kio Avenue 6', { postalCode: '560123' }),
-    buildAddress('123', 'Bedok North Street 2'),
+    buildAddress('123', 'Bedok Terrace', { postalCode: '469288' }),
+    buildAddress('123', 'Bedok North Street 2', { postalCode: '460123' }),
     buildAddress('190', 'Lorong 6 Toa Payoh'),
     buildAddress('273A', 'Punggol Place'),
     buildAddress('10', 'Bayfront Avenue', { postalCode: '018956' }),
@@ -21,6 +22,7 @@ describe('AddressIndex.find', () => {
     ['123 ang mo kio avenue 6', '123 Ang Mo Kio Avenue 6'],
     ['amk ave 6 blk123', '123 Ang Mo Kio Avenue 6'],
     ['宏茂桥六道123座', '123 Ang Mo Kio Avenue 6'],
+    ['宏茂桥6道123号', '123 Ang Mo Kio Avenue 6'],
     ['blk 123 bedok', '123 Bedok North Street 2'],
     ['190 tpy lor 6', '190 Lorong 6 Toa Payoh'],
     ['Blk 273a Punggol Pl #12-345', '273A Punggol Place'],
@@ -46,11 +48,19 @@ describe('AddressIndex.find', () => {
 });
 
 describe('AddressIndex.search', () => {
-  it('completes a road that is being typed', () => {
-    expect(listNames(index.search('123 bed'))).toEqual(['123 Bedok North Street 2']);
+  it.each([
+    [
+      'the start of a road, with the HDB block first',
+      '123 bed',
+      ['123 Bedok North Street 2', '123 Bedok Terrace'],
+    ],
+    ['the start of a postal code', '5601', ['123 Ang Mo Kio Avenue 6']],
+    ['a road followed by a building', '10 bayfront ave sands expo', ['10 Bayfront Avenue']],
+  ])('matches %s', (_, text, expectedNames) => {
+    expect(listNames(index.search(text))).toEqual(expectedNames);
   });
 
   it('lists every block with the number until a road is typed', () => {
-    expect(index.search('blk 123')).toHaveLength(2);
+    expect(index.search('blk 123')).toHaveLength(3);
   });
 });

@@ -7,9 +7,11 @@ const search = new NearbySearch([
   buildPlace('Starbucks', { distanceMeters: 50, category: 'cafe', keywords: ['coffee_shop'] }),
   buildPlace('Phoenix Noodles', { distanceMeters: 100, keywords: ['halal'] }),
   buildPlace('天天海南雞飯', { distanceMeters: 200 }),
-  buildPlace('Shunfu Mart', { distanceMeters: 400, category: 'hawker' }),
+  buildPlace('Shunfu Mart', { distanceMeters: 400, kind: 'hawker', category: 'hawker' }),
   buildPlace('Katong Laksa', { distanceMeters: 5000 }),
   buildPlace("McDonald's", { distanceMeters: 6000 }),
+  buildPlace('Temple Street Desserts', { distanceMeters: 700 }),
+  buildPlace('Common Green', { category: 'park' }),
   buildPlace('POSB', { category: 'atm' }),
   buildPlace('DBS', { category: 'bank' }),
   buildPlace('Smile Dental', { category: 'clinic', keywords: ['dentist'] }),
@@ -50,6 +52,10 @@ describe('NearbySearch.listByTerm', () => {
     expect(listMatchNames('dbs', 'atm')).toEqual(['POSB']);
   });
 
+  it('limits a trade to its own category when none is given', () => {
+    expect(listMatchNames('temple')).toEqual([]);
+  });
+
   it('does not offer Starbucks as a kopitiam', () => {
     expect(listMatchNames('kopitiam')).toEqual([]);
   });
@@ -72,6 +78,10 @@ describe('NearbySearch by category', () => {
       'Shunfu Mart',
       'Public toilet',
     ]);
+  });
+
+  it('leaves out a park without a name of its own', () => {
+    expect(search.listByCategory(CENTER, 'park')).toEqual([]);
   });
 
   it('lists a dentist only on request', () => {

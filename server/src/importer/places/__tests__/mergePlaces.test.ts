@@ -14,6 +14,12 @@ describe('mergePlaces', () => {
     ]);
   });
 
+  it('merges names that differ by a word in the middle', () => {
+    const records = [buildPlace('Thasevi Prata'), buildPlace('Thasevi Famous Prata')];
+
+    expect(mergePlaces(records)).toHaveLength(1);
+  });
+
   it('keeps two branches of a chain', () => {
     expect(
       mergePlaces([buildPlace('Toast Box'), buildPlace('Toast Box', { distanceMeters: 300 })]),

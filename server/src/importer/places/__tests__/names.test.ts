@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { cleanTradeName, getNameKey, isGenericName } from '../names.ts';
+import { cleanTradeName, getNameKey, isGenericName, parseShopName } from '../names.ts';
 
 describe('cleanTradeName', () => {
   it.each([
@@ -10,6 +10,16 @@ describe('cleanTradeName', () => {
     ['LiHO Tea', 'LiHO Tea'],
   ])('turns %s into %s', (name, expected) => {
     expect(cleanTradeName(name)).toBe(expected);
+  });
+});
+
+describe('parseShopName', () => {
+  it.each([
+    ['Pin Xiang Chicken Rice 品香雞飯', { name: 'Pin Xiang Chicken Rice', nameZh: '品香鸡饭' }],
+    ['Beutea (茶仙子) - Tampines 1', { name: 'Beutea', nameZh: '茶仙子' }],
+    ['333 肉骨茶', { name: '333 肉骨茶' }],
+  ])('reads %s', (text, expectedNames) => {
+    expect(parseShopName(text)).toMatchObject(expectedNames);
   });
 });
 
@@ -27,5 +37,6 @@ describe('isGenericName', () => {
 describe('getNameKey', () => {
   it('ignores case, spacing, articles and abbreviations', () => {
     expect(getNameKey('The YewTee Pt')).toBe(getNameKey('YEW TEE POINT'));
+    expect(getNameKey('AMK Hub')).toBe(getNameKey('Ang Mo Kio Hub'));
   });
 });
