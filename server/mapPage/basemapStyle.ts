@@ -18,6 +18,9 @@ const NAME_FIELDS: Record<Lang, ExpressionSpecification> = {
   zh: ['coalesce', ['get', 'name:zh-Hans'], ['get', 'name:zh'], ['get', 'name']],
 };
 
+/** The label would cover the densest part of the rail network. */
+const IS_NOT_CITY_NAME: ExpressionSpecification = ['!=', ['get', 'name'], 'Singapore'];
+
 const LANDMARK_KINDS = ['aerodrome', 'hospital', 'mall', 'park', 'school', 'stadium', 'university'];
 
 /** Labels later in the list win a collision. */
@@ -37,7 +40,7 @@ function listLabelLayers({ colorScheme, lang }: MapScene): LayerSpecification[] 
     source: TILE_SOURCE_ID,
     'source-layer': sourceLayer,
     minzoom,
-    filter: ['in', ['get', 'kind'], ['literal', kinds]],
+    filter: ['all', ['in', ['get', 'kind'], ['literal', kinds]], IS_NOT_CITY_NAME],
     layout: {
       'symbol-placement': sourceLayer === 'roads' ? 'line' : 'point',
       'text-field': NAME_FIELDS[lang],

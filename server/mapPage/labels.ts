@@ -27,6 +27,7 @@ export function getPointLabelLayout(
     'text-font': MEDIUM_FONT,
     'text-size': fontSize,
     'text-max-width': 8,
+    'text-padding': 3,
     'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
     'text-radial-offset': offsetPx / fontSize,
     'text-justify': 'auto',

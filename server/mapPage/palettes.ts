@@ -9,14 +9,14 @@ const DARK_THEME_WHITE_FRACTION = 0.25;
 
 // The basemap is muted, so that routes and vehicles stand out.
 const LIGHT_PALETTE = {
-  land: '#F1EFF6',
-  water: '#BCD8F0',
-  greenery: '#D3E8D2',
-  grounds: '#E9E6F1',
-  building: '#D6D2E3',
+  land: '#F2F1F4',
+  water: '#B0D5F3',
+  greenery: '#D2EACF',
+  grounds: '#EEECF1',
+  building: '#DDDAE5',
   road: '#FFFFFF',
   roadCasing: '#DFDCEB',
-  expressway: '#FFF6DC',
+  expressway: '#FFF1C9',
   surface: '#FFFFFF',
   text: '#1C1730',
   secondaryText: '#5D5873',
@@ -29,9 +29,9 @@ export const PALETTES: Record<ColorScheme, Palette> = {
   light: LIGHT_PALETTE,
   dark: {
     land: '#221F2E',
-    water: '#0C1626',
-    greenery: '#1C2E29',
-    grounds: '#272335',
+    water: '#12263F',
+    greenery: '#1E2B2A',
+    grounds: '#252232',
     building: '#332E47',
     road: '#3B3650',
     roadCasing: '#221F2E',

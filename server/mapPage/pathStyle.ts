@@ -5,11 +5,21 @@ import { createLineSource } from './geoJson.ts';
 import { getIconId } from './icons.ts';
 import { getLineColor, PALETTES, WHITE } from './palettes.ts';
 
-const PARALLEL_WIDTH_PX = 2.5;
 /** Paths share a few lanes, because a wide offset distorts the line at a sharp turn. */
 const LANE_COUNT = 4;
-/** A negative offset is to the left, where traffic runs. */
-const LANE_OFFSET: ExpressionSpecification = ['*', ['+', ['get', 'lane'], 0.5], -PARALLEL_WIDTH_PX];
+
+/** Converts a number of lanes to pixels. Lanes widen with the zoom. */
+function getLaneWidthPx(laneCount: number | ExpressionSpecification): ExpressionSpecification {
+  return [
+    'interpolate',
+    ['linear'],
+    ['zoom'],
+    13.5,
+    ['*', laneCount, 1.5],
+    16,
+    ['*', laneCount, 4],
+  ];
+}
 
 function createLineLayer(
   id: string,
@@ -38,8 +48,9 @@ export function createPathStyle({ paths, colorScheme }: MapScene): StylePart {
     layers: [
       createLineLayer('parallel-paths', ['parallel'], {
         'line-color': color,
-        'line-width': PARALLEL_WIDTH_PX,
-        'line-offset': LANE_OFFSET,
+        'line-width': getLaneWidthPx(1),
+        // A negative offset is to the left, where traffic runs.
+        'line-offset': getLaneWidthPx(['-', -0.5, ['get', 'lane']]),
       }),
       createLineLayer('walks', ['walk'], {
         'line-color': color,

@@ -21,6 +21,19 @@ const ICON_SHAPES: Partial<Record<PinKind, Icon['shape']>> = {
   destination: 'teardrop',
 };
 
+/** Markers are DOM elements, so labels avoid them only through these invisible symbols. */
+const MARKER_COLLISION_LAYER: SymbolLayerSpecification = {
+  id: 'marker-collisions',
+  type: 'symbol',
+  source: 'markers',
+  layout: {
+    'icon-image': ['image', getIconId({ shape: 'disc', color: WHITE })],
+    'icon-allow-overlap': true,
+    'icon-padding': [0, 4],
+  },
+  paint: { 'icon-opacity': 0 },
+};
+
 function listPathPins({ kind, polyline, color, startPin, endPin }: MapPath): MapPin[] {
   const points = decodePolyline(polyline);
   const stations = kind === 'rail' ? points : [];
@@ -29,6 +42,11 @@ function listPathPins({ kind, polyline, color, startPin, endPin }: MapPath): Map
   if (start && startPin) pins.push({ ...startPin, ...start });
   if (end && endPin) pins.push({ ...endPin, ...end });
   return pins;
+}
+
+/** In the overview of a drive, full-size car parks would cover the destination. */
+function getPlaceMinZoom({ paths }: MapScene): number {
+  return paths.length > 0 ? STREET_ZOOM : 0;
 }
 
 function matchKinds(...kinds: PinKind[]): ExpressionSpecification {
@@ -58,8 +76,9 @@ function createIconLayer(kind: PinKind, minzoom = 0): SymbolLayerSpecification {
 }
 
 /** Labels later in the list win a collision. */
-function listLabelLayers({ colorScheme }: MapScene): SymbolLayerSpecification[] {
-  const paint = getLabelPaint(PALETTES[colorScheme].text, PALETTES[colorScheme].surface);
+function listLabelLayers(scene: MapScene): SymbolLayerSpecification[] {
+  const { text, surface } = PALETTES[scene.colorScheme];
+  const paint = getLabelPaint(text, surface);
   const boardingOptions: SymbolOptions = {
     layout: {
       ...getPointLabelLayout(12, 21),
@@ -72,10 +91,10 @@ function listLabelLayers({ colorScheme }: MapScene): SymbolLayerSpecification[] 
     paint: { 'text-color': ['get', 'labelColor'] },
   };
   const labels: [PinKind, SymbolOptions][] = [
-    ['waypoint', { minzoom: STREET_ZOOM, layout: getPointLabelLayout(11, 10), paint }],
-    ['stop', { minzoom: STREET_ZOOM, layout: getPointLabelLayout(11, 17), paint }],
-    ['place', { layout: getPointLabelLayout(12, 19), paint }],
-    ['endpoint', { layout: getPointLabelLayout(12, 16), paint }],
+    ['waypoint', { minzoom: STREET_ZOOM, layout: getPointLabelLayout(11, 13), paint }],
+    ['stop', { minzoom: STREET_ZOOM, layout: getPointLabelLayout(11, 19), paint }],
+    ['place', { minzoom: getPlaceMinZoom(scene), layout: getPointLabelLayout(12, 21), paint }],
+    ['endpoint', { layout: getPointLabelLayout(12, 18), paint }],
     ['destination', { layout: getPointLabelLayout(14, 14), paint }],
     ['boarding', boardingOptions],
   ];
@@ -88,14 +107,15 @@ export function createPinStyle(scene: MapScene): StylePart {
     const plateId = getIconId({ shape: 'plate', color: pin.color });
     return { ...pin, index, iconId: shape && getIconId({ ...pin, shape }), plateId };
   });
+  const markers = [...scene.vehicles, ...(scene.userLocation ? [scene.userLocation] : [])];
   return {
-    sources: { pins: createPointSource(pins) },
+    sources: { pins: createPointSource(pins), markers: createPointSource(markers) },
     layers: [
       {
         id: 'dots',
         type: 'circle',
         source: 'pins',
-        filter: matchKinds('waypoint', 'stop'),
+        filter: matchKinds('waypoint', 'stop', 'place'),
         paint: {
           'circle-radius': ['interpolate', ['linear'], ['zoom'], 11, 1.75, 16, 4.5],
           'circle-color': WHITE,
@@ -105,10 +125,11 @@ export function createPinStyle(scene: MapScene): StylePart {
       },
       ...listLabelLayers(scene),
       createIconLayer('stop', STREET_ZOOM),
-      createIconLayer('place'),
+      createIconLayer('place', getPlaceMinZoom(scene)),
       createIconLayer('endpoint'),
       createIconLayer('boarding'),
       createIconLayer('destination'),
+      MARKER_COLLISION_LAYER,
     ],
   };
 }

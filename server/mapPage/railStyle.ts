@@ -5,11 +5,13 @@ import { createLineSource, createPointSource } from './geoJson.ts';
 import { getLabelPaint, getPointLabelLayout } from './labels.ts';
 import { getLineColor, PALETTES } from './palettes.ts';
 
+const DIMMED_STATION_MIN_ZOOM = 12.5;
+
 export function createRailStyle({ tracks, stations }: BasemapResponse, scene: MapScene): StylePart {
   const palette = PALETTES[scene.colorScheme];
   // The network recedes behind a route, whose legs have the same colors.
   const isDimmed = scene.paths.length > 0;
-  const opacity = isDimmed ? 0.3 : 1;
+  const opacity = isDimmed ? 0.25 : 1;
   const labelledStations = stations.map(({ name, nameZh = name, lat, lng }) => ({
     label: scene.lang === 'zh' ? nameZh : name,
     lat,
@@ -28,7 +30,7 @@ export function createRailStyle({ tracks, stations }: BasemapResponse, scene: Ma
         layout: { 'line-join': 'round', 'line-cap': 'round' },
         paint: {
           'line-color': getLineColor(scene.colorScheme),
-          'line-width': ['interpolate', ['linear'], ['zoom'], 9, 1.75, 15, 4],
+          'line-width': ['interpolate', ['linear'], ['zoom'], 9, 2.25, 15, 4],
           'line-opacity': opacity,
         },
       },
@@ -36,6 +38,7 @@ export function createRailStyle({ tracks, stations }: BasemapResponse, scene: Ma
         id: 'stations',
         type: 'circle',
         source: 'stations',
+        minzoom: isDimmed ? DIMMED_STATION_MIN_ZOOM : 0,
         paint: {
           'circle-radius': ['interpolate', ['linear'], ['zoom'], 9, 1, 15, 5],
           'circle-color': palette.surface,
@@ -49,7 +52,7 @@ export function createRailStyle({ tracks, stations }: BasemapResponse, scene: Ma
         id: 'station-labels',
         type: 'symbol',
         source: 'stations',
-        minzoom: 11,
+        minzoom: isDimmed ? DIMMED_STATION_MIN_ZOOM : 11,
         layout: { ...getPointLabelLayout(12, 10), 'text-padding': isDimmed ? 16 : 6 },
         paint: getLabelPaint(isDimmed ? palette.secondaryText : palette.text, palette.land),
       },

@@ -67,10 +67,11 @@
 
 /* Any other position is a hollow label with a dashed outline. */
 .vehicle[data-live='false'] {
-  padding: 0 5px;
-  border: 1.5px dashed var(--color);
+  padding: 3px 8px;
+  outline: 1.5px dashed var(--color);
+  outline-offset: -3px;
   background: #fff;
-  box-shadow: 0 0 0 1.5px #fff;
+  box-shadow: 0 1px 3px rgb(0 0 0 / 35%);
   color: var(--color);
   font-size: 12px;
   line-height: 16px;
