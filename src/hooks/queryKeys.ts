@@ -1,4 +1,4 @@
-import type { AnswerCard, Coordinates, ParsedQuery } from '../lib/apiSchema.generated';
+import type { AnswerCard, CampusId, Coordinates, ParsedQuery } from '../lib/apiSchema.generated';
 import type { Language } from '../lib/language';
 
 export const queryKeys = {
@@ -10,6 +10,8 @@ export const queryKeys = {
   userPosition: () => ['userPosition'] as const,
   locationPermission: () => ['locationPermission'] as const,
   campus: () => ['campus'] as const,
+  shuttleArrivals: (campus: CampusId, stopId: string | undefined) =>
+    ['shuttleArrivals', campus, stopId] as const,
   card: ({ type, sourceTime }: AnswerCard, query: ParsedQuery | undefined, lang: Language) =>
     ['card', type, sourceTime, query, lang] as const,
 };

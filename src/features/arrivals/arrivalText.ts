@@ -19,6 +19,11 @@ export function formatEta(eta: Eta, t: Translate): string {
   }
 }
 
+/** Returns "Arr", "3 min" or "08:14". */
+export function formatEtaWithUnit(eta: Eta, t: Translate): string {
+  return eta.kind === 'minutes' ? `${eta.minutes} ${t('minuteUnit')}` : formatEta(eta, t);
+}
+
 export function formatDestination(
   { endsHere, destinationNames }: ServiceArrivals,
   t: Translate,

@@ -5,6 +5,7 @@ import type {
   AskResponse,
   BusArrivalCard,
   BusArrivalsResponse,
+  CampusId,
   CampusResponse,
   Coordinates,
   GeocodeResponse,
@@ -12,6 +13,7 @@ import type {
   MapBusesResponse,
   NearbyStopsResponse,
   ParsedQuery,
+  ShuttleCard,
 } from '../../lib/apiSchema.generated';
 import type { Language } from '../../lib/language';
 import type { Transport } from './transport';
@@ -76,4 +78,13 @@ export function fetchMapBuses(
 
 export function fetchCampus(transport: Transport): Promise<CampusResponse> {
   return transport.sendRequest({ method: 'GET', path: '/campus' });
+}
+
+export function fetchShuttleArrivals(
+  transport: Transport,
+  campus: CampusId,
+  stopId: string | undefined,
+): Promise<ShuttleCard> {
+  const params = { campus, ...(stopId && { stop: stopId }) };
+  return transport.sendRequest({ method: 'GET', path: '/campus/arrivals', params });
 }
