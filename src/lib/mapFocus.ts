@@ -20,3 +20,5 @@ export type MapFocus =
   | ({ kind: 'drive'; polyline: string; points: MapPoint[] } & PanelHeading)
   | ({ kind: 'points'; points: MapPoint[] } & PanelHeading)
   | { kind: 'campus'; campus: CampusId; routeId?: string };
+
+export type PointsFocus = Extract<MapFocus, { points: MapPoint[] }>;

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LineBadge, ServiceBadge } from '../../components/transit';
+import { Icon, Row, Text } from '../../components/ui';
+import { useLocalName } from '../../hooks/useLocalName';
+import { useLanguage } from '../../i18n';
+import type { RouteOption } from '../../lib/apiSchema.generated';
+import { formatDuration, formatFare, joinDetails } from '../../lib/format';
+import { formatClockTime } from '../../lib/singaporeTime';
+import { useColors } from '../../theme';
+import { useMapContent, type MapCanvas } from './mapContent';
+import { MapPanel } from './MapPanel';
+import { CarouselTile, PanelCarousel } from './PanelCarousel';
+import { listRoutePaths } from './routeContent';
+
+interface RoutePanelProps {
+  canvas: MapCanvas;
+  option: RouteOption;
+  onClose: () => void;
+}
+
+/** A journey's legs. A tap on one zooms in on it, and a second tap shows the whole journey. */
+export function RoutePanel({ canvas, option, onClose }: RoutePanelProps): ReactElement {
+  const { t } = useTranslation('map');
+  const language = useLanguage();
+  const colors = useColors();
+  const getLocalName = useLocalName();
+  const { selectedIndex = -1, fitContent } = canvas.camera;
+  const legs = option.legs.map((leg) => ({
+    ...leg,
+    from: getLocalName({ name: leg.from, nameZh: leg.fromZh }),
+    to: getLocalName({ name: leg.to, nameZh: leg.toZh }),
+  }));
+  const selectedLeg = legs[selectedIndex];
+
+  useMapContent(canvas, {
+    paths: listRoutePaths(legs, colors, ({ line, from }, isTransfer) =>
+      t(isTransfer ? 'transfer' : 'boarding', { line, name: from }),
+    ),
+    camera: { polylines: (selectedLeg ? [selectedLeg] : legs).map(({ polyline }) => polyline) },
+  });
+
+  return (
+    <MapPanel
+      title={formatDuration(option.totalMin, language)}
+      subtitle={joinDetails(
+        t('arrivalTime', { time: formatClockTime(option.arrivalIso) }),
+        option.fareCents > 0 && formatFare(option.fareCents),
+      )}
+      onClose={onClose}
+    >
+      <PanelCarousel>
+        {legs.map((leg, index) => (
+          <CarouselTile
+            key={index}
+            isSelected={leg === selectedLeg}
+            onPress={() => fitContent(leg === selectedLeg ? undefined : index)}
+          >
+            <Row gap="sm">
+              {leg.mode === 'walk' && <Icon name="walk" size={22} />}
+              {leg.mode === 'bus' && <ServiceBadge serviceNo={leg.line} />}
+              {leg.mode === 'mrt' && <LineBadge line={leg.line} />}
+              <Text weight="medium">{formatDuration(leg.minutes, language)}</Text>
+            </Row>
+            <Text variant="label" color="textSecondary" numberOfLines={1}>
+              {leg.from === leg.to ? t('platformChange') : t('legEnd', { name: leg.to })}
+            </Text>
+          </CarouselTile>
+        ))}
+      </PanelCarousel>
+    </MapPanel>
+  );
+}
