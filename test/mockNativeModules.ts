@@ -6,3 +6,5 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('react-native-webview', () => jest.requireActual('./fakes/fakeWebView'));
+jest.mock('expo-keep-awake', () => jest.requireActual('./fakes/fakeKeepAwake'));
