@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '../src/components/ui';
 import { useLanguage } from '../src/i18n';
-import { createStylesHook, radius, spacing } from '../src/theme';
+import { createStylesHook, radius } from '../src/theme';
 
 const LABELS = { en: 'Ad space', zh: '广告位' };
 
@@ -22,12 +22,9 @@ export function AdPlaceholder(): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   box: {
-    minHeight: 40,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    marginHorizontal: spacing.lg,
-    marginTop: spacing.sm,
-    marginBottom: spacing.xs,
     borderRadius: radius.control,
     backgroundColor: colors.field,
   },

@@ -1,5 +1,5 @@
 import { launchChromium } from '../e2e/harness/launchChromium';
-import { DING_SVG } from '../src/features/mascot/dingSvg';
+import { buildDingSvg } from '../src/features/mascot/dingSvg';
 import { lightColors } from '../src/theme/colors';
 
 const IMAGE_SIZE = 1024;
@@ -17,7 +17,7 @@ async function renderIcons(): Promise<void> {
   for (const { path, artworkSize, background } of IMAGES) {
     await page.setContent(`
       <body style="margin: 0; height: 100vh; display: grid; place-items: center; background: ${background}">
-        <div style="width: ${artworkSize}px">${DING_SVG}</div>
+        <div style="width: ${artworkSize}px">${buildDingSvg('happy')}</div>
       </body>`);
     await page.screenshot({ path, omitBackground: true });
   }

@@ -16,8 +16,19 @@ export async function askQuestion(text: string): Promise<void> {
   await settleUpdates();
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settleUpdates();
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+/** Replaces the text of a field, then waits for a debounced search. */
+export async function typeText(label: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(300);
   await settleUpdates();
 }
 

@@ -2,7 +2,7 @@ import type { AnswerCard, CampusId, Coordinates, ParsedQuery } from '../lib/apiS
 import type { Language } from '../lib/language';
 
 export const queryKeys = {
-  busArrivals: (stopCode: string) => ['busArrivals', stopCode] as const,
+  busArrivals: (stopCode: string | undefined) => ['busArrivals', stopCode] as const,
   nearbyStops: (center: Coordinates | undefined) => ['nearbyStops', center] as const,
   geocode: (searchText: string) => ['geocode', searchText] as const,
   mapBuses: (stopCode: string, serviceNo: string) => ['mapBuses', stopCode, serviceNo] as const,

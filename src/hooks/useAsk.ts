@@ -1,29 +1,35 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { instances } from '../i18n';
-import type { AskRequest, AskResponse } from '../lib/apiSchema.generated';
+import { instances, jokes } from '../i18n';
+import type { AskResponse } from '../lib/apiSchema.generated';
 import type { ChatMessage, Question } from '../lib/chatMessage';
+import { isJokeDue } from '../lib/jokeRule';
 import { getAnswerLanguage } from '../lib/language';
-import { fetchAnswer } from '../services/api/endpoints';
-import { removeMessage, useChatStore } from '../stores/chatStore';
-import { useSettingsStore } from '../stores/settingsStore';
+import { removeMessage } from '../stores/chatStore';
+import { updateSettings, useSettingsStore } from '../stores/settingsStore';
 import { useAdapters } from './useAdapters';
+import { useFetchAnswer } from './useFetchAnswer';
 import { useAppendMessage } from './useMessages';
 
 export interface AskActions {
   /** Asks typed or spoken text, in the language that the text and the settings select. */
   askText: (text: string) => void;
   askQuestion: (question: Question) => void;
+  /** Asks a question whose user message is already in the chat. */
+  sendQuestion: (question: Question) => void;
   /** Removes a failure message and sends its question again. */
   retryMessage: (message: ChatMessage) => void;
 }
 
 const ASK_MUTATION_KEY = ['ask'];
 
-function buildAskRequest(question: Question): AskRequest {
-  const lastAnswer = useChatStore.getState().messages.findLast(({ query }) => query);
-  return { ...question, previousQuery: lastAnswer?.query };
+/** Returns the next joke and records it as told, or undefined when none is due. */
+function takeJoke(answer: AskResponse, nowMs: number): string | undefined {
+  const settings = useSettingsStore.getState();
+  if (!isJokeDue(answer, settings, nowMs)) return undefined;
+  updateSettings({ lastJokeAt: new Date(nowMs).toISOString(), jokeCount: settings.jokeCount + 1 });
+  return jokes[answer.lang][settings.jokeCount % jokes[answer.lang].length];
 }
 
 export function useIsAwaitingAnswer(): boolean {
@@ -31,15 +37,18 @@ export function useIsAwaitingAnswer(): boolean {
 }
 
 export function useAsk(onAnswer?: (answer: AskResponse) => void): AskActions {
-  const { transport } = useAdapters();
+  const { clock } = useAdapters();
+  const fetchAnswer = useFetchAnswer();
   const appendMessage = useAppendMessage();
   const { mutate: sendQuestion } = useMutation({
     mutationKey: ASK_MUTATION_KEY,
     // Mutations in one scope run serially: answers keep their order and follow-ups their context.
     scope: { id: 'ask' },
-    mutationFn: (question: Question) => fetchAnswer(transport, buildAskRequest(question)),
-    onSuccess: (answer) => {
-      appendMessage({ role: 'bot', ...answer });
+    mutationFn: fetchAnswer,
+    onSuccess: (answer, question) => {
+      const pendingQuestion = answer.clarification?.kind === 'savedPlace' ? question : undefined;
+      const joke = takeJoke(answer, clock.now());
+      appendMessage({ role: 'bot', ...answer, pendingQuestion, joke });
       onAnswer?.(answer);
     },
     onError: (_error, failedQuestion) => {
@@ -65,6 +74,6 @@ export function useAsk(onAnswer?: (answer: AskResponse) => void): AskActions {
       sendQuestion(failedQuestion);
     }
 
-    return { askText, askQuestion, retryMessage };
+    return { askText, askQuestion, sendQuestion, retryMessage };
   }, [appendMessage, sendQuestion]);
 }

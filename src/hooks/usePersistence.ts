@@ -16,7 +16,7 @@ export function usePersistence(storage: KeyValueStorage): boolean {
   return isLoaded;
 }
 
-/** Returns one of the unresolved storage failures. */
-export function useStorageFailure(): StorageFailure | undefined {
-  return useStorageFailureStore((failures) => Object.values(failures).find(Boolean));
+/** Returns the unresolved failure of each store that has one. */
+export function useStorageFailures(): StorageFailure[] {
+  return Object.values(useStorageFailureStore()).filter(Boolean);
 }

@@ -2,10 +2,12 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useLanguage } from '../i18n';
 import type { AnswerCard, ParsedQuery } from '../lib/apiSchema.generated';
+import { maskQuery } from '../lib/askRequest';
 import { fetchCard } from '../services/api/endpoints';
 import { queryKeys } from './queryKeys';
 import { useAdapters } from './useAdapters';
 import { usePollingOptions } from './usePollingOptions';
+import { useSavedPlaces } from './useSavedPlaces';
 
 interface RefreshedCard<Card> {
   card: Card;
@@ -25,10 +27,11 @@ export function useRefreshedCard<Card extends AnswerCard>(
 ): RefreshedCard<Card> {
   const { transport } = useAdapters();
   const lang = useLanguage();
+  const places = useSavedPlaces();
   const { data, isError, refetch } = useQuery({
     queryKey: queryKeys.card(initialCard, selectedQuery, lang),
     queryFn: selectedQuery
-      ? () => fetchCard<Card>(transport, initialCard.type, selectedQuery, lang)
+      ? () => fetchCard<Card>(transport, initialCard.type, maskQuery(selectedQuery, places), lang)
       : skipToken,
     ...usePollingOptions(intervalMs),
   });

@@ -1,2 +1,3 @@
 export { instances } from './instances';
+export { jokes } from './jokes';
 export { LanguageProvider, useLanguage } from './LanguageProvider';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const MAX_BOOKMARK_COUNT = 50;
 export const MAX_LABEL_LENGTH = 30;
 
-export const bookmarkLabelSchema = z.string().trim().min(1).max(MAX_LABEL_LENGTH);
+const bookmarkLabelSchema = z.string().trim().min(1).max(MAX_LABEL_LENGTH);
 
 export const bookmarkSchema = z.object({
   id: z.string(),
@@ -32,4 +32,9 @@ export function findBookmark(bookmarks: Bookmark[], target: BookmarkTarget): Boo
 
 export function getDefaultLabel({ stopName }: Pick<Bookmark, 'stopName'>): string {
   return stopName.slice(0, MAX_LABEL_LENGTH);
+}
+
+/** Returns the default label for blank `text`, and undefined when `text` is too long. */
+export function parseLabel(text: string, stop: Pick<Bookmark, 'stopName'>): string | undefined {
+  return bookmarkLabelSchema.safeParse(text.trim() || getDefaultLabel(stop)).data;
 }

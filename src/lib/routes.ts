@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CampusId, ParsedQuery } from './apiSchema.generated';
 import type { CardOf, CardType } from './chatCard';
+import type { Question } from './chatMessage';
 import type { Language } from './language';
 import type { MapFocus } from './mapFocus';
 
@@ -44,7 +45,7 @@ export type StackParamList = {
   Shuttle: MessageParams & { campus: CampusId; stopId?: string; card?: CardOf<'shuttle'> };
   CardReader: (MessageParams & { card?: CardOf<'cardReading'> }) | undefined;
   About: undefined;
-  PlaceEditor: { placeId?: string; name?: string } | undefined;
+  PlaceEditor: { placeId?: string; name?: string; pendingQuestion?: Question } | undefined;
   BookmarkEditor: { bookmarkId?: string } | undefined;
 };
 

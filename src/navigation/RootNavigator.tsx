@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
+import { useLanguageOverride } from '../hooks/useUiLanguage';
 import { LanguageProvider, useLanguage } from '../i18n';
 import type { Language } from '../lib/language';
 import type { StackParamList } from '../lib/routes';
@@ -36,6 +37,7 @@ function findRouteLanguage({ params }: RouteProp<StackParamList>): Language | un
 export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
   const theme = useIsDarkTheme() ? darkNavigationTheme : lightNavigationTheme;
   const uiLanguage = useLanguage();
+  const languageOverride = useLanguageOverride();
 
   return (
     <NavigationContainer linking={linking} theme={theme} onReady={onReady}>
@@ -43,7 +45,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => (
-          <LanguageProvider language={findRouteLanguage(route) ?? uiLanguage}>
+          <LanguageProvider language={languageOverride ?? findRouteLanguage(route) ?? uiLanguage}>
             {children}
           </LanguageProvider>
         )}

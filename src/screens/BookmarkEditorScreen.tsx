@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/ui';
+import { NewBookmarkForm } from '../features/saved/NewBookmarkForm';
+import { RenameBookmarkForm } from '../features/saved/RenameBookmarkForm';
+import { useBookmarks } from '../hooks/useBookmarks';
 import type { StackScreenProps } from '../lib/routes';
 
-export function BookmarkEditorScreen({
-  navigation,
-}: StackScreenProps<'BookmarkEditor'>): ReactElement {
-  const { t } = useTranslation('saved');
-  return <Screen title={t('bookmarkTitle')} onBack={navigation.goBack} />;
+export function BookmarkEditorScreen({ route }: StackScreenProps<'BookmarkEditor'>): ReactElement {
+  const bookmark = useBookmarks().find(({ id }) => id === route.params?.bookmarkId);
+  return bookmark ? <RenameBookmarkForm bookmark={bookmark} /> : <NewBookmarkForm />;
 }

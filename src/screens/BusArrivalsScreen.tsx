@@ -15,6 +15,8 @@ import { SourceNote } from '../features/answers/SourceNote';
 import { ArrivalLegend } from '../features/arrivals/ArrivalLegend';
 import { ServiceList } from '../features/arrivals/ServiceList';
 import { BookmarkButton } from '../features/saved/BookmarkButton';
+import { Snackbars } from '../features/saved/Snackbars';
+import { StorageBanner } from '../features/saved/StorageBanner';
 import { useBusArrivals } from '../hooks/useBusArrivals';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { isNotFoundError } from '../lib/apiError';
@@ -64,7 +66,7 @@ export function BusArrivalsScreen({
           onPress={() => navigation.setParams({ stopCode: oppositeStop.stopCode, card: undefined })}
         />
       )}
-      <BookmarkButton stopCode={stopCode} stopName={stopName} />
+      <BookmarkButton stop={card.payload} />
     </>
   );
   return (
@@ -72,9 +74,11 @@ export function BusArrivalsScreen({
       title={stopName}
       subtitle={joinDetails(stopCode, roadName)}
       actions={actions}
+      overlay={<Snackbars />}
       onBack={navigation.goBack}
       onRefresh={refetch}
     >
+      <StorageBanner />
       <RefreshBanner isError={isError} onRetry={retry} />
       {feedStatus !== 'live' && isOnline && !isError && <Banner message={t('feedUnavailable')} />}
       <SourceNote card={card} showsSeconds />

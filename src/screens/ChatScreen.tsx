@@ -1,18 +1,27 @@
 import { CommonActions } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, KeyboardAvoidingView, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  KeyboardAvoidingView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
-import { Banner } from '../components/ui';
+import { Banner, useIsKeyboardVisible } from '../components/ui';
+import { AdFrame } from '../features/ads/AdFrame';
 import { getCardRoute } from '../features/chat/cardRoute';
 import { ChatHeader } from '../features/chat/ChatHeader';
-import { ChatMenu } from '../features/chat/ChatMenu';
 import { Composer } from '../features/chat/Composer';
 import { MessageList } from '../features/chat/MessageList';
 import { SuggestionChips } from '../features/chat/SuggestionChips';
 import { Welcome } from '../features/chat/Welcome';
-import { useAdapters } from '../hooks/useAdapters';
+import { CommuteBoard } from '../features/commute/CommuteBoard';
+import { Snackbars } from '../features/saved/Snackbars';
+import { StorageBanner } from '../features/saved/StorageBanner';
 import { useAsk, useIsAwaitingAnswer } from '../hooks/useAsk';
+import { useBookmarks } from '../hooks/useBookmarks';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useMessages } from '../hooks/useMessages';
 import { usePlaceName } from '../hooks/usePlaceName';
@@ -21,15 +30,22 @@ import type { ChatCard } from '../lib/chatCard';
 import type { MessageParams, TabScreenProps } from '../lib/routes';
 import { createStylesHook, spacing } from '../theme';
 
+// A short window drops the optional parts, so that the conversation keeps its height.
+const MASCOT_MIN_HEIGHT = 800;
+const CHIPS_MIN_HEIGHT = 640;
+const BOARD_HEIGHT = 76;
+
 export function ChatScreen({ navigation }: TabScreenProps<'Chat'>): ReactElement {
   const { t } = useTranslation('chat');
-  const { AdSlot } = useAdapters();
   const styles = useStyles();
   const messages = useMessages();
   const isAwaitingAnswer = useIsAwaitingAnswer();
   const isOnline = useIsOnline();
   const getPlaceName = usePlaceName();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const bookmarks = useBookmarks();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const showsBoard = bookmarks.length > 0 && !isKeyboardVisible;
+  const availableHeight = useWindowDimensions().height - (showsBoard ? BOARD_HEIGHT : 0);
 
   function openCard(card: ChatCard, message: MessageParams): void {
     const { name, params } = getCardRoute(card, message);
@@ -53,15 +69,14 @@ export function ChatScreen({ navigation }: TabScreenProps<'Chat'>): ReactElement
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <ChatHeader onOpenMenu={() => setIsMenuOpen(true)} />
-      <AdSlot />
-      {!isOnline && (
-        <View style={styles.banner}>
-          <Banner icon="cloud-offline-outline" message={t('offline')} />
-        </View>
-      )}
+      <ChatHeader>{showsBoard && <CommuteBoard bookmarks={bookmarks} />}</ChatHeader>
+      <View style={styles.banners}>
+        <StorageBanner />
+        {!isOnline && <Banner icon="cloud-offline-outline" message={t('offline')} />}
+        {isOnline && !isKeyboardVisible && <AdFrame />}
+      </View>
       {messages.length === 0 ? (
-        <Welcome>
+        <Welcome showsMascot={availableHeight >= MASCOT_MIN_HEIGHT}>
           <SuggestionChips layout="wrap" disabled={!isOnline} onSelect={sendText} />
         </Welcome>
       ) : (
@@ -72,20 +87,23 @@ export function ChatScreen({ navigation }: TabScreenProps<'Chat'>): ReactElement
             onOpenCard={openCard}
             onRetry={retryMessage}
           />
-          <SuggestionChips layout="scroll" disabled={!isOnline} onSelect={sendText} />
+          {availableHeight >= CHIPS_MIN_HEIGHT && (
+            <SuggestionChips layout="scroll" disabled={!isOnline} onSelect={sendText} />
+          )}
         </>
       )}
+      <Snackbars />
       <Composer disabled={!isOnline} onSend={sendText} />
-      <ChatMenu
-        visible={isMenuOpen}
-        onSelect={(destination) => navigation.navigate(destination)}
-        onClose={() => setIsMenuOpen(false)}
-      />
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
-  banner: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  banners: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
 }));

@@ -7,7 +7,7 @@ interface BookmarkState {
   bookmarks: Bookmark[];
 }
 
-export type InsertResult = 'inserted' | 'duplicate' | 'limitReached';
+type InsertResult = 'inserted' | 'duplicate' | 'limitReached';
 
 export const useBookmarkStore = create<BookmarkState>()(() => ({ bookmarks: [] }));
 

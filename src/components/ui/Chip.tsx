@@ -49,6 +49,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: spacing.xs,
   },
   pill: {
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
     minHeight: 40,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

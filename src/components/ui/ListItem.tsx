@@ -19,6 +19,7 @@ interface ListItemProps {
   trailing?: ReactNode;
   /** Controls at the end of the row, outside the row's own touch target. They replace the chevron. */
   actions?: ReactNode;
+  disabled?: boolean;
   onPress?: () => void;
 }
 
@@ -30,6 +31,7 @@ export function ListItem({
   leading,
   trailing,
   actions,
+  disabled,
   onPress,
 }: ListItemProps): ReactElement {
   const content = (
@@ -51,7 +53,7 @@ export function ListItem({
   return (
     <Row>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable disabled={disabled} onPress={onPress} style={styles.content}>
           {content}
           {!actions && <Icon name="chevron-forward" size={18} />}
         </Touchable>

@@ -14,6 +14,8 @@ interface ScreenProps extends TitleBarProps {
   scrollable?: boolean;
   /** Pinned below the content, for the screen's main action. */
   footer?: ReactNode;
+  /** Floats over the bottom of the content. */
+  overlay?: ReactNode;
   children?: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function Screen({
   onRefresh,
   scrollable = true,
   footer,
+  overlay,
   children,
   ...titleBarProps
 }: ScreenProps): ReactElement {
@@ -30,7 +33,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const bottomPadding = { paddingBottom: spacing.lg + (hasTabBar ? 0 : insets.bottom) };
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const bottomPadding = { paddingBottom: spacing.lg + bottomInset };
 
   const refreshControl = onRefresh && (
     <RefreshControl
@@ -59,6 +63,7 @@ export function Screen({
         <Column fill>{children}</Column>
       )}
       {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
+      {overlay ? <View style={[styles.overlay, { bottom: bottomInset }]}>{overlay}</View> : null}
     </KeyboardAvoidingView>
   );
 }
@@ -66,6 +71,7 @@ export function Screen({
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  overlay: { position: 'absolute', left: 0, right: 0 },
   footer: {
     gap: spacing.sm,
     padding: spacing.lg,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/ui';
 import { useAskQuery } from '../../hooks/useAskQuery';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocalName } from '../../hooks/useLocalName';
 import type { NamedLocation, ParsedQuery } from '../../lib/apiSchema.generated';
 
@@ -14,6 +15,7 @@ interface DirectionsButtonProps extends Pick<ParsedQuery, 'from' | 'mode'> {
 export function DirectionsButton({ from, to, mode }: DirectionsButtonProps): ReactElement {
   const { t } = useTranslation();
   const askQuery = useAskQuery();
+  const isOnline = useIsOnline();
   const getLocalName = useLocalName();
   const label = t('directionsTo', { name: getLocalName(to) });
   const { name, nameZh, lat, lng } = to;
@@ -24,6 +26,7 @@ export function DirectionsButton({ from, to, mode }: DirectionsButtonProps): Rea
       icon="navigate-outline"
       color="accent"
       label={label}
+      disabled={!isOnline}
       onPress={() => askQuery(label, query)}
     />
   );

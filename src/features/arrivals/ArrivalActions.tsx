@@ -8,6 +8,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
 import type { BusArrival, ParsedQuery } from '../../lib/apiSchema.generated';
 import { spacing } from '../../theme';
+import { BookmarkButton } from '../saved/BookmarkButton';
 import { hasBusPosition, type ServiceArrivals } from './serviceArrivals';
 
 interface ArrivalActionsProps {
@@ -17,7 +18,7 @@ interface ArrivalActionsProps {
   query?: ParsedQuery;
 }
 
-/** The follow-up chips below a bus card. */
+/** The follow-up chips and the star below a bus card. */
 export function ArrivalActions({ arrival, service, query }: ArrivalActionsProps): ReactElement {
   const { t } = useTranslation('arrivals');
   const askQuery = useAskQuery();
@@ -32,22 +33,25 @@ export function ArrivalActions({ arrival, service, query }: ArrivalActionsProps)
   };
 
   return (
-    <Row wrap style={styles.chips}>
-      {service && hasBusPosition(service) && (
-        <Chip
-          icon="map-outline"
-          label={t('trackOnMap')}
-          onPress={() => showOnMap({ kind: 'bus', stopCode, serviceNo: service.serviceNo })}
-        />
-      )}
-      {oppositeStopQuery && (
-        <Chip
-          icon="swap-horizontal"
-          label={t('oppositeStop')}
-          disabled={!isOnline}
-          onPress={() => askQuery(t('oppositeStop'), oppositeStopQuery)}
-        />
-      )}
+    <Row align="flex-start">
+      <Row fill wrap style={styles.chips}>
+        {service && hasBusPosition(service) && (
+          <Chip
+            icon="map-outline"
+            label={t('trackOnMap')}
+            onPress={() => showOnMap({ kind: 'bus', stopCode, serviceNo: service.serviceNo })}
+          />
+        )}
+        {oppositeStopQuery && (
+          <Chip
+            icon="swap-horizontal"
+            label={t('oppositeStop')}
+            disabled={!isOnline}
+            onPress={() => askQuery(t('oppositeStop'), oppositeStopQuery)}
+          />
+        )}
+      </Row>
+      <BookmarkButton stop={arrival} serviceNo={service?.serviceNo} />
     </Row>
   );
 }

@@ -21,7 +21,7 @@ interface ServiceCardProps {
 }
 
 export function ServiceCard({
-  arrival: { stopCode, stopName },
+  arrival,
   service,
   isSelected = false,
 }: ServiceCardProps): ReactElement {
@@ -29,7 +29,7 @@ export function ServiceCard({
   const showOnMap = useShowOnMap();
   const { serviceNo, berth } = service;
   const isTrackable = hasBusPosition(service);
-  const trackBus = (): void => showOnMap({ kind: 'bus', stopCode, serviceNo });
+  const trackBus = (): void => showOnMap({ kind: 'bus', stopCode: arrival.stopCode, serviceNo });
 
   return (
     <Card testID={`service-${serviceNo}`}>
@@ -52,7 +52,7 @@ export function ServiceCard({
               onPress={trackBus}
             />
           )}
-          <BookmarkButton stopCode={stopCode} stopName={stopName} serviceNo={serviceNo} />
+          <BookmarkButton stop={arrival} serviceNo={serviceNo} />
         </Row>
       </Row>
       <BusTiles service={service} />

@@ -6,9 +6,10 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlaceName } from '../../hooks/usePlaceName';
 import type { ChatCard } from '../../lib/chatCard';
 import type { ChatMessage } from '../../lib/chatMessage';
-import { BotBubble } from './Bubbles';
+import { getExpression } from '../mascot/expression';
+import { BotBubble, JokeBubble } from './Bubbles';
 import { ChatCardView } from './ChatCardView';
-import { OptionPicker } from './OptionPicker';
+import { ClarificationView } from './ClarificationView';
 
 export interface MessageHandlers {
   onOpenCard: (card: ChatCard, message: ChatMessage) => void;
@@ -23,11 +24,11 @@ export function BotMessage({ message, onOpenCard, onRetry }: BotMessageProps): R
   const { t } = useTranslation();
   const getPlaceName = usePlaceName();
   const isOnline = useIsOnline();
-  const { id, text, cards, query, clarification, failedQuestion } = message;
+  const { id, text, cards, query, failedQuestion, joke } = message;
 
   return (
     <Column testID="bot-message" gap="sm">
-      <BotBubble>
+      <BotBubble expression={getExpression(message)}>
         <Text selectable>{getPlaceName(text)}</Text>
         {failedQuestion && (
           <Button
@@ -48,7 +49,8 @@ export function BotMessage({ message, onOpenCard, onRetry }: BotMessageProps): R
           onPress={() => onOpenCard(card, message)}
         />
       ))}
-      {clarification?.kind === 'picker' && <OptionPicker options={clarification.options} />}
+      <ClarificationView message={message} />
+      {joke !== undefined && <JokeBubble text={joke} />}
     </Column>
   );
 }

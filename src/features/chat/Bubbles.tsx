@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Pulse, Row, Text } from '../../components/ui';
+import { Column, Pulse, Row, Text } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
 import { createStylesHook, radius, spacing, typography } from '../../theme';
 import { Ding } from '../mascot/Ding';
+import type { Expression } from '../mascot/dingSvg';
 import { getDayPeriod } from './greeting';
 
 const DOT_DELAYS_MS = [0, 160, 320];
@@ -22,12 +23,17 @@ export function UserBubble({ text }: { text: string }): ReactElement {
   );
 }
 
-export function BotBubble({ children }: { children: ReactNode }): ReactElement {
+interface BotBubbleProps {
+  expression?: Expression;
+  children: ReactNode;
+}
+
+export function BotBubble({ expression, children }: BotBubbleProps): ReactElement {
   const styles = useStyles();
 
   return (
     <Row align="flex-start" gap="sm">
-      <Ding size={32} />
+      <Ding size={36} expression={expression} />
       <View style={[styles.bubble, styles.bot]}>{children}</View>
     </Row>
   );
@@ -44,12 +50,27 @@ export function GreetingBubble(): ReactElement {
   );
 }
 
+export function JokeBubble({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation('chat');
+
+  return (
+    <BotBubble expression="laughing">
+      <Column gap="xs">
+        <Text variant="caption" weight="medium" color="accent">
+          {t('jokeTitle')}
+        </Text>
+        <Text selectable>{text}</Text>
+      </Column>
+    </BotBubble>
+  );
+}
+
 export function TypingBubble(): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useStyles();
 
   return (
-    <BotBubble>
+    <BotBubble expression="thinking">
       <Row
         accessible
         role="progressbar"

@@ -1,31 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Column, IconButton, Row, Text } from '../../components/ui';
+import { Column, MenuButton, Row, Text } from '../../components/ui';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useNow } from '../../hooks/useNow';
-import { createStylesHook, radius, spacing } from '../../theme';
+import type { StackNavigation } from '../../lib/routes';
+import { createStylesHook, FIXED_AREA_FONT_SCALE, radius, spacing } from '../../theme';
 import { Ding } from '../mascot/Ding';
 import { getDayPeriod } from './greeting';
 
-interface ChatHeaderProps {
-  onOpenMenu: () => void;
-  /** Content below the title row, on the dark block. */
-  children?: ReactNode;
-}
-
-// The header does not scroll, so its text scales less than the conversation's.
-const MAX_FONT_SCALE = 1.3;
-
-export function ChatHeader({ onOpenMenu, children }: ChatHeaderProps): ReactElement {
+/** `children` appear below the title row, on the dark block. */
+export function ChatHeader({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation('chat');
   const { DataNotice } = useAdapters();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation<StackNavigation>();
   const isFocused = useIsFocused();
   const dayPeriod = getDayPeriod(useNow());
 
@@ -41,19 +35,35 @@ export function ChatHeader({ onOpenMenu, children }: ChatHeaderProps): ReactElem
             role="heading"
             variant="title"
             color="onHeader"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
           >
             {t(`greeting.${dayPeriod}`)}
           </Text>
-          <Text variant="caption" color="onHeaderSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            variant="caption"
+            color="onHeaderSecondary"
+            maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
+          >
             {DataNotice ? <DataNotice /> : t('tagline')}
           </Text>
         </Column>
-        <IconButton
-          icon="ellipsis-horizontal"
+        <MenuButton
           label={t('menu')}
+          title={t('menu')}
           color="onHeader"
-          onPress={onOpenMenu}
+          items={[
+            {
+              icon: 'card-outline',
+              title: t('readCard'),
+              subtitle: t('readCardDetail'),
+              onPress: () => navigation.navigate('CardReader'),
+            },
+            {
+              icon: 'information-circle-outline',
+              title: t('about'),
+              onPress: () => navigation.navigate('About'),
+            },
+          ]}
         />
       </Row>
       {children}

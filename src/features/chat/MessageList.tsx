@@ -1,10 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Column } from '../../components/ui';
-import { LanguageProvider } from '../../i18n';
+import { Banner, Column, RenderGuard, Text } from '../../components/ui';
+import { useNow } from '../../hooks/useNow';
+import { useLanguageOverride } from '../../hooks/useUiLanguage';
+import { LanguageProvider, useLanguage } from '../../i18n';
+import { CONVERSATION_TIMEOUT_MS } from '../../lib/askRequest';
 import type { ChatMessage } from '../../lib/chatMessage';
+import { formatTimestamp } from '../../lib/singaporeTime';
 import { spacing } from '../../theme';
 import { BotMessage, type MessageHandlers } from './BotMessage';
 import { GreetingBubble, TypingBubble, UserBubble } from './Bubbles';
@@ -24,6 +29,11 @@ function getRowKey(row: ChatRow): string {
 
 function getRowType(row: ChatRow): string {
   return typeof row === 'string' ? row : (row.cards[0]?.type ?? row.role);
+}
+
+function isAfterPause(row: ChatRow, previousRow: ChatRow | undefined): row is ChatMessage {
+  if (typeof row !== 'object' || typeof previousRow !== 'object') return false;
+  return Date.parse(row.createdAt) - Date.parse(previousRow.createdAt) > CONVERSATION_TIMEOUT_MS;
 }
 
 /**
@@ -63,8 +73,9 @@ export function MessageList({
         data={rows}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <View style={styles.row}>
+            {isAfterPause(item, rows[index - 1]) && <Timestamp isoTime={item.createdAt} />}
             <RowContent row={item} {...handlers} />
           </View>
         )}
@@ -79,16 +90,37 @@ export function MessageList({
 }
 
 function RowContent({ row, ...handlers }: MessageHandlers & { row: ChatRow }): ReactElement {
+  const { t } = useTranslation('chat');
+  const languageOverride = useLanguageOverride();
+
   if (row === 'greeting') return <GreetingBubble />;
   if (row === 'typing') return <TypingBubble />;
   if (row.role === 'user') return <UserBubble text={row.text} />;
+  // A stored card that cannot render would otherwise crash the app at every launch.
   return (
-    <LanguageProvider language={row.lang}>
-      <BotMessage message={row} {...handlers} />
-    </LanguageProvider>
+    <RenderGuard
+      resetKey={row.id}
+      fallback={<Banner tone="neutral" message={t('unreadableMessage')} />}
+    >
+      <LanguageProvider language={languageOverride ?? row.lang}>
+        <BotMessage message={row} {...handlers} />
+      </LanguageProvider>
+    </RenderGuard>
+  );
+}
+
+function Timestamp({ isoTime }: { isoTime: string }): ReactElement {
+  const language = useLanguage();
+  const nowMs = useNow();
+
+  return (
+    <Text variant="caption" color="textSecondary" style={styles.timestamp}>
+      {formatTimestamp(isoTime, nowMs, language)}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  timestamp: { textAlign: 'center' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListGroup, ListItem, type IconName } from '../../components/ui';
 import { useAskQuery } from '../../hooks/useAskQuery';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlaceName } from '../../hooks/usePlaceName';
 import type { PickerOption } from '../../lib/apiSchema.generated';
 
@@ -13,6 +14,7 @@ function getOptionIcon({ query }: PickerOption): IconName {
 /** The interpretations of an ambiguous question. Selecting one asks it. */
 export function OptionPicker({ options }: { options: PickerOption[] }): ReactElement {
   const askQuery = useAskQuery();
+  const isOnline = useIsOnline();
   const getPlaceName = usePlaceName();
 
   return (
@@ -23,6 +25,7 @@ export function OptionPicker({ options }: { options: PickerOption[] }): ReactEle
           icon={getOptionIcon(option)}
           title={getPlaceName(option.label)}
           subtitle={getPlaceName(option.detail)}
+          disabled={!isOnline}
           onPress={() => askQuery(getPlaceName(option.label), option.query)}
         />
       ))}

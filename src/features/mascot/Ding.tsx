@@ -2,12 +2,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-import { DING_SVG } from './dingSvg';
+import { buildDingSvg, type Expression } from './dingSvg';
 
-export function Ding({ size }: { size: number }): ReactElement {
+interface DingProps {
+  size: number;
+  expression?: Expression;
+}
+
+export function Ding({ size, expression = 'happy' }: DingProps): ReactElement {
   return (
-    <View aria-hidden>
-      <SvgXml xml={DING_SVG} width={size} height={size} />
+    <View aria-hidden testID={`ding-${expression}`}>
+      <SvgXml xml={buildDingSvg(expression)} width={size} height={size} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+export { about } from './about';
 export { ads } from './ads';
 export { arrivals } from './arrivals';
 export { bike } from './bike';
@@ -8,7 +9,6 @@ export { common } from './common';
 export { driving } from './driving';
 export { journey } from './journey';
 export { map } from './map';
-export { mascot } from './mascot';
 export { places } from './places';
 export { rail } from './rail';
 export { saved } from './saved';

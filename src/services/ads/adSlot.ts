@@ -1,4 +1,4 @@
 import type { ComponentType } from 'react';
 
-/** Draws one banner in the layout flow, so that it cannot cover other content. */
+/** Draws one banner that fills its parent. The parent clips anything outside its bounds. */
 export type AdSlot = ComponentType;

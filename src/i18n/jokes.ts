@@ -1,0 +1,41 @@
+import type { Language } from '../lib/language';
+
+/** Each language has its own jokes, because wordplay does not translate. */
+export const jokes: Record<Language, string[]> = {
+  en: [
+    'I have a long joke and a short joke. Being a double-decker, I always come with two storeys.',
+    'Enough time to order a kopi. Not enough to explain kopi-o kosong peng to a tourist.',
+    "I'd chope you a seat, but the tissue packet keeps sliding off at every turn.",
+    "Tip: buy something hot and hard to carry. The bus will turn up the moment you've paid.",
+    'People press my buttons all day, and all I ever say is "ding".',
+    'I tried the gym once. They told me to move to the rear.',
+    'Everyone waves at me on the road. For years I thought I was famous.',
+    "My cousin is a bendy bus. He won't stop telling everyone about his yoga.",
+    'I asked the MRT out for supper, but she has a one-track mind.',
+    "Stand a bit straighter and someone will queue behind you. That's how famous stalls start.",
+    'My air-con has two settings: Hokkaido, and Hokkaido in January.',
+    'I once tried working from home. The whole depot was very well connected that day.',
+    "I'm not allowed to carry durians. It's a thorny subject.",
+    "I used to be a loop service, but I felt my career wasn't going anywhere.",
+    'Why do buses come in threes? The first one is shy, so it brings friends.',
+    'I wanted to be a tap dancer, but people only ever tap twice: in and out.',
+  ],
+  zh: [
+    '别人说我很有层次感。没办法，天生两层。',
+    '我的人生目标很简单：一站一站来，迟早有“站”果。',
+    '这点时间够你买杯咖啡乌，但不够你决定午餐吃什么。',
+    '本来想用纸巾帮你霸个位，可是一转弯，纸巾先下车了。',
+    '等车秘诀：去打包一碗热汤面。钱一付，巴士马上到。',
+    '每天那么多人向我招手，我一直以为自己是红星大奖得主。',
+    '我约地铁去兜风，她说不行，她从来不出轨。',
+    '我表哥是铰接巴士，全家就他的腰最软。',
+    '我的冷气只有两档：北海道，和冬天的北海道。',
+    '你再站直一点，后面就会有人跟着排队了。名店都是这样开始的。',
+    '榴梿想搭我的车，我拒绝了。它说话总是带刺。',
+    '我以前跑环线，后来辞职了，因为事业一直在原地打转。',
+    '巴士为什么一来就来三辆？第一辆怕迟到被骂，找了两个朋友壮胆。',
+    '老板夸我做事很到位。当然啦，不到位乘客怎么上车？',
+    '我脾气很好的。整天被人按来按去，也只会说一声“叮”。',
+    '有人问我为什么不减肥。我每天都在跑，还想怎样？',
+  ],
+};
