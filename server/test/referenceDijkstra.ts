@@ -1,8 +1,13 @@
 import FlatQueue from 'flatqueue';
-import type { SearchRequest } from '../src/planner/raptor.ts';
-import { listFootpathsFrom, type Timetable } from '../src/planner/timetable.ts';
+import type { SearchOptions } from '../src/planner/raptor.ts';
+import type { Timetable } from '../src/planner/timetable.ts';
 import { DAYTIME_TICKS_PER_SECOND, fromTicks, toTicks } from '../src/planner/traffic.ts';
-import type { FrequencyPattern, Pattern, ScheduledPattern } from '../src/planner/types.ts';
+import type {
+  Endpoints,
+  FrequencyPattern,
+  Pattern,
+  ScheduledPattern,
+} from '../src/planner/types.ts';
 
 // The oracle for the planner. It shares only the traffic clock with it, and favors clarity over speed.
 
@@ -12,7 +17,7 @@ function listTrainArrivals(pattern: ScheduledPattern, position: number, time: nu
 }
 
 function listBusArrivals(pattern: FrequencyPattern, position: number, time: number) {
-  const { runTicks, firstTimes, lastTimes, periods } = pattern;
+  const { runTicks, firstTimes, lastTimes, lastTrips, periods } = pattern;
   if (time > lastTimes[position]) return [];
   const offset = Math.floor(runTicks[position] / DAYTIME_TICKS_PER_SECOND);
   const departures = periods
@@ -24,26 +29,21 @@ function listBusArrivals(pattern: FrequencyPattern, position: number, time: numb
     time <= firstTimes[position]
       ? firstTimes[position]
       : Math.floor(Math.min(lastTimes[position], ...departures));
-  return Array.from(runTicks, (ticks, index) => {
-    const arrival = Math.max(
-      fromTicks(toTicks(departure) + ticks - runTicks[position]),
-      firstTimes[index],
-    );
-    return arrival <= lastTimes[index] ? arrival : Infinity;
-  });
+  const trip = toTicks(departure) - runTicks[position];
+  return Array.from(runTicks, (ticks, index) =>
+    trip <= lastTrips[index] ? Math.max(fromTicks(trip + ticks), firstTimes[index]) : Infinity,
+  );
 }
 
 /** Returns a time-dependent Dijkstra search over the states (stop, ride count, has walked). */
-export function createReferenceSearch({ stopCount, patterns, transfers }: Timetable<Pattern>) {
-  const footpaths = Array.from({ length: stopCount }, (_, stop) =>
-    listFootpathsFrom(transfers, stop),
-  );
+export function createReferenceSearch({ patterns, transfers }: Timetable<Pattern>) {
+  const footpaths = transfers.byStop;
   const callsByStop = footpaths.map(() => []);
   for (const pattern of patterns) {
     pattern.stops.forEach((stop, position) => callsByStop[stop].push({ pattern, position }));
   }
 
-  return function findEarliestArrival(request: SearchRequest): number | undefined {
+  return function findEarliestArrival(request: Endpoints & SearchOptions): number | undefined {
     const queue = new FlatQueue();
     const addState = (state) => Number.isFinite(state.time) && queue.push(state, state.time);
     for (const { stop, seconds } of request.access) {
@@ -72,7 +72,7 @@ export function createReferenceSearch({ stopCount, patterns, transfers }: Timeta
             addState({ isDestination: true, time: time + footpath.seconds });
         }
       }
-      if (rideCount === request.maxRideCount) continue;
+      if (!hasWalked || rideCount === request.maxRideCount) continue;
       for (const { pattern, position } of callsByStop[stop]) {
         const listArrivals = pattern.mode === 'mrt' ? listTrainArrivals : listBusArrivals;
         listArrivals(pattern, position, time).forEach((arrivalTime, index) => {

@@ -9,6 +9,7 @@ import type { ServiceCalendar } from './calendar/serviceCalendar.ts';
 import { loadCampusService } from './campus/loadCampusService.ts';
 import { createCheckpointService } from './checkpoint/checkpointService.ts';
 import { createDrivingService } from './driving/drivingService.ts';
+import type { JourneyService } from './journey/journeyService.ts';
 import { loadJourneyService } from './journey/loadJourneyService.ts';
 import { buildGazetteer } from './language/gazetteer.ts';
 import { createInterpreter } from './language/interpreter.ts';
@@ -35,7 +36,7 @@ export interface Services {
   gazetteer: ReturnType<typeof buildGazetteer>;
   interpreter: ReturnType<typeof createInterpreter>;
   geocoder: ReturnType<typeof createGeocoder>;
-  journeys: Awaited<ReturnType<typeof loadJourneyService>>;
+  journeys: JourneyService;
   driving: ReturnType<typeof createDrivingService>;
   map: Awaited<ReturnType<typeof loadMapService>>;
   air: ReturnType<typeof createAirService>;

@@ -1,9 +1,19 @@
 import type { RoutePreference } from '../schemas/journey.ts';
-import { searchPaths, type SearchProfile, type SearchRequest } from './raptor.ts';
-import { DEPARTURE_MARGIN_SECONDS, MINUTE_SECONDS, schedulePath } from './schedulePath.ts';
+import { createPathSearch, type SearchOptions, type SearchProfile } from './raptor.ts';
+import { DEPARTURE_MARGIN_SECONDS, schedulePath } from './schedulePath.ts';
 import { selectOptions } from './selectOptions.ts';
 import type { Timetable } from './timetable.ts';
-import type { Endpoints, Journey, Path, Pattern, ServiceTime, Timing, Walk } from './types.ts';
+import {
+  HOUR_SECONDS,
+  MINUTE_SECONDS,
+  type Endpoints,
+  type Journey,
+  type Path,
+  type Pattern,
+  type ServiceTime,
+  type Timing,
+  type Walk,
+} from './types.ts';
 
 export interface PlanRequest extends Endpoints {
   timing: Timing;
@@ -13,21 +23,31 @@ export interface PlanRequest extends Endpoints {
   preference?: RoutePreference;
 }
 
-export const EARLIEST_ARRIVAL_PROFILE: SearchProfile = { maxRideCount: 6, walkFactor: 1 };
+export const EARLIEST_ARRIVAL_PROFILE: SearchProfile = {
+  maxRideCount: 6,
+  transferPenaltySeconds: 0,
+  walkPenaltySecondsPerMeter: 0,
+};
 
-/** Each profile favors another kind of path. Their paths are timed again at the real walking speed. */
+const BALANCED_PROFILE: SearchProfile = {
+  maxRideCount: 4,
+  transferPenaltySeconds: 210,
+  walkPenaltySecondsPerMeter: 0.6,
+  avoidsSurcharge: true,
+};
+
+/** Each profile favors another kind of path. Their paths are timed again without the penalties. */
 const ALTERNATIVE_PROFILES: SearchProfile[] = [
-  { maxRideCount: 4, walkFactor: 1.75 },
-  { maxRideCount: 4, walkFactor: 4 },
-  { maxRideCount: 4, walkFactor: 1.75, mode: 'mrt' },
-  { maxRideCount: 2, walkFactor: 1.75, mode: 'bus' },
+  BALANCED_PROFILE,
+  { ...BALANCED_PROFILE, transferPenaltySeconds: 300, walkPenaltySecondsPerMeter: 3 },
+  { ...BALANCED_PROFILE, mode: 'mrt', transferPenaltySeconds: 90 },
+  { ...BALANCED_PROFILE, mode: 'bus', maxRideCount: 2 },
 ];
 
 /** Where the search for the latest departure starts. Any time gives the same result, more slowly. */
-const TYPICAL_JOURNEY_SECONDS = 3600;
-const LATE_EVENING_TIME = 23 * 3600;
+const TYPICAL_JOURNEY_SECONDS = HOUR_SECONDS;
+const LATE_EVENING_TIME = 23 * HOUR_SECONDS;
 
-type SearchOptions = Omit<SearchRequest, keyof Endpoints>;
 type Search<P extends Pattern> = (options: SearchOptions) => Journey<P>[];
 
 /** Searches again just after the latest departure found so far, until that is too late. */
@@ -55,12 +75,13 @@ function listLatestJourneys<P extends Pattern>(
 
 function listCandidates<P extends Pattern>(
   timetable: Timetable<P>,
-  { access, egress, mode, timing, directWalk }: PlanRequest,
+  request: PlanRequest,
 ): Journey<P>[] {
+  const { mode, timing, directWalk } = request;
   const schedulePaths = (paths: Path<P>[]): Journey<P>[] =>
     paths.flatMap((path) => schedulePath(timetable, path, timing) ?? []);
-  const search: Search<P> = (options) =>
-    schedulePaths(searchPaths(timetable, { access, egress, mode, ...options }));
+  const searchPaths = createPathSearch(timetable, request);
+  const search: Search<P> = (options) => schedulePaths(searchPaths({ mode, ...options }));
 
   const walks = schedulePaths(directWalk ? [{ rides: [], finalWalk: directWalk }] : []);
   const optimal =

@@ -1,7 +1,8 @@
 import type { Timetable } from './timetable.ts';
-import { findArrivalTime, findTrip, getDepartureTime, NEVER } from './trips.ts';
+import { fromTicks, toTicks } from './traffic.ts';
+import { findArrivalTime, findTrip, getDepartureTime, hasSurcharge } from './trips.ts';
 import {
-  NO_WALK,
+  NEVER,
   type Endpoints,
   type Path,
   type Pattern,
@@ -11,130 +12,176 @@ import {
   type Walk,
 } from './types.ts';
 
+/** Penalties are added to the clock. Without them, the search finds the exact earliest arrival. */
 export interface SearchProfile {
   maxRideCount: number;
-  /** Multiplies walking time. A value above 1 finds paths with less walking. */
-  walkFactor: number;
+  transferPenaltySeconds: number;
+  walkPenaltySecondsPerMeter: number;
   /** Restricts the search to one mode. */
   mode?: Pattern['mode'];
+  avoidsSurcharge?: boolean;
 }
 
-export interface SearchRequest extends Endpoints, SearchProfile {
+export interface SearchOptions extends SearchProfile {
   departureTime: ServiceTime;
   /** Paths that arrive later are not returned. */
   deadline?: ServiceTime;
 }
 
-export interface FoundPath<P extends Pattern> extends Path<P> {
+interface FoundPath<P extends Pattern> extends Path<P> {
   arrivalTime: ServiceTime;
 }
+
+/**
+ * Lists, in order of ride count, each path that arrives earlier than all paths with fewer rides.
+ * The last one has the earliest arrival. A path has at least one ride and no two walks in a row.
+ */
+type PathSearch<P extends Pattern> = (options: SearchOptions) => FoundPath<P>[];
 
 interface RideLabel<P extends Pattern> extends Ride<P> {
   previous: RideLabel<P> | undefined;
 }
 
+/** Each bus arrival is rounded down to the second, so a path can beat its lower bound slightly. */
+const ROUNDING_MARGIN_SECONDS = 10;
+
 function listRides<P extends Pattern>(label: RideLabel<P> | undefined): Ride<P>[] {
-  if (!label) return [];
-  const { previous, ...ride } = label;
-  return [...listRides(previous), ride];
+  return label ? [...listRides(label.previous), label] : [];
 }
 
 /**
  * RAPTOR (Delling, Pajor and Werneck, 2012): round k finds the earliest arrivals with k rides.
- * Each stop has two times. Its ride time allows a walk; its ready time, which may follow a walk,
+ * Each stop has two times. Its ride time allows a walk; its ready time, which follows a walk,
  * only allows boarding. With a single time, an early walk would hide a ride that can walk on.
  */
 class RaptorSearch<P extends Pattern> {
   private readonly rideTimes: Int32Array;
-  private readonly rideLabels: (RideLabel<P> | undefined)[];
+  private readonly rideLabels: RideLabel<P>[];
   private readonly rideRounds: Int8Array;
   private readonly readyTimes: Int32Array;
   private readonly readyWalks: Walk[];
   private readonly readyLabels: (RideLabel<P> | undefined)[];
-  /** The round that boards at each stop: the one after its ready time last improved. */
-  private readonly boardingRounds: Int8Array;
+  /** The ready time of each stop that improved in the previous round, and `NEVER` for the rest. */
+  private readonly boardingTimes: Int32Array;
+  /** A rider who is at a stop at or after its limit cannot arrive before `arrivalLimit`. */
+  private readonly timeLimits: Int32Array;
+  private arrivalLimit: ServiceTime = NEVER;
   private rideStops: StopIndex[] = [];
   private readyStops: StopIndex[] = [];
-  private readonly walkFactor: number;
   private round = 0;
-  /** Nothing at or after this time can improve the result. */
-  private timeLimit: ServiceTime;
 
   constructor(
     private readonly timetable: Timetable<P>,
-    private readonly request: SearchRequest,
+    private readonly endpoints: Endpoints,
+    private readonly remainingTicks: Int32Array,
+    private readonly options: SearchOptions,
   ) {
     const { stopCount } = timetable;
     this.rideTimes = new Int32Array(stopCount).fill(NEVER);
     this.rideLabels = new Array<RideLabel<P>>(stopCount);
     this.rideRounds = new Int8Array(stopCount);
-    this.readyTimes = new Int32Array(stopCount).fill(NEVER);
+    this.readyTimes = this.rideTimes.slice();
     this.readyWalks = new Array<Walk>(stopCount);
     this.readyLabels = new Array<RideLabel<P>>(stopCount);
-    this.boardingRounds = new Int8Array(stopCount);
-    this.walkFactor = request.walkFactor;
-    this.timeLimit = request.deadline === undefined ? NEVER : request.deadline + 1;
+    this.boardingTimes = this.rideTimes.slice();
+    this.timeLimits = this.rideTimes.slice();
+    if (options.deadline !== undefined) this.setArrivalLimit(options.deadline + 1);
   }
 
   listPaths(): FoundPath<P>[] {
-    const { access, departureTime, maxRideCount } = this.request;
-    for (const footpath of access) {
-      const time = departureTime + this.scaleWalkSeconds(footpath.seconds);
-      if (this.improvesReadyTime(footpath.stop, time))
-        this.recordWalk(footpath.stop, footpath, time);
-    }
-
     const paths: FoundPath<P>[] = [];
+    const egressStops = this.endpoints.egress.map(({ stop }) => stop);
+    const finalPatternStarts = this.listFirstPositions(egressStops).map((position) =>
+      position === NEVER ? NEVER : 0,
+    );
+    this.relaxAccessWalks();
     while (this.readyStops.length > 0) {
       this.round += 1;
-      this.scanPatterns(this.collectStartPositions());
+      // The patterns that reach the destination go first, so that their result prunes the others.
+      this.scanPatterns(finalPatternStarts);
       const path = this.findImprovedPath();
-      if (path) paths.push(path);
-      if (this.round < maxRideCount) this.relaxTransfers();
+      if (path) {
+        paths.push(path);
+        this.setArrivalLimit(path.arrivalTime);
+      }
+      if (this.round === this.options.maxRideCount) break;
+      this.scanPatterns(this.listFirstPositions(this.pruneReadyStops()));
+      this.relaxTransfers();
     }
     return paths;
   }
 
-  /** Returns, for each pattern, the first position whose stop improved in the previous round. */
-  private collectStartPositions(): Int32Array {
-    const { patterns, calls } = this.timetable;
-    const startPositions = new Int32Array(patterns.length).fill(NEVER);
-    for (const stop of this.readyStops) {
-      for (let call = calls.offsets[stop]!; call < calls.offsets[stop + 1]!; call += 1) {
-        const index = calls.patternIndexes[call]!;
-        startPositions[index] = Math.min(startPositions[index]!, calls.positions[call]!);
+  private setArrivalLimit(arrivalLimit: ServiceTime): void {
+    const { timeLimits, remainingTicks } = this;
+    const minEgressMeters = Math.min(...this.endpoints.egress.map(({ meters }) => meters));
+    const certainPenaltySeconds = this.getPenaltySeconds(minEgressMeters);
+    const limitTicks = toTicks(arrivalLimit - certainPenaltySeconds + ROUNDING_MARGIN_SECONDS);
+    this.arrivalLimit = arrivalLimit;
+    for (let stop = 0; stop < timeLimits.length; stop += 1) {
+      timeLimits[stop] = fromTicks(limitTicks - remainingTicks[stop]!);
+    }
+  }
+
+  private relaxAccessWalks(): void {
+    for (const walk of this.endpoints.access) {
+      const time = this.options.departureTime + walk.seconds + this.getPenaltySeconds(walk.meters);
+      if (time < this.readyTimes[walk.stop]!) this.recordWalk(walk.stop, walk, time, undefined);
+    }
+  }
+
+  /** Returns the ready stops from which a ride and a further transfer can still arrive in time. */
+  private pruneReadyStops(): StopIndex[] {
+    const { boardingTimes, timeLimits, options } = this;
+    return this.readyStops.filter((stop) => {
+      const isInTime = boardingTimes[stop]! + options.transferPenaltySeconds < timeLimits[stop]!;
+      if (!isInTime) boardingTimes[stop] = NEVER;
+      return isInTime;
+    });
+  }
+
+  /** Returns, for each pattern, its first position at one of `stops`, or `NEVER`. */
+  private listFirstPositions(stops: StopIndex[]): Int32Array {
+    const { offsets, patternIndexes, positions } = this.timetable.calls;
+    const firstPositions = new Int32Array(this.timetable.patterns.length).fill(NEVER);
+    for (const stop of stops) {
+      for (let call = offsets[stop]!; call < offsets[stop + 1]!; call += 1) {
+        const index = patternIndexes[call]!;
+        firstPositions[index] = Math.min(firstPositions[index]!, positions[call]!);
       }
     }
-    this.readyStops = [];
-    return startPositions;
+    return firstPositions;
   }
 
   private scanPatterns(startPositions: Int32Array): void {
-    const { mode } = this.request;
+    const { mode, avoidsSurcharge } = this.options;
     this.timetable.patterns.forEach((pattern, index) => {
       const startPosition = startPositions[index]!;
       if (startPosition === NEVER || (mode && pattern.mode !== mode)) return;
+      if (avoidsSurcharge && hasSurcharge(pattern)) return;
       this.scanPattern(pattern, startPosition);
     });
   }
 
   private scanPattern(pattern: P, startPosition: number): void {
-    const { readyTimes, rideTimes, boardingRounds, round, timeLimit } = this;
+    const { boardingTimes, rideTimes, timeLimits } = this;
     const { stops } = pattern;
     let trip = NEVER;
     let boardPosition = startPosition;
     for (let position = startPosition; position < stops.length; position += 1) {
       const stop = stops[position]!;
-      const time = trip === NEVER ? NEVER : findArrivalTime(pattern, trip, position);
-      if (time < timeLimit && time < rideTimes[stop]!) {
-        this.recordRide(pattern, boardPosition, position, time);
+      const readyTime = boardingTimes[stop]!;
+      if (trip !== NEVER) {
+        const time = findArrivalTime(pattern, trip, position);
+        if (time < timeLimits[stop]! && time < rideTimes[stop]!) {
+          this.recordRide(pattern, boardPosition, position, time);
+        }
       }
-      if (boardingRounds[stop] !== round) continue;
-      if (trip !== NEVER && readyTimes[stop]! > getDepartureTime(pattern, trip, position)) continue;
+      if (readyTime >= timeLimits[stop]!) continue;
+      if (trip !== NEVER && readyTime > getDepartureTime(pattern, trip, position)) continue;
 
       // Of two stops that catch the same trip, the one reached sooner avoids a detour.
-      const candidate = findTrip(pattern, position, readyTimes[stop]!);
-      const isSooner = readyTimes[stop]! <= readyTimes[stops[boardPosition]!]!;
+      const candidate = findTrip(pattern, position, readyTime);
+      const isSooner = readyTime <= boardingTimes[stops[boardPosition]!]!;
       if (candidate < trip || (candidate === trip && isSooner)) {
         trip = candidate;
         boardPosition = position;
@@ -160,58 +207,57 @@ class RaptorSearch<P extends Pattern> {
 
   private findImprovedPath(): FoundPath<P> | undefined {
     let path: FoundPath<P> | undefined;
-    for (const finalWalk of this.request.egress) {
-      const arrivalTime =
-        this.rideTimes[finalWalk.stop]! + this.scaleWalkSeconds(finalWalk.seconds);
-      if (arrivalTime >= this.timeLimit) continue;
-      this.timeLimit = arrivalTime;
+    for (const finalWalk of this.endpoints.egress) {
+      const { stop, seconds, meters } = finalWalk;
+      const arrivalTime = this.rideTimes[stop]! + seconds + this.getPenaltySeconds(meters);
+      if (arrivalTime >= (path?.arrivalTime ?? this.arrivalLimit)) continue;
       path = { rides: listRides(this.rideLabels[finalWalk.stop]), finalWalk, arrivalTime };
     }
     return path;
   }
 
   private relaxTransfers(): void {
-    const { offsets, footpaths, stops, seconds } = this.timetable.transfers;
+    const { offsets, footpaths, stops, seconds, meters } = this.timetable.transfers;
+    const { rideTimes, readyTimes, timeLimits } = this;
+    this.readyStops = [];
+    this.boardingTimes.fill(NEVER);
     for (const rideStop of this.rideStops) {
-      const rideTime = this.rideTimes[rideStop]!;
-      if (rideTime >= this.timeLimit) continue;
-      const label = this.rideLabels[rideStop];
-      if (this.improvesReadyTime(rideStop, rideTime))
-        this.recordWalk(rideStop, NO_WALK, rideTime, label);
+      const startTime = rideTimes[rideStop]! + this.options.transferPenaltySeconds;
+      if (startTime >= timeLimits[rideStop]!) continue;
       for (let index = offsets[rideStop]!; index < offsets[rideStop + 1]!; index += 1) {
         const stop = stops[index]!;
-        const time = rideTime + this.scaleWalkSeconds(seconds[index]!);
-        if (this.improvesReadyTime(stop, time))
-          this.recordWalk(stop, footpaths[index]!, time, label);
+        const time = startTime + seconds[index]! + this.getPenaltySeconds(meters[index]!);
+        if (time < readyTimes[stop]! && time < timeLimits[stop]!) {
+          this.recordWalk(stop, footpaths[index]!, time, this.rideLabels[rideStop]);
+        }
       }
     }
     this.rideStops = [];
   }
 
-  private improvesReadyTime(stop: StopIndex, time: ServiceTime): boolean {
-    return time < this.readyTimes[stop]! && time < this.timeLimit;
-  }
-
-  private recordWalk(stop: StopIndex, walk: Walk, time: ServiceTime, label?: RideLabel<P>): void {
+  private recordWalk(
+    stop: StopIndex,
+    walk: Walk,
+    time: ServiceTime,
+    label: RideLabel<P> | undefined,
+  ): void {
+    if (this.boardingTimes[stop] === NEVER) this.readyStops.push(stop);
+    this.boardingTimes[stop] = time;
     this.readyTimes[stop] = time;
     this.readyWalks[stop] = walk;
     this.readyLabels[stop] = label;
-    if (this.boardingRounds[stop] !== this.round + 1) this.readyStops.push(stop);
-    this.boardingRounds[stop] = this.round + 1;
   }
 
-  private scaleWalkSeconds(seconds: number): number {
-    return Math.trunc(seconds * this.walkFactor);
+  private getPenaltySeconds(walkMeters: number): number {
+    return Math.trunc(walkMeters * this.options.walkPenaltySecondsPerMeter);
   }
 }
 
-/**
- * Lists, in order of ride count, each path that arrives earlier than all paths with fewer rides.
- * The last one has the earliest arrival. A path has at least one ride and no two walks in a row.
- */
-export function searchPaths<P extends Pattern>(
+/** Does the work that all searches between `endpoints` share. */
+export function createPathSearch<P extends Pattern>(
   timetable: Timetable<P>,
-  request: SearchRequest,
-): FoundPath<P>[] {
-  return new RaptorSearch(timetable, request).listPaths();
+  endpoints: Endpoints,
+): PathSearch<P> {
+  const remainingTicks = timetable.lowerBounds.listRemainingTicks(endpoints);
+  return (options) => new RaptorSearch(timetable, endpoints, remainingTicks, options).listPaths();
 }

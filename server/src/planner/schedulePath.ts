@@ -1,8 +1,14 @@
 import { scheduleRide } from './scheduleRide.ts';
 import type { Timetable } from './timetable.ts';
-import type { Journey, Path, Pattern, ServiceTime, TimedRide, Timing } from './types.ts';
-
-export const MINUTE_SECONDS = 60;
+import {
+  MINUTE_SECONDS,
+  type Journey,
+  type Path,
+  type Pattern,
+  type ServiceTime,
+  type TimedRide,
+  type Timing,
+} from './types.ts';
 
 /** A rider who would wait longer than this for one vehicle is told to leave later. */
 const MAX_WAIT_SECONDS = 20 * MINUTE_SECONDS;

@@ -1,3 +1,4 @@
+import { sumBy } from '../lib/aggregates.ts';
 import type { Timetable } from './timetable.ts';
 import {
   findArrivalTime,
@@ -5,17 +6,23 @@ import {
   findTrip,
   getDepartureTime,
   getTripAt,
-  NEVER,
+  hasSurcharge,
+  type Trip,
 } from './trips.ts';
-import type { Pattern, Ride, Segment, ServiceTime, TimedRide, TimedSegment } from './types.ts';
+import {
+  MINUTE_SECONDS,
+  NEVER,
+  type Pattern,
+  type Ride,
+  type Segment,
+  type ServiceTime,
+  type TimedRide,
+  type TimedSegment,
+} from './types.ts';
 
 /** A service that is slower than the best by more than both limits is not worth boarding. */
 const MAX_SHARED_DELAY_SECONDS = 180;
 const MAX_SHARED_DELAY_RATIO = 0.15;
-
-export function hasSurcharge(pattern: Pattern): boolean {
-  return pattern.mode === 'bus' && pattern.hasSurcharge;
-}
 
 /** Lists every segment that links the stops of `ride` for the same fare, `ride` included. */
 function listParallelSegments<P extends Pattern>(
@@ -35,16 +42,28 @@ function listParallelSegments<P extends Pattern>(
   return segments;
 }
 
-function scheduleSegment<P extends Pattern>(
+/** A bus ride takes at least a minute, but ends no later than the published last bus. */
+function rideTrip<P extends Pattern>(
   { pattern, boardPosition, alightPosition }: Segment<P>,
+  trip: Trip,
+): TimedSegment<P> {
+  const departureTime = getDepartureTime(pattern, trip, boardPosition);
+  const time = findArrivalTime(pattern, trip, alightPosition);
+  const arrivalTime =
+    pattern.mode === 'bus'
+      ? Math.min(Math.max(time, departureTime + MINUTE_SECONDS), pattern.lastTimes[alightPosition]!)
+      : time;
+  return { pattern, boardPosition, alightPosition, departureTime, arrivalTime };
+}
+
+function scheduleSegment<P extends Pattern>(
+  segment: Segment<P>,
   readyTime: ServiceTime,
 ): TimedSegment<P> | undefined {
+  const { pattern, boardPosition, alightPosition } = segment;
   const trip = findTrip(pattern, boardPosition, readyTime);
-  if (trip === NEVER) return undefined;
-  const arrivalTime = findArrivalTime(pattern, trip, alightPosition);
-  if (arrivalTime === NEVER) return undefined;
-  const departureTime = getDepartureTime(pattern, trip, boardPosition);
-  return { pattern, boardPosition, alightPosition, departureTime, arrivalTime };
+  const isServed = trip !== NEVER && findArrivalTime(pattern, trip, alightPosition) !== NEVER;
+  return isServed ? rideTrip(segment, trip) : undefined;
 }
 
 export function getRideSeconds({ departureTime, arrivalTime }: TimedSegment<Pattern>): number {
@@ -70,10 +89,10 @@ function listSharedServices<P extends Pattern>(
 }
 
 /** The expected wait for the first of n uncoordinated services with headway h is h / (n + 1). */
-function getSharedWaitSeconds(headwaysSeconds: number[]): number {
-  const frequencies = headwaysSeconds.map((headwaySeconds) => 1 / headwaySeconds);
-  const totalFrequency = frequencies.reduce((sum, frequency) => sum + frequency);
-  return Math.round(1 / (totalFrequency + Math.max(...frequencies)));
+function combineHeadways(headways: number[]): { headwaySeconds: number; waitSeconds: number } {
+  const totalFrequency = sumBy(headways, (headwaySeconds) => 1 / headwaySeconds);
+  const waitSeconds = Math.round(1 / (totalFrequency + 1 / Math.min(...headways)));
+  return { headwaySeconds: Math.round(1 / totalFrequency), waitSeconds };
 }
 
 /** Times `ride` on the vehicle that arrives first, or returns `undefined` when none is left. */
@@ -96,13 +115,10 @@ export function scheduleRide<P extends Pattern>(
   const services = listSharedServices(segments, best, readyTime);
   if (best.pattern.mode === 'mrt' || services[0]?.pattern !== best.pattern) return timedRide;
 
-  const waitSeconds = getSharedWaitSeconds(services.map(({ headwaySeconds }) => headwaySeconds));
+  const { headwaySeconds, waitSeconds } = combineHeadways(
+    services.map((service) => service.headwaySeconds),
+  );
   const departureTime = Math.min(best.departureTime, readyTime + waitSeconds);
   const trip = getTripAt(best.pattern, best.boardPosition, departureTime);
-  return {
-    ...timedRide,
-    departureTime,
-    arrivalTime: findArrivalTime(best.pattern, trip, best.alightPosition),
-    sharedSegments: services,
-  };
+  return { ...timedRide, ...rideTrip(best, trip), sharedSegments: services, headwaySeconds };
 }

@@ -1,26 +1,22 @@
-import { minBy, sumBy } from '../lib/aggregates.ts';
+import { minBy } from '../lib/aggregates.ts';
 import type { RoutePreference } from '../schemas/journey.ts';
-import { getRideSeconds, hasSurcharge } from './scheduleRide.ts';
-import type { Journey, Pattern, TimedRide, Timing, Walk } from './types.ts';
+import {
+  EXTRA_FARE_COST_SECONDS,
+  getCostSeconds,
+  getTravelSeconds,
+  getWalkMeters,
+  hasExtraFare,
+} from './journeyCost.ts';
+import type { Journey, Pattern, TimedRide, Timing } from './types.ts';
 
 const MAX_OPTION_COUNT = 3;
 
-// What a rider would give, in seconds of travel time, to avoid each inconvenience.
-const BOARDING_COST_SECONDS = 240;
-const TRAIN_CHANGE_COST_SECONDS = 90;
-const SURCHARGE_COST_SECONDS = 300;
-const COST_PER_BUS_SECOND = 0.1;
-const COST_PER_WALK_METER = 0.45;
-
-/** The part of a walk beyond this distance costs double. */
-const COMFORTABLE_WALK_METERS = 600;
-
-/** An alternative with no advantage of its own is offered only when it is nearly as good. */
-const SIMILAR_COST_SECONDS = 300;
-
 /** An alternative may cost this much more than the best option, plus a share of its duration. */
 const MAX_EXTRA_COST_SECONDS = 480;
-const MAX_EXTRA_COST_RATIO = 0.3;
+const MAX_EXTRA_COST_RATIO = 0.25;
+
+/** A rider who states a preference accepts a larger extra cost for it. */
+const PREFERENCE_COST_FACTOR = 1.5;
 
 type AnyJourney = Journey<Pattern>;
 
@@ -30,45 +26,11 @@ interface Criterion {
   minGain: number;
 }
 
-function listWalks({ rides, finalWalk }: AnyJourney): Walk[] {
-  return [...rides.map(({ approach }) => approach), finalWalk];
-}
-
-/** The duration without the wait for the first vehicle. */
-function getTravelSeconds({ rides: [first], departureTime, arrivalTime }: AnyJourney): number {
-  return arrivalTime - departureTime - (first ? first.departureTime - first.readyTime : 0);
-}
-
 const CRITERIA: Record<RoutePreference, Criterion> = {
   fastest: { measure: getTravelSeconds, minGain: 120 },
   fewestTransfers: { measure: ({ rides }) => Math.max(rides.length - 1, 0), minGain: 1 },
-  leastWalking: {
-    measure: (journey) => sumBy(listWalks(journey), ({ meters }) => meters),
-    minGain: 200,
-  },
+  leastWalking: { measure: getWalkMeters, minGain: 200 },
 };
-
-function getWalkCostSeconds({ meters }: Walk): number {
-  return COST_PER_WALK_METER * (meters + Math.max(0, meters - COMFORTABLE_WALK_METERS));
-}
-
-function getRideCostSeconds(ride: TimedRide<Pattern>, previous?: TimedRide<Pattern>): number {
-  if (ride.pattern.mode === 'mrt') {
-    return previous?.pattern.mode === 'mrt' ? TRAIN_CHANGE_COST_SECONDS : BOARDING_COST_SECONDS;
-  }
-  const surchargeCost = hasSurcharge(ride.pattern) ? SURCHARGE_COST_SECONDS : 0;
-  return BOARDING_COST_SECONDS + surchargeCost + COST_PER_BUS_SECOND * getRideSeconds(ride);
-}
-
-/** Only differences in cost are meaningful, because it includes a time of day. */
-function getCostSeconds(journey: AnyJourney, timing: Timing): number {
-  const { rides, departureTime, arrivalTime } = journey;
-  return (
-    (timing.kind === 'departAt' ? arrivalTime : -departureTime) +
-    sumBy(listWalks(journey), getWalkCostSeconds) +
-    rides.reduce((sum, ride, index) => sum + getRideCostSeconds(ride, rides[index - 1]), 0)
-  );
-}
 
 function usesOnlyMode({ rides }: AnyJourney, mode: Pattern['mode']): boolean {
   return rides.length > 0 && rides.every(({ pattern }) => pattern.mode === mode);
@@ -88,8 +50,18 @@ function hasSameServices(left: AnyJourney, right: AnyJourney): boolean {
   );
 }
 
+/** Finds the first of `candidates` that no other beats noticeably. */
+function findPreferred<J extends AnyJourney>(
+  candidates: J[],
+  preference: RoutePreference,
+): J | undefined {
+  const { measure, minGain } = CRITERIA[preference];
+  const bestMeasure = Math.min(...candidates.map(measure));
+  return candidates.find((candidate) => measure(candidate) < bestMeasure + minGain);
+}
+
 /** Adds to `first` the `candidates`, which are in order of cost, that offer something new. */
-function addAlternatives<J extends AnyJourney>(first: J, candidates: J[], timing: Timing): J[] {
+function addAlternatives<J extends AnyJourney>(first: J, candidates: J[]): J[] {
   const options = [first];
   const addOption = (isBetter: (candidate: J, option: J) => boolean): void => {
     const addition = candidates.find((candidate) =>
@@ -103,12 +75,6 @@ function addAlternatives<J extends AnyJourney>(first: J, candidates: J[], timing
   for (const mode of ['mrt', 'bus'] as const) {
     addOption((candidate, option) => usesOnlyMode(candidate, mode) && !usesOnlyMode(option, mode));
   }
-  const similarCost = getCostSeconds(first, timing) + SIMILAR_COST_SECONDS;
-  addOption(
-    (candidate) =>
-      candidate.rides.length <= first.rides.length &&
-      getCostSeconds(candidate, timing) <= similarCost,
-  );
   return options.slice(0, MAX_OPTION_COUNT);
 }
 
@@ -123,12 +89,17 @@ export function selectOptions<J extends AnyJourney>(
   const [cheapest] = ranked;
   if (!cheapest) return [];
 
-  const maxCost =
-    getCost(cheapest) + MAX_EXTRA_COST_SECONDS + MAX_EXTRA_COST_RATIO * getTravelSeconds(cheapest);
-  const candidates = ranked.filter((journey) => getCost(journey) <= maxCost);
+  const maxExtraCost = MAX_EXTRA_COST_SECONDS + MAX_EXTRA_COST_RATIO * getTravelSeconds(cheapest);
+  // A journey with an extra fare is offered only when it would be the best without that fare.
+  const listWithin = (extraCost: number): J[] =>
+    ranked.filter(
+      (journey) =>
+        getCost(journey) - getCost(cheapest) <=
+        (hasExtraFare(journey) ? EXTRA_FARE_COST_SECONDS : extraCost),
+    );
+  const preferred =
+    preference && findPreferred(listWithin(maxExtraCost * PREFERENCE_COST_FACTOR), preference);
   const requested =
-    timing.kind === 'last'
-      ? minBy(ranked, ({ departureTime }) => -departureTime)
-      : preference && minBy(candidates, CRITERIA[preference].measure);
-  return addAlternatives(requested ?? cheapest, candidates, timing);
+    timing.kind === 'last' ? minBy(ranked, ({ departureTime }) => -departureTime) : preferred;
+  return addAlternatives(requested ?? cheapest, listWithin(maxExtraCost));
 }

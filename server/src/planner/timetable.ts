@@ -1,12 +1,15 @@
-import type { Footpath, Pattern, StopIndex } from './types.ts';
+import { LowerBoundGraph } from './lowerBounds.ts';
+import type { Footpath, Pattern } from './types.ts';
 
 /** The footpaths that leave stop `s` have the indexes from `offsets[s]` up to `offsets[s + 1]`. */
 export interface FootpathIndex {
+  byStop: Footpath[][];
   offsets: Int32Array;
   footpaths: Footpath[];
   /** Copies of each footpath's fields, which the search reads without following a pointer. */
   stops: Int32Array;
   seconds: Int32Array;
+  meters: Int32Array;
 }
 
 /** The calls at stop `s` have the indexes from `offsets[s]` up to `offsets[s + 1]`. */
@@ -21,7 +24,9 @@ export interface Timetable<P extends Pattern> {
   stopCount: number;
   patterns: readonly P[];
   calls: CallIndex;
+  /** A change of vehicles at one stop needs a footpath from that stop to itself. */
   transfers: FootpathIndex;
+  lowerBounds: LowerBoundGraph;
 }
 
 function toOffsets(counts: number[]): Int32Array {
@@ -29,21 +34,16 @@ function toOffsets(counts: number[]): Int32Array {
   return Int32Array.from([0, ...counts.map((count) => (totalCount += count))]);
 }
 
-export function indexFootpaths(footpathsByStop: Footpath[][]): FootpathIndex {
-  const footpaths = footpathsByStop.flat();
+export function indexFootpaths(byStop: Footpath[][]): FootpathIndex {
+  const footpaths = byStop.flat();
   return {
-    offsets: toOffsets(footpathsByStop.map(({ length }) => length)),
+    byStop,
+    offsets: toOffsets(byStop.map(({ length }) => length)),
     footpaths,
     stops: Int32Array.from(footpaths, ({ stop }) => stop),
     seconds: Int32Array.from(footpaths, ({ seconds }) => seconds),
+    meters: Int32Array.from(footpaths, ({ meters }) => meters),
   };
-}
-
-export function listFootpathsFrom(
-  { offsets, footpaths }: FootpathIndex,
-  stop: StopIndex,
-): Footpath[] {
-  return footpaths.slice(offsets[stop], offsets[stop + 1]);
 }
 
 function indexCalls(patterns: readonly Pattern[], stopCount: number): CallIndex {
@@ -70,6 +70,15 @@ export function buildTimetable<P extends Pattern>(
   patterns: readonly P[],
   transfers: FootpathIndex,
 ): Timetable<P> {
-  const stopCount = transfers.offsets.length - 1;
-  return { stopCount, patterns, calls: indexCalls(patterns, stopCount), transfers };
+  const stopCount = transfers.byStop.length;
+  const lowerBounds = new LowerBoundGraph(patterns, transfers.byStop);
+  return { stopCount, patterns, calls: indexCalls(patterns, stopCount), transfers, lowerBounds };
+}
+
+/** `patterns` must be parts of the timetable's own, so that its lower bounds still hold. */
+export function restrictTimetable<P extends Pattern>(
+  timetable: Timetable<P>,
+  patterns: readonly P[],
+): Timetable<P> {
+  return { ...timetable, patterns, calls: indexCalls(patterns, timetable.stopCount) };
 }

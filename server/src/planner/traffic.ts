@@ -1,4 +1,4 @@
-import type { ServiceTime } from './types.ts';
+import { HOUR_SECONDS, type ServiceTime } from './types.ts';
 
 /**
  * A clock that runs slower in daytime traffic. Each hop of a bus takes a constant number of ticks,
@@ -6,12 +6,12 @@ import type { ServiceTime } from './types.ts';
  */
 export type TrafficTicks = number;
 
-const DAYTIME_START = 6 * 3600;
-const DAYTIME_END = 22 * 3600;
+const DAYTIME_START = 6 * HOUR_SECONDS;
+const DAYTIME_END = 22 * HOUR_SECONDS;
 
-// LTA's published times for a hop are a fifth longer in the daytime than late at night.
-const NIGHT_TICKS_PER_SECOND = 6;
-export const DAYTIME_TICKS_PER_SECOND = 5;
+// OneMap's daytime bus rides take about an eighth longer than the last buses of the night.
+const NIGHT_TICKS_PER_SECOND = 9;
+export const DAYTIME_TICKS_PER_SECOND = 8;
 
 const START_TICKS = DAYTIME_START * NIGHT_TICKS_PER_SECOND;
 const END_TICKS = START_TICKS + (DAYTIME_END - DAYTIME_START) * DAYTIME_TICKS_PER_SECOND;

@@ -1,14 +1,17 @@
 import { DAYTIME_TICKS_PER_SECOND, fromTicks, toTicks } from './traffic.ts';
-import type { FrequencyPattern, Pattern, ScheduledPattern, ServiceTime } from './types.ts';
-
-/** Later than every time and trip, and small enough for V8 to keep as an unboxed integer. */
-export const NEVER = 2 ** 29;
+import {
+  NEVER,
+  type FrequencyPattern,
+  type Pattern,
+  type ScheduledPattern,
+  type ServiceTime,
+} from './types.ts';
 
 /**
  * A scheduled trip is its index in the pattern. A frequency trip is the tick at which it leaves
  * the first stop. In both cases a smaller trip is no later at any position.
  */
-type Trip = number;
+export type Trip = number;
 
 function findScheduledTrip(pattern: ScheduledPattern, position: number, time: ServiceTime): Trip {
   const departureTimes = pattern.departureTimes[position]!;
@@ -63,14 +66,25 @@ export function getDepartureTime(pattern: Pattern, trip: Trip, position: number)
     : fromTicks(trip + pattern.runTicks[position]!);
 }
 
-/** Returns `NEVER` after the last bus at `position`, because late trips can end mid-route. */
+/**
+ * The last bus from a stop reaches the stops after it for as long as their last times ascend.
+ * Where the times drop, the late trips have ended.
+ */
+export function listLastTrips(runTicks: Int32Array, lastTimes: Int32Array): Int32Array {
+  let lastTrip = -NEVER;
+  return lastTimes.map((lastTime, position) => {
+    const trip = toTicks(lastTime) - runTicks[position]!;
+    const runsThrough = lastTime >= (lastTimes[position - 1] ?? NEVER);
+    lastTrip = runsThrough ? Math.max(lastTrip, trip) : trip;
+    return lastTrip;
+  });
+}
+
+/** Returns `NEVER` when `trip` ends before `position`. */
 export function findArrivalTime(pattern: Pattern, trip: Trip, position: number): ServiceTime {
   if (pattern.mode === 'mrt') return pattern.arrivalTimes[position]![trip]!;
-  const time = Math.max(
-    fromTicks(trip + pattern.runTicks[position]!),
-    pattern.firstTimes[position]!,
-  );
-  return time <= pattern.lastTimes[position]! ? time : NEVER;
+  if (trip > pattern.lastTrips[position]!) return NEVER;
+  return Math.max(fromTicks(trip + pattern.runTicks[position]!), pattern.firstTimes[position]!);
 }
 
 /** Finds the headway at `position` at `time`, unless the service is not running regularly then. */
@@ -85,4 +99,8 @@ export function findHeadwaySeconds(
   return pattern.periods.find(
     ({ startTime, endTime }) => startTime <= originTime && originTime < endTime,
   )?.headwaySeconds;
+}
+
+export function hasSurcharge(pattern: Pattern): boolean {
+  return pattern.mode === 'bus' && pattern.hasSurcharge;
 }

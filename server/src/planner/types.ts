@@ -3,6 +3,12 @@ import type { Coordinates } from '../schemas/common.ts';
 /** Seconds after the midnight that starts the service day: 00:40 is 88,800. */
 export type ServiceTime = number;
 
+export const MINUTE_SECONDS = 60;
+export const HOUR_SECONDS = 60 * MINUTE_SECONDS;
+
+/** Later than every time and trip, and small enough for V8 to keep as an unboxed integer. */
+export const NEVER = 1 << 29;
+
 /** An index into the stops of a timetable. A stop is a bus stop or one line's platform. */
 export type StopIndex = number;
 
@@ -35,6 +41,8 @@ export interface FrequencyPattern extends StopSequence {
   runTicks: Int32Array;
   firstTimes: Int32Array;
   lastTimes: Int32Array;
+  /** The last trip that sets down at each position. See `listLastTrips`. */
+  lastTrips: Int32Array;
   periods: HeadwayPeriod[];
   hasSurcharge: boolean;
 }
@@ -93,6 +101,8 @@ export interface TimedRide<P extends Pattern> extends Ride<P>, TimedSegment<P> {
   readyTime: ServiceTime;
   /** Every service that the rider may take for this ride, its own included. */
   sharedSegments: Segment<P>[];
+  /** Of all the shared services together. Absent for a train and outside regular service. */
+  headwaySeconds?: number;
 }
 
 export interface Journey<P extends Pattern> extends Path<P> {

@@ -21,7 +21,7 @@ const visitNumberSchema = z
   .int()
   .meta({ description: '2 when the bus calls at this stop for the second time in its trip' });
 
-const busEstimateSchema = z
+export const busEstimateSchema = z
   .object({
     serviceNo: serviceNoSchema,
     destinationName: destinationNameSchema,

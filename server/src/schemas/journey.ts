@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { busLoadSchema } from './bus.ts';
+import { busEstimateSchema } from './bus.ts';
 import { cardFields } from './cardFields.ts';
 import { isoTimeSchema, namedLocationSchema, railLineSchema, serviceNoSchema } from './common.ts';
 import { polylineSchema } from './map.ts';
@@ -47,18 +47,16 @@ const legServiceSchema = z
   .object({ serviceNo: serviceNoSchema, destinationName: z.string(), berth: z.string().optional() })
   .meta({ id: 'LegService' });
 
-const nextBusSchema = z
-  .object({ serviceNo: serviceNoSchema, etaIso: isoTimeSchema, load: busLoadSchema.nullable() })
-  .meta({ id: 'NextBus', description: 'The first bus in the live feed that the rider can reach' });
-export type NextBus = z.infer<typeof nextBusSchema>;
-
 const busLegSchema = z
   .object({
     mode: z.literal('bus'),
     line: serviceNoSchema,
     ...rideFields,
     services: z.array(legServiceSchema).meta({ description: '`line` and its alternatives' }),
-    nextBus: nextBusSchema.optional(),
+    headwayMin: z.int().optional().meta({ description: 'The scheduled gap between any of them' }),
+    nextBus: busEstimateSchema
+      .optional()
+      .meta({ description: 'The first bus in the arrival feed that the rider can reach' }),
   })
   .meta({ id: 'BusLeg' });
 export type BusLeg = z.infer<typeof busLegSchema>;

@@ -1,5 +1,6 @@
 import { buildTimetable, indexFootpaths } from '../../src/planner/timetable.ts';
 import { DAYTIME_TICKS_PER_SECOND } from '../../src/planner/traffic.ts';
+import { listLastTrips } from '../../src/planner/trips.ts';
 
 // A stop is a capital letter, so that "ABC" is a route and "AB" a footpath.
 const STOP_NAMES = 'ABCDEFGHIJ';
@@ -19,10 +20,14 @@ function toStops(route) {
   return Int32Array.from(route, (name) => STOP_NAMES.indexOf(name));
 }
 
+export function addLastTrips(pattern) {
+  return { ...pattern, lastTrips: listLastTrips(pattern.runTicks, pattern.lastTimes) };
+}
+
 export function buildBusPattern(line, route, options = {}) {
   const { hopMinutes = 5, headwayMinutes = 10, hours = ['05:30', '23:30'], ...overrides } = options;
   const runSeconds = Int32Array.from(route, (_, position) => position * hopMinutes * 60);
-  return {
+  return addLastTrips({
     mode: 'bus',
     line,
     stops: toStops(route),
@@ -34,7 +39,7 @@ export function buildBusPattern(line, route, options = {}) {
     ],
     hasSurcharge: false,
     ...overrides,
-  };
+  });
 }
 
 export function buildTrainPattern(line, route, startTimes, { hopMinutes = 2 } = {}) {
@@ -56,10 +61,10 @@ export function buildFootpaths(minutesByStop) {
   }));
 }
 
-/** `transferMinutes` holds one-way footpaths, such as `{ BC: 3 }`. */
+/** `transferMinutes` holds one-way footpaths, such as `{ BC: 3 }`. A change at one stop is instant. */
 export function buildTestTimetable(patterns, transferMinutes = {}) {
   const footpaths = Array.from(STOP_NAMES, (name) =>
-    Object.entries(transferMinutes).flatMap(([[from, to], minutes]) =>
+    Object.entries({ [name + name]: 0, ...transferMinutes }).flatMap(([[from, to], minutes]) =>
       from === name ? buildFootpaths({ [to]: minutes }) : [],
     ),
   );

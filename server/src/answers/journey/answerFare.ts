@@ -14,7 +14,7 @@ function getMode({ from, to, mode }: ParsedQuery): ParsedQuery['mode'] {
 
 export function answerFare(query: ParsedQuery, context: AnswerContext): Promise<Answer> {
   const replies = ROUTE_REPLIES[context.lang];
-  return answerWithRoute({ ...query, mode: getMode(query) }, context, (phrases, option) => {
+  return answerWithRoute({ ...query, mode: getMode(query) }, context, (phrases, _route, option) => {
     const { fareCents, prePeakDiscountCents } = option;
     const standardFare = formatFare(fareCents + prePeakDiscountCents);
     const discountSentence = prePeakDiscountCents > 0 && replies.prePeakFare(standardFare);

@@ -14,11 +14,11 @@ import { ROUTE_REPLIES, type OptionPhrases } from './routeReplies.ts';
 
 const SAME_PLACE_METERS = 20;
 
-type DescribeRides = (phrases: OptionPhrases, option: RouteOption, route: Route) => string;
+type DescribeRides = (phrases: OptionPhrases, route: Route, option: RouteOption) => string;
 
 function addNotices(sentence: string, route: Route, lang: Lang): string {
   const replies = ROUTE_REPLIES[lang];
-  const { unavailableMode, disruption, rainArea } = route;
+  const { unavailableMode, disruption, rainArea, timing } = route;
   const disruptionSentence =
     disruption &&
     replies.disruption(
@@ -26,9 +26,16 @@ function addNotices(sentence: string, route: Route, lang: Lang): string {
       getLocalName(disruption.from, lang),
       getLocalName(disruption.to, lang),
     );
-  const modeSentence = unavailableMode && replies.unavailableMode[unavailableMode];
+  const detourSentence = disruption && timing !== 'nextMorning' && replies.detour;
+  const modeSentence =
+    unavailableMode === 'mrt' && timing === 'last'
+      ? replies.noMoreTrains
+      : unavailableMode && replies.unavailableMode[unavailableMode];
   const rainSentence = rainArea && replies.rain(getLocalName(rainArea, lang));
-  return joinSentences([disruptionSentence, modeSentence, sentence, rainSentence], lang);
+  return joinSentences(
+    [disruptionSentence, modeSentence ?? detourSentence, sentence, rainSentence],
+    lang,
+  );
 }
 
 /** Plans the query's journey. `describeRides` words the reply unless the best option is a walk. */
@@ -53,7 +60,7 @@ export async function answerWithRoute(
   }
   const phrases = getOptionPhrases(route, option, context);
   const isWalk = option.legs.every(({ mode }) => mode === 'walk');
-  const sentence = isWalk ? replies.walk(phrases) : describeRides(phrases, option, route);
+  const sentence = isWalk ? replies.walk(phrases) : describeRides(phrases, route, option);
   return {
     text: addNotices(sentence, route, lang),
     cards: [{ type: 'route', payload: route, sourceTime: formatIsoTime(now), isEstimate: true }],

@@ -44,25 +44,28 @@ const en = {
   last: (trip: OptionPhrases): string =>
     `The last connection to ${trip.to} leaves ${trip.boardingStop} at ${trip.boardingTime}. Take ${trip.rides}, and get there a little early.`,
   nextMorning: (trip: OptionPhrases): string =>
-    `Nothing runs to ${trip.to} at that time of night. The first connection is ${trip.rides}, from ${trip.boardingStop} at ${trip.boardingTime} ${trip.day}.`,
+    `Nothing runs to ${trip.to} at that time. The first connection is ${trip.rides}, from ${trip.boardingStop} at ${trip.boardingTime} ${trip.day}.`,
   fare: (trip: OptionPhrases): string =>
     `${trip.from} to ${trip.to} costs ${trip.fare} with an adult card. It's about ${trip.duration} on ${trip.rides}.`,
   estimatedFare: (fare: string): string => `about ${fare}`,
   prePeakFare: (standardFare: string): string =>
     `That's the fare for tapping in before 07:45; later it's ${standardFare}.`,
   unavailableMode: {
-    bus: "Buses alone won't get you there.",
-    mrt: "The MRT alone won't get you there.",
+    bus: "I can't find a way by bus alone.",
+    mrt: "I can't find a way by MRT alone.",
     walk: "That's too far to walk.",
   },
   disruption: (lineName: string, from: string, to: string): string =>
-    `There are no ${lineName} trains between ${from} and ${to}, so I've routed around them.`,
+    `The ${lineName} is disrupted between ${from} and ${to}.`,
+  detour: 'This route avoids that stretch.',
+  noMoreTrains: 'No more trains go all the way there tonight.',
   rain: (area: string): string => `Rain is forecast in ${area}, so bring an umbrella.`,
 };
 
 const zh: typeof en = {
   joinRides: (rides) => rides.join('，再转'),
-  nameBuses: (serviceNos) => ` ${ALTERNATIVES_FORMAT.zh.format(serviceNos)} 号巴士`,
+  nameBuses: (serviceNos) =>
+    ` ${ALTERNATIVES_FORMAT.zh.format(serviceNos).replace('或', ' 或 ')} 号巴士`,
   nameLine: (lineName) => lineName,
   nameConnectingTrain: (stationName) => `${stationName}站的接驳列车`,
   alreadyThere: '起点和终点是同一个地方，你已经到啦！',
@@ -90,7 +93,9 @@ const zh: typeof en = {
     mrt: '只搭地铁到不了。',
     walk: '走路太远了。',
   },
-  disruption: (lineName, from, to) => `${lineName}${from}至${to}之间暂停服务，我已经帮你绕开。`,
+  disruption: (lineName, from, to) => `${lineName}${from}至${to}之间服务受阻。`,
+  detour: '这条路线已经避开那一段。',
+  noMoreTrains: '今晚已经没有地铁可以一路到那里了。',
   rain: (area) => `${area}一带预计有雨，记得带伞。`,
 };
 

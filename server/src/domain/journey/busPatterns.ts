@@ -1,27 +1,19 @@
-import { getDistanceMeters } from '../../lib/geo.ts';
-import { DAYTIME_TICKS_PER_SECOND, toTicks, type TrafficTicks } from '../../planner/traffic.ts';
-import type { FrequencyPattern, HeadwayPeriod } from '../../planner/types.ts';
-import type { BusCall, BusPattern, HeadwayBand, OperatingWindow } from '../bus/types.ts';
+import { listLastTrips } from '../../planner/trips.ts';
+import {
+  HOUR_SECONDS,
+  MINUTE_SECONDS,
+  type FrequencyPattern,
+  type HeadwayPeriod,
+} from '../../planner/types.ts';
+import type { BusCall, BusPattern, HeadwayBand } from '../bus/types.ts';
 import type { DayType } from '../calendar/serviceCalendar.ts';
+import { addRunTicks, type ServedCall } from './hopTimes.ts';
 import type { StopTable } from './stopTable.ts';
 
 /** A bus pattern on one day type. `calls` omits the stops that it does not serve on that day. */
 export interface BusDayPattern extends FrequencyPattern {
   calls: BusCall[];
 }
-
-type ServedCall = OperatingWindow & { call: BusCall };
-
-const HOUR_SECONDS = 3600;
-
-/** 18 km/h, the median speed that the published last-bus times imply. */
-const TYPICAL_METERS_PER_SECOND = 5;
-const MIN_METERS_PER_SECOND = 2.5;
-const MAX_METERS_PER_SECOND = 20;
-
-/** Published times are whole minutes, and a hop can include a layover or a long red light. */
-const ROUNDING_SECONDS = 60;
-const MAX_DELAY_SECONDS = 240;
 
 /** For a regular service that is newer than the list of headways. */
 const DEFAULT_HEADWAY_MINUTES = 15;
@@ -34,30 +26,6 @@ const BANDS: { band: HeadwayBand; startHour: number; endHour: number }[] = [
   { band: 'pmPeak', startHour: 17, endHour: 19 },
   { band: 'pmOffpeak', startHour: 19, endHour: 28 },
 ];
-
-/** The last bus runs the whole route, so its times give the run time unless they are implausible. */
-function getHopTicks(from: ServedCall, to: ServedCall): TrafficTicks {
-  const meters = Math.max(
-    to.call.distanceMeters - from.call.distanceMeters,
-    getDistanceMeters(from.call.stop, to.call.stop),
-  );
-  const seconds = (to.lastMinute - from.lastMinute) * 60;
-  const isPlausible =
-    seconds >= Math.max(0, meters / MAX_METERS_PER_SECOND - ROUNDING_SECONDS) &&
-    seconds <= meters / MIN_METERS_PER_SECOND + MAX_DELAY_SECONDS;
-  return isPlausible
-    ? toTicks(to.lastMinute * 60) - toTicks(from.lastMinute * 60)
-    : Math.round(meters / TYPICAL_METERS_PER_SECOND) * DAYTIME_TICKS_PER_SECOND;
-}
-
-function listRunTicks(servedCalls: ServedCall[]): Int32Array {
-  let totalTicks = 0;
-  return Int32Array.from(servedCalls, (servedCall, position) => {
-    const previous = servedCalls[position - 1];
-    totalTicks += previous ? getHopTicks(previous, servedCall) : 0;
-    return totalTicks;
-  });
-}
 
 /**
  * A band without a headway has no regular trips, which keeps peak-hour variants such as 58A out
@@ -88,25 +56,34 @@ function listPeriods(pattern: BusPattern, dayType: DayType): HeadwayPeriod[] {
   });
 }
 
+function listServedCalls({ calls }: BusPattern, dayType: DayType): ServedCall[] {
+  return calls.flatMap((call) => {
+    const window = call.hours[dayType];
+    if (!window) return [];
+    const firstTime = window.firstMinute * MINUTE_SECONDS;
+    return { call, firstTime, lastTime: window.lastMinute * MINUTE_SECONDS };
+  });
+}
+
 export function buildBusPatterns(
   patterns: readonly BusPattern[],
   dayType: DayType,
   stopTable: StopTable,
 ): BusDayPattern[] {
-  return patterns.flatMap((pattern) => {
-    const servedCalls = pattern.calls.flatMap((call) => {
-      const window = call.hours[dayType];
-      return window ? { call, ...window } : [];
-    });
-    if (servedCalls.length < 2) return [];
+  const routes = patterns
+    .map((pattern) => ({ pattern, servedCalls: listServedCalls(pattern, dayType) }))
+    .filter(({ servedCalls }) => servedCalls.length >= 2);
+  return addRunTicks(routes).map(({ pattern, servedCalls, runTicks }) => {
+    const lastTimes = new Int32Array(servedCalls.map(({ lastTime }) => lastTime));
     return {
-      mode: 'bus' as const,
+      mode: 'bus',
       line: pattern.serviceNo,
       calls: servedCalls.map(({ call }) => call),
-      stops: Int32Array.from(servedCalls, ({ call }) => stopTable.getIndex(call.stop.code)),
-      runTicks: listRunTicks(servedCalls),
-      firstTimes: Int32Array.from(servedCalls, ({ firstMinute }) => firstMinute * 60),
-      lastTimes: Int32Array.from(servedCalls, ({ lastMinute }) => lastMinute * 60),
+      stops: new Int32Array(servedCalls.map(({ call }) => stopTable.getIndex(call.stop.code))),
+      runTicks,
+      firstTimes: new Int32Array(servedCalls.map(({ firstTime }) => firstTime)),
+      lastTimes,
+      lastTrips: listLastTrips(runTicks, lastTimes),
       periods: listPeriods(pattern, dayType),
       hasSurcharge: SURCHARGED_CATEGORIES.includes(pattern.category ?? ''),
     };

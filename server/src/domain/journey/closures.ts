@@ -1,14 +1,18 @@
-import { buildTimetable } from '../../planner/timetable.ts';
-import type { RailLine } from '../../schemas/common.ts';
+import { restrictTimetable } from '../../planner/timetable.ts';
+
 import type { Route } from '../../schemas/journey.ts';
 import { getStationName } from '../rail/stations.ts';
+import type { DisruptedSegment } from '../rail/status/trainStatusService.ts';
 import type { TransitJourney, TransitPattern, TransitTimetable } from './timetables.ts';
 import type { TrainPattern } from './trainPatterns.ts';
 
-/** No trains run between any two consecutive stations of `codes`. */
-export interface Closure {
-  line: RailLine;
-  codes: readonly string[];
+/** No journey may ride between two consecutive stations of a closure. */
+type Closure = DisruptedSegment;
+
+export interface ClosureReport {
+  closures: Closure[];
+  /** A journey that departs at or after this time ignores `closures`. */
+  expiryTime: Date;
 }
 
 /** Lists the positions in `codes` that a train reaches by a hop within `closure`. */
@@ -38,14 +42,13 @@ function splitPattern(pattern: TrainPattern, closure: Closure): TrainPattern[] {
 }
 
 export function applyClosures(timetable: TransitTimetable, closures: Closure[]): TransitTimetable {
-  if (closures.length === 0) return timetable;
   let { patterns } = timetable;
   for (const closure of closures) {
     patterns = patterns.flatMap<TransitPattern>((pattern) =>
       pattern.mode === 'mrt' ? splitPattern(pattern, closure) : pattern,
     );
   }
-  return buildTimetable(patterns, timetable.transfers);
+  return restrictTimetable(timetable, patterns);
 }
 
 /** Describes the first of `closures` that any of `journeys` passes through. */

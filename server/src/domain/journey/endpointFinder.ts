@@ -1,5 +1,5 @@
 import { uniqueBy } from '../../lib/collections.ts';
-import { listFootpathsFrom, type FootpathIndex } from '../../planner/timetable.ts';
+import type { FootpathIndex } from '../../planner/timetable.ts';
 import { NO_WALK, type Footpath } from '../../planner/types.ts';
 import type { Coordinates } from '../../schemas/common.ts';
 import type { BusNetwork } from '../bus/busNetwork.ts';
@@ -37,7 +37,7 @@ export class EndpointFinder {
     const busStops = this.busNetwork.stopIndex
       .listNearest(location, { radiusMeters: AT_BUS_STOP_METERS })
       .map(({ item }) => this.createEmptyFootpath(item.code));
-    const exitWalks = platforms.flatMap(({ stop }) => listFootpathsFrom(this.transfers, stop));
+    const exitWalks = platforms.flatMap(({ stop }) => this.transfers.byStop[stop] ?? []);
     const footpaths = [...platforms, ...busStops, ...exitWalks, ...this.listStreetWalks(location)];
     return uniqueBy(footpaths, ({ stop }) => stop);
   }

@@ -1,20 +1,22 @@
 import { getDistanceMeters } from '../../lib/geo.ts';
 import { planJourneys, type PlanRequest } from '../../planner/planJourneys.ts';
-import type { Walk } from '../../planner/types.ts';
+import { restrictTimetable } from '../../planner/timetable.ts';
+import type { Timing, Walk } from '../../planner/types.ts';
 import type { WalkNetwork } from '../../routing/streets/walkNetwork.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
-import type { Route } from '../../schemas/journey.ts';
+import type { Route, RouteTiming } from '../../schemas/journey.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { BusNetwork } from '../bus/busNetwork.ts';
 import type { FareService } from '../rail/fareService.ts';
-import { applyClosures, findDisruption, type Closure } from './closures.ts';
+import { applyClosures, findDisruption, type ClosureReport } from './closures.ts';
 import type { EndpointFinder } from './endpointFinder.ts';
+import { toInstant } from './legFields.ts';
 import { buildRouteOptions } from './routeOptions.ts';
-import { listSearchWindows, type SearchWindow, type TimeSlots } from './searchWindows.ts';
-import type { TimetableCache } from './timetables.ts';
+import { listSearchWindows, type SearchWindow } from './searchWindows.ts';
+import type { TimetableCache, TransitJourney, TransitTimetable } from './timetables.ts';
 import { createWalk } from './walking.ts';
 
-export interface RouteQuery extends TimeSlots, Pick<ParsedQuery, 'mode' | 'preference'> {
+export interface RouteQuery extends ParsedQuery {
   from: NamedLocation;
   to: NamedLocation;
 }
@@ -27,23 +29,28 @@ export interface TransitNetwork {
   fares: FareService;
 }
 
+interface Attempt {
+  window: SearchWindow;
+  mode: RouteQuery['mode'];
+}
+
 const MAX_OFFERED_WALK_METERS = 2000;
 const MAX_REQUESTED_WALK_METERS = 10_000;
 
 function findDirectWalk(
   walkNetwork: WalkNetwork,
-  query: RouteQuery,
+  { from, to }: RouteQuery,
   maxMeters: number,
 ): Walk | undefined {
-  if (getDistanceMeters(query.from, query.to) > maxMeters) return undefined;
-  const walk = walkNetwork.findWalk(query.from, query.to, maxMeters);
+  if (getDistanceMeters(from, to) > maxMeters) return undefined;
+  const walk = walkNetwork.findWalk(from, to, maxMeters);
   return walk && createWalk({ meters: walk.distanceMeters });
 }
 
 function createPlanRequest(
   { endpoints, walkNetwork }: TransitNetwork,
   query: RouteQuery,
-  { timing }: SearchWindow,
+  timing: Timing,
 ): PlanRequest {
   const { from, to, mode, preference, firstOrLast } = query;
   if (mode === 'walk') {
@@ -61,49 +68,66 @@ function createPlanRequest(
   };
 }
 
-function findRouteInWindow(
+function removeAvoidedLine(
+  timetable: TransitTimetable,
+  { avoidLine }: RouteQuery,
+): TransitTimetable {
+  if (!avoidLine) return timetable;
+  const otherPatterns = timetable.patterns.filter(({ line }) => line !== avoidLine);
+  return restrictTimetable(timetable, otherPatterns);
+}
+
+/** The planner postpones a departure that a long wait would follow. */
+function getRouteTiming({ routeTiming, timing }: SearchWindow, best?: TransitJourney): RouteTiming {
+  const isPostponed = best !== undefined && best.departureTime > timing.earliestTime;
+  return routeTiming === 'now' && isPostponed ? 'departAt' : routeTiming;
+}
+
+/** The result has no options when nothing runs in `window`. */
+function planRoute(
   network: TransitNetwork,
   query: RouteQuery,
   window: SearchWindow,
-  closures: Closure[],
-): Route | undefined {
+  { closures, expiryTime }: ClosureReport,
+): Route {
   const { from, to } = query;
-  const { serviceDate, routeTiming } = window;
-  const request = createPlanRequest(network, query, window);
-  const timetable = network.timetables.getTimetable(serviceDate);
-  const journeys = planJourneys(applyClosures(timetable, closures), request);
-  if (journeys.length === 0) return undefined;
-
-  const usualJourneys = closures.length > 0 ? planJourneys(timetable, request) : journeys;
-  return {
-    from,
-    to,
-    options: buildRouteOptions(journeys, { ...network, from, to, serviceDate }),
-    timing: routeTiming,
-    disruption: findDisruption(usualJourneys, closures),
-  };
+  const { serviceDate, timing } = window;
+  const request = createPlanRequest(network, query, timing);
+  const timetable = removeAvoidedLine(network.timetables.getTimetable(serviceDate), query);
+  const usualJourneys = planJourneys(timetable, request);
+  const disruption = findDisruption(
+    usualJourneys.filter(({ departureTime }) => toInstant(serviceDate, departureTime) < expiryTime),
+    closures,
+  );
+  const journeys = disruption
+    ? planJourneys(applyClosures(timetable, closures), request)
+    : usualJourneys;
+  const options = buildRouteOptions(journeys, { ...network, from, to, serviceDate });
+  return { from, to, options, timing: getRouteTiming(window, journeys[0]), disruption };
 }
 
-/** Plans without I/O. Another mode at the requested time is preferred to another time. */
+/** A traveler prefers another mode to another time. A fare is about its mode, at any time. */
+function listAttempts(query: RouteQuery, now: Date): Attempt[] {
+  const windows = listSearchWindows(query, now);
+  const modes = [...new Set([query.mode, undefined])];
+  return query.intent === 'fare'
+    ? modes.flatMap((mode) => windows.map((window) => ({ window, mode })))
+    : windows.flatMap((window) => modes.map((mode) => ({ window, mode })));
+}
+
+/** Plans without I/O, and relaxes the query's mode and time until there is a journey. */
 export function findRoute(
   network: TransitNetwork,
   query: RouteQuery,
   now: Date,
-  closures: Closure[],
+  closureReport: ClosureReport,
 ): Route | undefined {
-  for (const window of listSearchWindows(query, now)) {
-    // A disruption that is reported now says nothing about the next morning.
-    const windowClosures = window.routeTiming === 'nextMorning' ? [] : closures;
-    const route = findRouteInWindow(network, query, window, windowClosures);
-    if (route) return route;
-    if (!query.mode) continue;
-    const otherRoute = findRouteInWindow(
-      network,
-      { ...query, mode: undefined },
-      window,
-      windowClosures,
-    );
-    if (otherRoute) return { ...otherRoute, unavailableMode: query.mode };
+  let disruption: Route['disruption'];
+  for (const { window, mode } of listAttempts(query, now)) {
+    const route = planRoute(network, { ...query, mode }, window, closureReport);
+    disruption ??= route.disruption;
+    if (route.options.length === 0) continue;
+    return { ...route, disruption, unavailableMode: mode ? undefined : query.mode };
   }
   return undefined;
 }

@@ -1,11 +1,12 @@
 import type { Clock } from '../../lib/clock.ts';
 import { HOUR_MS } from '../../lib/singaporeTime.ts';
 import { waitAtMost } from '../../lib/timeout.ts';
-import type { BusLeg, NextBus, Route, RouteOption } from '../../schemas/journey.ts';
+import type { BusEstimate } from '../../schemas/bus.ts';
+import type { BusLeg, Route, RouteOption } from '../../schemas/journey.ts';
 import type { BusArrivalService } from '../bus/busArrivalService.ts';
 import type { Rail } from '../rail/loadRail.ts';
 import type { WeatherService } from '../weather/weatherService.ts';
-import type { Closure } from './closures.ts';
+import type { ClosureReport } from './closures.ts';
 import { findRoute, type RouteQuery, type TransitNetwork } from './findRoute.ts';
 
 export interface LiveSources {
@@ -15,22 +16,24 @@ export interface LiveSources {
   weather: WeatherService;
 }
 
-/** A slower feed is left out of this answer. Its response still fills the cache for the next. */
-const FEED_TIMEOUT_MS = 250;
+/** A slower feed is left out of this answer. Its response still serves the next one. */
+const FEED_TIMEOUT_MS = 150;
 
 /** How long a disruption that is reported now is assumed to last. */
-const DISRUPTION_HORIZON_MS = 3 * HOUR_MS;
+const DISRUPTION_DURATION_MS = 3 * HOUR_MS;
 
 /** Plans routes and adds what the live feeds know: disruptions, the next bus and rain. */
 export class JourneyService {
+  private closureReport: ClosureReport = { closures: [], expiryTime: new Date(0) };
+
   constructor(
     readonly network: TransitNetwork,
     private readonly sources: LiveSources,
   ) {}
 
   async findRoute(query: RouteQuery): Promise<Route | undefined> {
-    const now = this.sources.clock.now();
-    const route = findRoute(this.network, query, now, await this.listClosures(query, now));
+    await waitAtMost(this.refreshClosureReport(), FEED_TIMEOUT_MS);
+    const route = findRoute(this.network, query, this.sources.clock.now(), this.closureReport);
     if (!route) return undefined;
 
     const [options, rainArea] = await Promise.all([
@@ -42,11 +45,11 @@ export class JourneyService {
     return { ...route, options, rainArea };
   }
 
-  private async listClosures({ time, firstOrLast }: RouteQuery, now: Date): Promise<Closure[]> {
-    const isSoon = !time || Math.abs(Date.parse(time) - now.getTime()) <= DISRUPTION_HORIZON_MS;
-    if (!isSoon || firstOrLast === 'first') return [];
-    const segments = this.sources.rail.status.listDisruptedSegments();
-    return (await waitAtMost(segments, FEED_TIMEOUT_MS)) ?? [];
+  private async refreshClosureReport(): Promise<void> {
+    const { rail, clock } = this.sources;
+    const closures = await rail.status.listDisruptedSegments();
+    const expiryTime = new Date(clock.now().getTime() + DISRUPTION_DURATION_MS);
+    this.closureReport = { closures, expiryTime };
   }
 
   private async addNextBus(option: RouteOption): Promise<RouteOption> {
@@ -58,10 +61,10 @@ export class JourneyService {
     return { ...option, legs: option.legs.with(index, { ...leg, nextBus }) };
   }
 
-  private async findNextBus(leg: BusLeg, readyTime: Date): Promise<NextBus | undefined> {
+  private async findNextBus(leg: BusLeg, readyTime: Date): Promise<BusEstimate | undefined> {
     const { feedStatus, next } = await this.sources.busArrivals.getArrivals(leg.fromCode);
     if (feedStatus !== 'live') return undefined;
-    const bus = next.find(
+    return next.find(
       ({ serviceNo, etaIso, destinationName }) =>
         new Date(etaIso) >= readyTime &&
         leg.services.some(
@@ -69,16 +72,14 @@ export class JourneyService {
             service.serviceNo === serviceNo && service.destinationName === destinationName,
         ),
     );
-    return bus && { serviceNo: bus.serviceNo, etaIso: bus.etaIso, load: bus.load };
   }
 
   private async findRainArea({ from, to, options: [best] }: Route): Promise<Route['rainArea']> {
     if (!best || best.walkM === 0) return undefined;
     const { weather } = this.sources;
-    const [originRain, destinationRain] = await Promise.all([
-      weather.findRain(from, new Date(best.departureIso)),
-      weather.findRain(to, new Date(best.arrivalIso)),
-    ]);
+    const [originRain, destinationRain] = await Promise.all(
+      [from, to].map((end) => weather.findRain(end, new Date(best.departureIso))),
+    );
     return (originRain ?? destinationRain)?.area;
   }
 }

@@ -1,6 +1,6 @@
 import { encodePolyline } from '../../lib/polyline.ts';
 import { formatIsoTime, getTimeAtMinute, type IsoDate } from '../../lib/singaporeTime.ts';
-import type { ServiceTime } from '../../planner/types.ts';
+import { MINUTE_SECONDS, type ServiceTime } from '../../planner/types.ts';
 import type { Coordinates, NamedLocation } from '../../schemas/common.ts';
 import type { RouteLeg } from '../../schemas/journey.ts';
 
@@ -14,7 +14,7 @@ export interface LegSpan {
 
 /** Times are shown to the minute, rounded down so that no train leaves before its stated time. */
 function toMinute(time: ServiceTime): number {
-  return Math.floor(time / 60);
+  return Math.floor(time / MINUTE_SECONDS);
 }
 
 /** Subtracts the times as they are shown, so that durations add up exactly. */

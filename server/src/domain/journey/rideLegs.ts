@@ -1,6 +1,6 @@
 import { uniqueBy } from '../../lib/collections.ts';
 import type { IsoDate } from '../../lib/singaporeTime.ts';
-import type { TimedRide } from '../../planner/types.ts';
+import { MINUTE_SECONDS, type TimedRide } from '../../planner/types.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
 import type { BusLeg, TrainLeg } from '../../schemas/journey.ts';
 import { compareNaturally, type BusNetwork } from '../bus/busNetwork.ts';
@@ -71,13 +71,14 @@ export function buildRideLeg(
     getAtPosition(pattern.calls, boardPosition),
     getAtPosition(pattern.calls, alightPosition),
   );
-  const services = listServices(ride, busNetwork);
+
   return {
     mode: 'bus',
     line: pattern.line,
     ...getLegFields(span, points),
     ...rideFields,
-    services,
+    services: listServices(ride, busNetwork),
+    headwayMin: ride.headwaySeconds && Math.ceil(ride.headwaySeconds / MINUTE_SECONDS),
   };
 }
 

@@ -1,5 +1,5 @@
-import { sumBy } from '../../lib/aggregates.ts';
 import { formatIsoTime, type IsoDate } from '../../lib/singaporeTime.ts';
+import { getWalkMeters } from '../../planner/journeyCost.ts';
 import type { ServiceTime, Walk } from '../../planner/types.ts';
 import type { WalkNetwork } from '../../routing/streets/walkNetwork.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
@@ -62,7 +62,7 @@ function listLegs(journey: TransitJourney, context: OptionContext): RouteLeg[] {
 }
 
 function buildOption(journey: TransitJourney, context: OptionContext): UntaggedOption {
-  const { rides, finalWalk, departureTime, arrivalTime } = journey;
+  const { rides, departureTime, arrivalTime } = journey;
   const { serviceDate, fares } = context;
   const [firstRide] = rides;
   const firstWaitMin = firstRide
@@ -77,7 +77,7 @@ function buildOption(journey: TransitJourney, context: OptionContext): UntaggedO
     fareCents: fare.fareCents,
     isFareEstimate: fare.isEstimate,
     prePeakDiscountCents: fare.prePeakDiscountCents,
-    walkM: sumBy(rides, ({ approach }) => approach.meters) + finalWalk.meters,
+    walkM: getWalkMeters(journey),
     transfers: Math.max(0, rides.length - 1),
     legs: listLegs(journey, context),
   };

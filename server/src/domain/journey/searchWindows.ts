@@ -7,11 +7,16 @@ import {
   SERVICE_DAY_START_MINUTE,
   type IsoDate,
 } from '../../lib/singaporeTime.ts';
-import type { ServiceTime, Timing } from '../../planner/types.ts';
+import {
+  HOUR_SECONDS,
+  MINUTE_SECONDS,
+  type ServiceTime,
+  type Timing,
+} from '../../planner/types.ts';
 import type { RouteTiming } from '../../schemas/journey.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 
-export type TimeSlots = Pick<ParsedQuery, 'time' | 'timeMode' | 'firstOrLast'>;
+type TimeSlots = Pick<ParsedQuery, 'time' | 'timeMode' | 'firstOrLast'>;
 
 /** A part of one service day in which to look for journeys. */
 export interface SearchWindow {
@@ -20,14 +25,14 @@ export interface SearchWindow {
   timing: Timing;
 }
 
-const DAY_START_TIME = SERVICE_DAY_START_MINUTE * 60;
-const DAY_END_TIME = DAY_START_TIME + MINUTES_PER_DAY * 60;
+const DAY_START_TIME = SERVICE_DAY_START_MINUTE * MINUTE_SECONDS;
+const DAY_END_TIME = DAY_START_TIME + MINUTES_PER_DAY * MINUTE_SECONDS;
 
 /** Until 05:00 practically nothing runs, so the day's first journeys are still to come. */
-const FIRST_SERVICE_TIME = 5 * 3600;
+const FIRST_SERVICE_TIME = 5 * HOUR_SECONDS;
 
 function toServiceTime(serviceDate: IsoDate, time: Date): ServiceTime {
-  return Math.ceil(getMinuteOfDate(serviceDate, time)) * 60;
+  return Math.ceil(getMinuteOfDate(serviceDate, time)) * MINUTE_SECONDS;
 }
 
 function createDepartureWindow(

@@ -6,7 +6,7 @@ import { findStation, STATIONS } from '../rail/stations.ts';
 export class StopTable {
   private readonly indexesByCode: Map<string, StopIndex>;
 
-  constructor(busStops: readonly BusStop[]) {
+  constructor(readonly busStops: readonly BusStop[]) {
     const codes = [...busStops.map(({ code }) => code), ...STATIONS.flatMap(({ codes }) => codes)];
     this.indexesByCode = new Map(codes.map((code, index) => [code, index]));
   }

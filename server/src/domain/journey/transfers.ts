@@ -1,5 +1,5 @@
 import { indexFootpaths, type FootpathIndex } from '../../planner/timetable.ts';
-import type { Footpath, StopIndex, Walk } from '../../planner/types.ts';
+import { NO_WALK, type Footpath, type StopIndex, type Walk } from '../../planner/types.ts';
 import { getInterchangeSeconds } from '../rail/interchanges.ts';
 import type { StationExits } from '../rail/railRepository.ts';
 import { findStation, STATIONS } from '../rail/stations.ts';
@@ -14,7 +14,7 @@ function toWalk(row: TransferRow, exits: StationExits): Walk {
   return createWalk({ meters: row.distance_meters, isStation: station !== undefined, exit });
 }
 
-/** Indexes the imported street transfers and the walks inside an interchange. */
+/** Indexes the changes at one bus stop, along the streets and inside a station. */
 export function buildTransfers(
   stopTable: StopTable,
   transfers: TransferRow[],
@@ -24,6 +24,11 @@ export function buildTransfers(
   const addFootpath = (from: StopIndex, to: StopIndex, walk: Walk): void => {
     footpaths[from]?.push({ stop: to, ...walk });
   };
+
+  for (const { code } of stopTable.busStops) {
+    const stop = stopTable.getIndex(code);
+    addFootpath(stop, stop, NO_WALK);
+  }
 
   for (const row of transfers) {
     const walk = toWalk(row, exits);
@@ -36,7 +41,7 @@ export function buildTransfers(
 
   for (const { codes } of STATIONS) {
     for (const fromCode of codes) {
-      for (const toCode of codes.filter((code) => code !== fromCode)) {
+      for (const toCode of codes) {
         const walk = { seconds: getInterchangeSeconds(fromCode, toCode), meters: 0 };
         addFootpath(stopTable.getIndex(fromCode), stopTable.getIndex(toCode), walk);
       }

@@ -1,7 +1,7 @@
-import type { Walk } from '../../planner/types.ts';
+import { MINUTE_SECONDS, type Walk } from '../../planner/types.ts';
 
-/** 4.8 km/h, an ordinary pace: 400 m in five minutes. */
-const WALK_METERS_PER_MINUTE = 80;
+/** 4.5 km/h: an ordinary pace, with the waits at crossings. */
+const WALK_METERS_PER_MINUTE = 75;
 
 /** For the fare gates and escalators between an exit and the platform. */
 const STATION_ENTRY_MINUTES = 0.5;
@@ -13,5 +13,5 @@ export function createWalk({
   exit,
 }: Omit<Walk, 'seconds'> & { isStation?: boolean }): Walk {
   const minutes = meters / WALK_METERS_PER_MINUTE + (isStation ? STATION_ENTRY_MINUTES : 0);
-  return { seconds: Math.max(1, Math.round(minutes)) * 60, meters, exit };
+  return { seconds: Math.max(1, Math.round(minutes)) * MINUTE_SECONDS, meters, exit };
 }

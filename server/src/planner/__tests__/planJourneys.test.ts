@@ -33,13 +33,21 @@ describe('bus times', () => {
   it('runs faster at night', () => {
     const timing = buildTiming('departAt', '23:00');
 
-    expect(listOptions([bus], { timing })).toEqual(['23:00 10:A-D 23:17']);
+    expect(listOptions([bus], { timing })).toEqual(['23:00 10:A-D 23:18']);
   });
 
   it('catches the last bus at its published time', () => {
     const timing = buildTiming('departAt', '23:29');
 
-    expect(listOptions([bus], { timing })).toEqual(['23:29 10:A-D 23:42']);
+    expect(listOptions([bus], { timing })).toEqual(['23:29 10:A-D 23:43']);
+  });
+
+  it('keeps the published arrival of a last bus that is quicker than the usual run', () => {
+    const lastTimes = Int32Array.from(['23:30', '23:32', '23:34', '23:36'], toServiceTime);
+    const quickBus = buildBusPattern('10', 'ABCD', { lastTimes });
+    const timing = buildTiming('departAt', '23:30');
+
+    expect(listOptions([quickBus], { timing })).toEqual(['23:30 10:A-D 23:36']);
   });
 
   it('finds nothing after the last bus', () => {
@@ -56,7 +64,7 @@ describe('bus times', () => {
     const lastTimes = Int32Array.from(['23:30', '23:35', '23:40', '22:00'], toServiceTime);
     const timing = buildTiming('departAt', '23:00');
 
-    expect(listOptions([{ ...bus, lastTimes }], { timing })).toEqual([]);
+    expect(listOptions([buildBusPattern('10', 'ABCD', { lastTimes })], { timing })).toEqual([]);
   });
 
   it('merges services that share a ride, which shortens the wait', () => {
@@ -115,6 +123,17 @@ describe('options', () => {
     const slowBus = buildBusPattern('10', 'ABCD', { hopMinutes: 15 });
 
     expect(listOptions([slowBus, ...trains])).toEqual(['08:00 EW:A-E NS:E-D 08:09']);
+  });
+
+  it('leaves out an express bus that saves only a short walk', () => {
+    const train = buildTrainPattern('EW', 'AE', ['08:00'], { hopMinutes: 40 });
+    const express = buildBusPattern('502', 'ED', {
+      hopMinutes: 1,
+      headwayMinutes: 2,
+      hasSurcharge: true,
+    });
+
+    expect(listOptions([train, express], { to: { D: 0, E: 4 } })).toEqual(['08:00 EW:A-E 08:44']);
   });
 
   it('puts walking first when it is best', () => {
