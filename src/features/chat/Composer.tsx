@@ -28,26 +28,15 @@ export function Composer({ disabled, onSend }: ComposerProps): ReactElement {
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState('');
-  const [transcript, setTranscript] = useState('');
-  const isTooLong = draft.trim().length > MAX_QUESTION_LENGTH;
-  const isSendable = canSend(draft);
+  const question = draft.trim();
+  const isTooLong = question.length > MAX_QUESTION_LENGTH;
+  const isSendable = !disabled && question !== '' && !isTooLong;
 
-  function canSend(text: string): boolean {
-    const { length } = text.trim();
-    return !disabled && length > 0 && length <= MAX_QUESTION_LENGTH;
-  }
-
-  function sendText(text: string): void {
-    if (!canSend(text)) return;
-    onSend(text.trim());
+  function sendDraft(): void {
+    if (!isSendable) return;
+    onSend(question);
     inputRef.current?.clear();
-    showTranscript('');
-  }
-
-  // An uncontrolled input takes new text only by remounting, so `transcript` is also its key.
-  function showTranscript(text: string): void {
-    setTranscript(text);
-    setDraft(text);
+    setDraft('');
   }
 
   return (
@@ -60,24 +49,22 @@ export function Composer({ disabled, onSend }: ComposerProps): ReactElement {
       <Row gap="sm">
         <Row fill style={styles.field}>
           <TextInput
-            key={transcript}
             ref={inputRef}
             testID="question-input"
             aria-label={t('questionLabel')}
-            defaultValue={transcript}
             placeholder={t('questionPlaceholder')}
             placeholderTextColor={colors.textSecondary}
             autoCapitalize="none"
             enterKeyHint="send"
             maxFontSizeMultiplier={2}
             onChangeText={setDraft}
-            onSubmitEditing={() => sendText(draft)}
+            onSubmitEditing={sendDraft}
             style={styles.input}
           />
           <MicButton
             disabled={disabled}
-            onInterimText={showTranscript}
-            onFinalText={(text) => (canSend(text) ? sendText(text) : showTranscript(text))}
+            onFinalText={(text) => onSend(text.slice(0, MAX_QUESTION_LENGTH))}
+            onTypeInstead={() => inputRef.current?.focus()}
           />
         </Row>
         <IconButton
@@ -86,7 +73,7 @@ export function Composer({ disabled, onSend }: ComposerProps): ReactElement {
           color={isSendable ? 'onAccent' : 'textSecondary'}
           background={isSendable ? 'accentFill' : 'hairline'}
           disabled={!isSendable}
-          onPress={() => sendText(draft)}
+          onPress={sendDraft}
         />
       </Row>
     </Column>
