@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Card, ListGroup, Section, Text } from '../../components/ui';
+import type { CardReading } from '../../lib/cardReading';
+import { CardFace } from './CardFace';
+import { TripRow } from './TripRow';
+
+export function ReadingDetails({ reading }: { reading: CardReading }): ReactElement {
+  const { t } = useTranslation('travelCard');
+  const { trips, hasAllTrips } = reading;
+
+  return (
+    <>
+      <Card padded={false}>
+        <CardFace reading={reading} />
+      </Card>
+      {/* A SimplyGo card cannot be told from the bytes that it returns, so every reading has this. */}
+      <Banner tone="neutral" icon="information-circle-outline" message={t('simplyGo.message')} />
+      <Section title={t('trips.title')}>
+        {!hasAllTrips && <Banner message={t('trips.incomplete')} />}
+        {trips.length > 0 && (
+          <ListGroup>
+            {trips.map((trip, index) => (
+              <TripRow key={index} trip={trip} />
+            ))}
+          </ListGroup>
+        )}
+        {trips.length === 0 && hasAllTrips && (
+          <Card>
+            <Text color="textSecondary">{t('trips.empty')}</Text>
+          </Card>
+        )}
+      </Section>
+    </>
+  );
+}
