@@ -7,7 +7,9 @@ import { DirectionsButton } from '../features/answers/DirectionsButton';
 import { RefreshBanner } from '../features/answers/RefreshBanner';
 import { ShowOnMapButton } from '../features/answers/ShowOnMapButton';
 import { SourceNote } from '../features/answers/SourceNote';
+import { LineIncidents } from '../features/rail/StationNotices';
 import { StationSections } from '../features/rail/StationSections';
+import { useAskQuery } from '../hooks/useAskQuery';
 import { useLocalName } from '../hooks/useLocalName';
 import { useRefreshedCard } from '../hooks/useRefreshedCard';
 import type { MapPoint } from '../lib/mapFocus';
@@ -19,7 +21,8 @@ export function StationScreen({
   navigation,
   route: { params },
 }: StackScreenProps<'Station'>): ReactElement {
-  const { t } = useTranslation('rail');
+  const { t } = useTranslation(['rail', 'common']);
+  const askQuery = useAskQuery();
   const getLocalName = useLocalName();
   const { card, isError, refresh } = useRefreshedCard(
     params.card,
@@ -39,7 +42,7 @@ export function StationScreen({
       title={title}
       subtitle={title === station.name ? station.nameZh : station.name}
       actions={<DirectionsButton to={station} />}
-      footer={<ShowOnMapButton focus={{ kind: 'points', points }} />}
+      footer={<ShowOnMapButton focus={{ kind: 'points', points, title }} />}
       onBack={navigation.goBack}
       onRefresh={refresh}
     >
@@ -48,6 +51,12 @@ export function StationScreen({
         <StationCodeBadge codes={station.platforms.map(({ code }) => code)} />
       </Row>
       <SourceNote card={card} />
+      <LineIncidents
+        station={station}
+        onSelectLine={(line) =>
+          askQuery(t(`common:lines.${line}`), { intent: 'trainStatus', line })
+        }
+      />
       <StationSections station={station} />
     </Screen>
   );

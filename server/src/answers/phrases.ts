@@ -10,6 +10,9 @@ const LIST_FORMATTERS = createFormatters((locale) => new Intl.ListFormat(locale)
 const WEEKDAY_FORMATTERS = createFormatters(
   (locale) => new Intl.DateTimeFormat(locale, { weekday: 'long', timeZone: 'UTC' }),
 );
+const DATE_FORMATTERS = createFormatters(
+  (locale) => new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'long', timeZone: 'UTC' }),
+);
 
 const TODAY: Localized<string> = { en: 'today', zh: '今天' };
 const TOMORROW: Localized<string> = { en: 'tomorrow', zh: '明天' };
@@ -36,11 +39,12 @@ export function formatTimeOfDay(time: Date): string {
   return formatIsoTime(time).slice(11, 16);
 }
 
-/** "today", "tomorrow" or "on Sunday". */
+/** "today", "tomorrow", "on Sunday" or, from a week ahead, "on 8 February". */
 export function formatRelativeDay(date: IsoDate, now: Date, lang: Lang): string {
   const today = getCalendarDate(now);
   if (date === today) return TODAY[lang];
   if (date === addDays(today, 1)) return TOMORROW[lang];
-  const weekday = WEEKDAY_FORMATTERS[lang].format(new Date(date));
-  return lang === 'zh' ? weekday : `on ${weekday}`;
+  const formatters = date < addDays(today, 7) ? WEEKDAY_FORMATTERS : DATE_FORMATTERS;
+  const day = formatters[lang].format(new Date(date));
+  return lang === 'zh' ? day : `on ${day}`;
 }

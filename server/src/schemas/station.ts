@@ -23,7 +23,7 @@ export const trainHeadingSchema = z
 export type TrainHeading = z.infer<typeof trainHeadingSchema>;
 
 const trainDepartureSchema = z
-  .object({ time: clockTimeSchema, terminus: stationNameSchema })
+  .object({ time: clockTimeSchema, terminus: stationNameSchema, hasLeft: z.boolean() })
   .meta({ id: 'TrainDeparture' });
 
 const directionTimesSchema = z
@@ -34,6 +34,7 @@ const directionTimesSchema = z
     isAsked: z.boolean().meta({ description: 'False when the question names another direction' }),
     firstTrain: clockTimeSchema,
     lastTrain: clockTimeSchema.meta({ description: 'The last train that runs to the terminus' }),
+    hasLastTrainLeft: z.boolean(),
     laterTrains: z.array(trainDepartureSchema).meta({ description: 'Trains that end early' }),
   })
   .meta({ id: 'DirectionTimes' });
@@ -90,6 +91,11 @@ const liftOutageSchema = z
   .meta({ id: 'LiftOutage' });
 export type LiftOutage = z.infer<typeof liftOutageSchema>;
 
+const lineIncidentSchema = z
+  .object({ line: railLineSchema, status: z.enum(['disrupted', 'delayed']) })
+  .meta({ id: 'LineIncident' });
+export type LineIncident = z.infer<typeof lineIncidentSchema>;
+
 const stationDetailSchema = z
   .object({
     ...stationNameSchema.shape,
@@ -98,6 +104,7 @@ const stationDetailSchema = z
       .enum(['firstTrain', 'lastTrain', 'trainTimes', 'crowd', 'exits', 'lifts'])
       .meta({ id: 'StationTopic', description: 'What the question asked for' }),
     platforms: z.array(platformCrowdSchema).meta({ description: 'One for each station code' }),
+    incidents: z.array(lineIncidentSchema).meta({ description: "On the station's lines" }),
     times: stationTimesSchema,
     exits: z.array(stationExitSchema),
     exitSuggestion: exitSuggestionSchema.nullable(),

@@ -40,6 +40,32 @@ describe('train status', () => {
     expect(text).toContain(expectedText);
   });
 
+  it.each([
+    ['normal', null],
+    ['disrupted', expect.stringContaining('power fault')],
+  ])('acceptance check 7: "circle line ok?" gives a %s status card', async (status, message) => {
+    server.simulator.state.alertScenario = status;
+
+    expect((await server.ask('circle line ok?')).cards).toMatchObject([
+      { type: 'trainStatus', payload: { lines: [{ line: 'CCL', status, message }] } },
+    ]);
+  });
+
+  it('appears on the card of a station on the affected line only', async () => {
+    server.simulator.state.alertScenario = 'delayed';
+
+    expect((await ask('stationCrowd', { station: BISHAN })).payload.incidents).toEqual([
+      { line: 'CCL', status: 'delayed' },
+    ]);
+    expect((await ask('stationCrowd', { station: BUGIS })).payload.incidents).toEqual([]);
+  });
+
+  it('points to the last trains late at night', async () => {
+    setTime('23:30');
+
+    expect((await askStatus('normal')).text).toContain('check the last train');
+  });
+
   it('names every affected line, in Chinese, when no line is asked for', async () => {
     const { text } = await askStatus('two-lines', {}, 'zh');
 
@@ -94,9 +120,7 @@ describe('first and last trains', () => {
     const { text, payload } = await askTrains('last');
 
     expect(payload.times.dayType).toBe('weekday');
-    expect(text).toMatch(
-      /tonight: 00:\d\d clockwise .* 23:\d\d anticlockwise .*\(already left\).* to Tai Seng only/,
-    );
+    expect(text).toMatch(/Still to come: 00:\d\d clockwise via Promenade and 00:\d\d to Tai Seng/);
   });
 
   it('gives the next first train once the last has gone', async () => {
@@ -119,6 +143,31 @@ describe('first and last trains', () => {
 
     expect((await askTrains('last', { station: BISHAN, to })).text).toMatch(
       /^Last train from Bishan tonight: \S+ to Jurong East\./,
+    );
+  });
+
+  it('plans the last connection to a station that is not a terminus', async () => {
+    const to = { name: 'Bedok', lat: 1.324, lng: 103.93 };
+
+    const { cards } = await server.askQuery({
+      intent: 'trainFirstLast',
+      station: DAKOTA,
+      firstOrLast: 'last',
+      to,
+    });
+
+    expect(cards.map(({ type }) => type)).toEqual(['route', 'station']);
+  });
+
+  it("gives an interchange's last trains as a range", async () => {
+    expect((await askTrains('last', { station: BISHAN })).text).toMatch(
+      /tonight: \S+ to \S+, depending on your direction/,
+    );
+  });
+
+  it('gives the date of a day that is a week or more ahead', async () => {
+    expect((await askTrains('first', { time: getIsoTime('12:00', 7) })).text).toMatch(
+      /from Dakota on \d+ \w+:/,
     );
   });
 
@@ -201,10 +250,18 @@ describe('exits and lifts', () => {
     const { text, payload } = await ask('stationExits', { station: BISHAN, topic: 'lift' });
 
     expect(payload.liftOutages).toMatchObject([{ exitName: 'A' }]);
-    expect(text).toContain('Lift under maintenance');
+    expect(text).toContain('The lift at Exit A is under maintenance');
   });
 
-  it('does not vouch for the lifts when their feed fails', async () => {
+  it('suggests a step-free exit when the question is about lifts', async () => {
+    const to = { name: 'Raffles Hospital', lat: 1.3011, lng: 103.8573 };
+
+    expect((await ask('stationExits', { station: BUGIS, topic: 'lift', to })).text).toContain(
+      'take Exit D',
+    );
+  });
+
+  it('reports lift maintenance as unknown when its feed fails', async () => {
     server.simulator.state.fault = 'garbage';
 
     const { text } = await ask('stationExits', { station: BUGIS, topic: 'lift' });

@@ -1,15 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Badge, Column, Row, Text, type IconName } from '../../components/ui';
 import type { LiftOutage, StationExit } from '../../lib/apiSchema.generated';
-import { joinDetails } from '../../lib/format';
-import type { Tone } from '../../theme';
+import { createStylesHook, radius, spacing, type Tone } from '../../theme';
 
 interface ExitProps {
   exit: StationExit;
   liftOutages: readonly LiftOutage[];
 }
+
+interface ExitRowProps extends ExitProps {
+  /** Further landmarks are only counted. */
+  maxLandmarkCount: number;
+}
+
+const SIGN_SIZE = 40;
 
 const ACCESS_STYLES = {
   liftOutage: { tone: 'caution', icon: 'construct-outline' },
@@ -32,24 +39,44 @@ export function AccessBadge(props: ExitProps): ReactElement | null {
   return access ? <Badge {...ACCESS_STYLES[access]} label={t(`access.${access}`)} /> : null;
 }
 
-export function ExitRow({
-  maxLineCount,
-  ...props
-}: ExitProps & { maxLineCount?: number }): ReactElement {
+export function ExitRow({ maxLandmarkCount, ...props }: ExitRowProps): ReactElement {
   const { t } = useTranslation('rail');
+  const styles = useStyles();
   const { name, landmarks } = props.exit;
+  const hiddenCount = landmarks.length - maxLandmarkCount;
 
   return (
-    <Column accessible gap="xs">
-      <Row wrap gap="sm" justify="space-between">
-        <Text variant="heading">{t('exit', { name })}</Text>
-        <AccessBadge {...props} />
-      </Row>
-      {landmarks.length > 0 && (
-        <Text variant="label" color="textSecondary" numberOfLines={maxLineCount}>
-          {joinDetails(...landmarks)}
+    <Row accessible gap="md" align="flex-start">
+      <View style={styles.sign}>
+        <Text aria-label={t('exit', { name })} variant="heading" color="onHeader">
+          {name}
         </Text>
-      )}
-    </Column>
+      </View>
+      <Column fill gap="xs" align="flex-start" justify="center" style={styles.details}>
+        <Text variant="label" color={landmarks.length > 0 ? 'text' : 'textSecondary'}>
+          {landmarks.slice(0, maxLandmarkCount).join(', ') || t('noLandmarks')}
+          {hiddenCount > 0 && (
+            <Text variant="label" weight="medium" color="accent">
+              {` ${t('moreLandmarks', { hiddenCount })}`}
+            </Text>
+          )}
+        </Text>
+        <AccessBadge {...props} />
+      </Column>
+    </Row>
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  sign: {
+    minWidth: SIGN_SIZE,
+    maxWidth: '45%',
+    minHeight: SIGN_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.headerRaised,
+  },
+  details: { minHeight: SIGN_SIZE },
+}));

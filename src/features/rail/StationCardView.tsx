@@ -9,7 +9,8 @@ import type { CardProps } from '../../lib/chatCard';
 import { joinDetails } from '../../lib/format';
 import { AnswerFrame } from '../answers/AnswerFrame';
 import { CrowdRow } from './CrowdRow';
-import { ExitsSummary, LiftsSummary } from './StationExits';
+import { ExitsSummary, LiftsSummary } from './ExitSummaries';
+import { LineIncidents } from './StationNotices';
 import { SECTIONS_BY_TOPIC } from './StationSections';
 import { TrainTimesSummary } from './TrainTimes';
 
@@ -51,6 +52,7 @@ export function StationCardView({ card, onPress }: CardProps<'station'>): ReactE
         </Text>
       </Row>
       <TopicSummary station={card.payload} />
+      <LineIncidents station={card.payload} />
     </AnswerFrame>
   );
 }

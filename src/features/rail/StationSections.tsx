@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Section } from '../../components/ui';
 import type { StationDetail, StationTopic } from '../../lib/apiSchema.generated';
 import { CrowdRow } from './CrowdRow';
-import { ExitsSection } from './StationExits';
+import { ExitsSection } from './ExitsSection';
 import { TrainTimesSection } from './TrainTimes';
 
 const SECTION_NAMES = ['crowd', 'times', 'exits'] as const;

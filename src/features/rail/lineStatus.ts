@@ -23,7 +23,7 @@ export const STATES_BY_SEVERITY: LineState[] = [
   'closed',
 ];
 
-const STATE_STYLES: Record<LineState, Omit<StateAppearance, 'label'>> = {
+export const STATE_STYLES: Record<LineState, Omit<StateAppearance, 'label'>> = {
   disrupted: { tone: 'critical', icon: 'close-circle' },
   delayed: { tone: 'caution', icon: 'alert-circle' },
   unknown: { tone: 'neutral', icon: 'help-circle' },

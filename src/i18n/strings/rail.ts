@@ -23,6 +23,8 @@ export const rail = defineStrings({
     freeShuttle: 'Free shuttle buses',
     notice: 'Service notice',
     operatorMessage: 'From the operator',
+    incidents: { disrupted: 'Disruption on the {{line}}', delayed: 'Delays on the {{line}}' },
+    incidentDetails: 'Details',
 
     topics: {
       firstTrain: 'First train',
@@ -41,6 +43,7 @@ export const rail = defineStrings({
       anticlockwise: 'Anticlockwise',
     },
     headingVia: '{{heading}} via {{via}}',
+    alreadyLeft: 'Already left',
     laterTrains: 'Later trains that end early',
     shortTrain: 'To {{terminus}} only',
     noTrainTimes: 'The timetable shows no trains here on this day.',
@@ -61,6 +64,8 @@ export const rail = defineStrings({
     bestExitFor: 'Best for {{destination}}',
     moreExits_one: '{{count}} more exit',
     moreExits_other: '{{count}} more exits',
+    moreLandmarks: '+{{hiddenCount}}\u00a0more',
+    noLandmarks: 'No landmarks listed',
     noExits: 'Exit details are not available for this station.',
     noKnownLifts: "We don't know which exits here have a lift.",
     access: {
@@ -96,6 +101,8 @@ export const rail = defineStrings({
     freeShuttle: '免费接驳巴士',
     notice: '服务通告',
     operatorMessage: '业者通报（英文原文）',
+    incidents: { disrupted: '{{line}}服务受阻', delayed: '{{line}}有延误' },
+    incidentDetails: '详情',
 
     topics: {
       firstTrain: '首班车',
@@ -114,6 +121,7 @@ export const rail = defineStrings({
       anticlockwise: '逆时针',
     },
     headingVia: '{{heading}}（经{{via}}）',
+    alreadyLeft: '已开走',
     laterTrains: '之后不跑全程的列车',
     shortTrain: '只到{{terminus}}',
     noTrainTimes: '时刻表上这一天没有列车停靠本站。',
@@ -133,6 +141,8 @@ export const rail = defineStrings({
     exit: '{{name}} 出口',
     bestExitFor: '去{{destination}}走这里',
     moreExits_other: '还有 {{count}} 个出口',
+    moreLandmarks: '还有 {{hiddenCount}} 个',
+    noLandmarks: '没有地标资料',
     noExits: '暂时没有本站的出口资料。',
     noKnownLifts: '不确定本站哪个出口有电梯。',
     access: {

@@ -12,8 +12,8 @@ export async function answerAtStation(
   { lang }: AnswerContext,
   buildAnswer: (station: Station) => Promise<Answer>,
 ): Promise<Answer> {
-  if (!query.station) return requestLocation(lang);
   const replies = STATION_REPLIES[lang];
+  if (!query.station) return { ...requestLocation(lang), text: replies.whichStation };
   const station = findStation(query.station.code);
   if (!station) return { text: replies.unknownStation, cards: [] };
 

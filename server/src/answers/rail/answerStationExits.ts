@@ -1,94 +1,89 @@
-import { findExitSuggestion, MAX_EXIT_WALK_METERS } from '../../domain/rail/exitSuggestion.ts';
+import { listStepFreeExits, MAX_EXIT_WALK_METERS } from '../../domain/rail/exitSuggestion.ts';
 import { findNearestStation } from '../../domain/rail/stations.ts';
 import { getServiceDate } from '../../lib/singaporeTime.ts';
 import type { Lang } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
-import type { StationDetail, StationExit } from '../../schemas/station.ts';
+import type { StationDetail } from '../../schemas/station.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
 import { formatList, getLocalName, joinSentences } from '../phrases.ts';
 import { answerAtStation } from './answerAtStation.ts';
 import { STATION_REPLIES } from './stationReplies.ts';
 
-function formatExitNames(exits: StationExit[], lang: Lang): string {
-  return formatList(
-    exits.map(({ name }) => name),
-    lang,
-  );
+/** "Exits A and B", "the Terminal 2 exit" or "A、B 出口". */
+function formatExits(exitNames: string[], lang: Lang): string {
+  if (lang === 'zh') return `${exitNames.join('、')} 出口`;
+  const noun = exitNames.length === 1 ? 'Exit' : 'Exits';
+  const nameList = formatList(exitNames, lang);
+  return exitNames.some((name) => name.includes(' '))
+    ? `the ${nameList} ${noun.toLowerCase()}`
+    : `${noun} ${nameList}`;
 }
 
 function describeSuggestion(detail: StationDetail, lang: Lang): string | undefined {
   if (!detail.exitSuggestion) return undefined;
   const { exitName, destination } = detail.exitSuggestion;
-  return STATION_REPLIES[lang].takeExit(
+  const describe =
+    STATION_REPLIES[lang][detail.topic === 'lifts' ? 'takeStepFreeExit' : 'takeExit'];
+  return describe(
     getLocalName(detail, lang),
-    exitName,
+    formatExits([exitName], lang),
     getLocalName(destination, lang),
   );
 }
 
-function describeUnmatchedDestination(
-  detail: StationDetail,
-  { to, searchTerm }: ParsedQuery,
-  lang: Lang,
-): string | undefined {
-  if (!to && !searchTerm) return undefined;
+function describeExits(detail: StationDetail, { to, searchTerm }: ParsedQuery, lang: Lang): string {
   const replies = STATION_REPLIES[lang];
+  const name = getLocalName(detail, lang);
   const nearestStation = to && findNearestStation(to, MAX_EXIT_WALK_METERS);
-  return nearestStation
-    ? replies.closerStation(getLocalName(to, lang), getLocalName(nearestStation, lang))
-    : replies.landmarkUnknown(getLocalName(detail, lang));
+  if (nearestStation && nearestStation.code !== detail.code) {
+    return replies.closerStation(getLocalName(to, lang), getLocalName(nearestStation, lang), name);
+  }
+  if (detail.exits.length === 0) return replies.exitsUnknown(name);
+  const unmatchedNotice = (to ?? searchTerm) && replies.landmarkUnknown;
+  return joinSentences([unmatchedNotice, replies.exitCount(name, detail.exits.length)], lang);
 }
 
-function describeExits(detail: StationDetail, query: ParsedQuery, lang: Lang): string {
+function describeStepFreeExits(detail: StationDetail, lang: Lang): string {
   const replies = STATION_REPLIES[lang];
   const name = getLocalName(detail, lang);
-  const { exits } = detail;
-  if (exits.length === 0) return replies.exitsUnknown(name);
-  const exitList = replies.exitList(name, exits.length, formatExitNames(exits, lang));
-  return (
-    describeSuggestion(detail, lang) ??
-    joinSentences([describeUnmatchedDestination(detail, query, lang), exitList], lang)
-  );
-}
-
-function describeKnownLifts(detail: StationDetail, lang: Lang): string {
-  const replies = STATION_REPLIES[lang];
-  const name = getLocalName(detail, lang);
-  const liftExits = detail.exits.filter(({ hasLift }) => hasLift);
-  if (liftExits.length > 0)
-    return replies.liftExits(name, formatExitNames(liftExits, lang), liftExits.length);
-  const stepFreeExits = detail.exits.filter(({ isStepFree }) => isStepFree);
-  if (stepFreeExits.length === 0) return replies.liftsUnknown(name);
-  return replies.stepFreeExits(name, formatExitNames(stepFreeExits, lang), stepFreeExits.length);
+  const exits = listStepFreeExits(detail.exits, detail.liftOutages);
+  if (exits.length === 0) return replies.liftsUnknown(name);
+  const describe = exits.every(({ hasLift }) => hasLift)
+    ? replies.liftExits
+    : replies.stepFreeExits;
+  const exitNames = exits.map((exit) => exit.name);
+  return describe(name, formatExits(exitNames, lang));
 }
 
 function describeLiftOutages({ liftOutages, liftFeedStatus }: StationDetail, lang: Lang): string {
   const replies = STATION_REPLIES[lang];
-  if (liftOutages.length > 0)
-    return replies.liftOutages(liftOutages.map(({ description }) => description).join('; '));
-  return liftFeedStatus === 'live' ? replies.noLiftOutages : replies.liftOutagesUnknown;
+  const [outage, ...otherOutages] = liftOutages;
+  if (!outage)
+    return liftFeedStatus === 'live' ? replies.noLiftOutages : replies.liftOutagesUnknown;
+  return outage.exitName && otherOutages.length === 0
+    ? replies.exitLiftOutage(formatExits([outage.exitName], lang))
+    : replies.liftOutages(liftOutages.length);
 }
 
 export function answerStationExits(query: ParsedQuery, context: AnswerContext): Promise<Answer> {
   const { services, now, lang } = context;
   const topic = query.topic === 'lift' ? 'lifts' : 'exits';
 
+  function describeDetail(detail: StationDetail): string {
+    const suggestion = describeSuggestion(detail, lang);
+    if (topic === 'exits') return suggestion ?? describeExits(detail, query, lang);
+    const lead = suggestion ?? describeStepFreeExits(detail, lang);
+    return joinSentences([lead, describeLiftOutages(detail, lang)], lang);
+  }
+
   return answerAtStation(query, context, async (station) => {
-    const exits = services.rail.exits.get(station.code) ?? [];
     const card = await services.rail.stations.getCard({
       station,
       topic,
       serviceDate: getServiceDate(now),
-      exitSuggestion: findExitSuggestion(exits, query.to, query.searchTerm),
+      destination: query.to,
+      searchTerm: query.searchTerm,
     });
-    const { payload } = card;
-    const text =
-      topic === 'lifts'
-        ? joinSentences(
-            [describeKnownLifts(payload, lang), describeLiftOutages(payload, lang)],
-            lang,
-          )
-        : describeExits(payload, query, lang);
-    return { text, cards: [card] };
+    return { text: describeDetail(card.payload), cards: [card] };
   });
 }

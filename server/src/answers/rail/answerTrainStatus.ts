@@ -1,6 +1,11 @@
 import { LINE_IDS } from '../../domain/rail/lines.ts';
 import { findStation } from '../../domain/rail/stations.ts';
-import { formatIsoTime, getCalendarDate } from '../../lib/singaporeTime.ts';
+import {
+  formatIsoTime,
+  getCalendarDate,
+  getMinuteOfDate,
+  getServiceDate,
+} from '../../lib/singaporeTime.ts';
 import type { Lang, RailLine } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { LineStatus, TrainStatusCard } from '../../schemas/trainStatus.ts';
@@ -9,6 +14,9 @@ import { formatRelativeDay, formatTimeOfDay, getLocalName, joinSentences } from 
 import { describeStaleness } from '../staleNotice.ts';
 import { formatLineNames } from './railPhrases.ts';
 import { STATUS_REPLIES } from './statusReplies.ts';
+
+/** A line stays open until its last train arrives, long after the last one leaves some stations. */
+const LAST_TRAINS_START_MINUTE = 23 * 60;
 
 function listAskedLines({ line, station }: ParsedQuery): readonly RailLine[] {
   if (line) return [line];
@@ -58,7 +66,7 @@ function describeNormalService(lines: LineStatus[], lang: Lang): string {
 
 function describeStatus(card: TrainStatusCard, context: AnswerContext): string {
   const { lines, feedStatus } = card.payload;
-  const { lang } = context;
+  const { lang, now } = context;
   const replies = STATUS_REPLIES[lang];
   if (lines.every(({ status }) => status === 'closed')) return describeClosure(lines, context);
 
@@ -70,8 +78,11 @@ function describeStatus(card: TrainStatusCard, context: AnswerContext): string {
   if (incidents.length > 0) {
     return joinSentences([...incidents, freeBuses, describeStaleness(card, context)], lang);
   }
-  if (feedStatus === 'live')
-    return joinSentences([describeNormalService(lines, lang), freeBuses], lang);
+  if (feedStatus === 'live') {
+    const isLate = getMinuteOfDate(getServiceDate(now), now) >= LAST_TRAINS_START_MINUTE;
+    const detail = freeBuses || (isLate && replies.lastTrainsSoon);
+    return joinSentences([describeNormalService(lines, lang), detail], lang);
+  }
 
   const wasNormal = lines.some(({ status }) => status === 'normal');
   const sourceTime = formatTimeOfDay(new Date(card.sourceTime));

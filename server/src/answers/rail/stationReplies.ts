@@ -2,18 +2,20 @@ import type { PlatformCrowd } from '../../schemas/station.ts';
 import type { Localized } from '../answer.ts';
 
 const en = {
+  whichStation: 'That depends on the station. Which one are you at?',
   unknownStation: "I don't know that station. Try its name, like Bishan, or its code, like NS17.",
   lineNotAtStation: (line: string, station: string) => `The ${line} doesn't stop at ${station}.`,
 
   tonight: 'tonight',
-  departure: (time: string, heading: string, hasLeft: boolean) =>
-    `${time} ${heading}${hasLeft ? ' (already left)' : ''}`,
+  departure: (time: string, heading: string) => `${time} ${heading}`,
+  departureSpan: (start: string, end: string) => `${start} to ${end}, depending on your direction`,
   firstTrains: (station: string, day: string, departures: string, directionCount: number) =>
     `First ${directionCount === 1 ? 'train' : 'trains'} from ${station} ${day}: ${departures}.`,
   lastTrains: (station: string, day: string, departures: string, directionCount: number) =>
     `Last ${directionCount === 1 ? 'train' : 'trains'} from ${station} ${day}: ${departures}.`,
-  shortTrain: (time: string, terminus: string) =>
-    `Later trains end early; the last of them is at ${time}, to ${terminus} only.`,
+  shortTrains: (endTime: string) => `Later trains, until ${endTime}, go only part of the way.`,
+  remainingTrains: (station: string, departures: string) =>
+    `Some last trains have already left ${station}. Still to come: ${departures}.`,
   trainHours: (station: string, day: string, firstTime: string, lastTime: string) =>
     `Trains leave ${station} from ${firstTime} to ${lastTime} ${day}. Check your direction, as some finish earlier.`,
   lastTrainGone: (station: string, time: string) =>
@@ -38,32 +40,40 @@ const en = {
     `I have no crowd forecast for ${station} at that time. LTA only forecasts the current day.`,
 
   takeExit: (station: string, exit: string, destination: string) =>
-    `At ${station}, take ${exit.includes(' ') ? `the ${exit} exit` : `Exit ${exit}`} for ${destination}.`,
-  closerStation: (destination: string, station: string) =>
-    `The nearest station to ${destination} is ${station}.`,
-  landmarkUnknown: (station: string) => `I couldn't find that place near ${station}.`,
-  exitList: (station: string, exitCount: number, exits: string) =>
-    `${station} has ${exitCount === 1 ? 'one exit' : `${exitCount} exits`}: ${exits}.`,
+    `At ${station}, take ${exit} for ${destination}.`,
+  takeStepFreeExit: (station: string, exit: string, destination: string) =>
+    `To leave ${station} step-free for ${destination}, take ${exit}.`,
+  closerStation: (destination: string, nearestStation: string, askedStation: string) =>
+    `The nearest station to ${destination} is ${nearestStation}, not ${askedStation}.`,
+  landmarkUnknown: "I couldn't match that place to an exit.",
+  exitCount: (station: string, count: number) =>
+    count === 1
+      ? `${station} has just one exit.`
+      : `${station} has ${count} exits, and here's where they lead.`,
   exitsUnknown: (station: string) => `I don't have exit details for ${station}.`,
-  liftExits: (station: string, exits: string, exitCount: number) =>
-    `${station} has ${exitCount === 1 ? 'a lift at Exit' : 'lifts at Exits'} ${exits}.`,
-  stepFreeExits: (station: string, exits: string, exitCount: number) =>
-    `${station} is step-free at ${exitCount === 1 ? 'Exit' : 'Exits'} ${exits}.`,
-  liftsUnknown: (station: string) => `I don't know which exits at ${station} have a lift.`,
-  liftOutages: (descriptions: string) => `Lift under maintenance: ${descriptions}.`,
+  liftExits: (station: string, exits: string) => `${station} has a lift at ${exits}.`,
+  stepFreeExits: (station: string, exits: string) => `${station} is step-free at ${exits}.`,
+  liftsUnknown: (station: string) => `I don't know which exits at ${station} have a working lift.`,
+  exitLiftOutage: (exit: string) => `The lift at ${exit} is under maintenance.`,
+  liftOutages: (count: number) =>
+    `${count === 1 ? 'One lift there is' : `${count} lifts there are`} under maintenance.`,
   noLiftOutages: 'No lifts there are reported under maintenance.',
   liftOutagesUnknown: "I can't check for lift maintenance right now.",
 };
 
 const zh: typeof en = {
+  whichStation: '每个站都不一样。你在哪一站？',
   unknownStation: '我不认识这个站。试试站名（如碧山）或编号（如 NS17）。',
   lineNotAtStation: (line, station) => `${line}不经过${station}站。`,
 
   tonight: '今晚',
-  departure: (time, heading, hasLeft) => `${heading} ${time}${hasLeft ? '（已开走）' : ''}`,
+  departure: (time, heading) => `${heading} ${time}`,
+  departureSpan: (start, end) => `${start} 至 ${end}，各方向不同`,
   firstTrains: (station, day, departures) => `${station}站${day}的首班车：${departures}。`,
   lastTrains: (station, day, departures) => `${station}站${day}的末班车：${departures}。`,
-  shortTrain: (time, terminus) => `之后的列车不跑全程，最后一班在 ${time}，只到${terminus}。`,
+  shortTrains: (endTime) => `之后到 ${endTime} 还有车，但不跑全程。`,
+  remainingTrains: (station, departures) =>
+    `${station}站部分末班车已经开走。还没开的有：${departures}。`,
   trainHours: (station, day, firstTime, lastTime) =>
     `${station}站${day} ${firstTime} 至 ${lastTime} 有车，部分方向会提早收车。`,
   lastTrainGone: (station, time) => `${station}站的末班车已在 ${time} 开走。`,
@@ -74,19 +84,23 @@ const zh: typeof en = {
   levelOnLine: (level, line) => `${line}${level}`,
   measuredCrowd: (station, levels, time) => `截至 ${time}，${station}站${levels}。`,
   forecastCrowd: (station, levels, time) => `预计 ${time} ${station}站${levels}。`,
-  stationClosed: (station, time) => `${station}站在 ${time} 没有开放。`,
+  stationClosed: (station, time) => `${station}站 ${time} 不在服务时间内。`,
   crowdUnknown: (station) => `暂时拿不到${station}站的人潮资料。`,
   forecastUnknown: (station) => `没有${station}站那个时间的人潮预测，陆交局只预测当天。`,
 
-  takeExit: (station, exit, destination) => `去${destination}，请走${station}站 ${exit} 出口。`,
-  closerStation: (destination, station) => `离${destination}最近的是${station}站。`,
-  landmarkUnknown: (station) => `我在${station}站附近找不到这个地方。`,
-  exitList: (station, exitCount, exits) => `${station}站有 ${exitCount} 个出口：${exits}。`,
+  takeExit: (station, exit, destination) => `去${destination}，请走${station}站 ${exit}。`,
+  takeStepFreeExit: (station, exit, destination) =>
+    `去${destination}，${station}站 ${exit}可以无障碍通行。`,
+  closerStation: (destination, nearestStation, askedStation) =>
+    `离${destination}最近的是${nearestStation}站，不是${askedStation}站。`,
+  landmarkUnknown: '我不确定这个地方该走哪个出口。',
+  exitCount: (station, count) => `${station}站有 ${count} 个出口。`,
   exitsUnknown: (station) => `我没有${station}站的出口资料。`,
-  liftExits: (station, exits) => `${station}站的 ${exits} 出口有电梯。`,
-  stepFreeExits: (station, exits) => `${station}站的 ${exits} 出口是无障碍出口。`,
-  liftsUnknown: (station) => `我不确定${station}站哪个出口有电梯。`,
-  liftOutages: (descriptions) => `正在维修的电梯：${descriptions}。`,
+  liftExits: (station, exits) => `${station}站的 ${exits}有电梯。`,
+  stepFreeExits: (station, exits) => `${station}站的 ${exits}可以无障碍通行。`,
+  liftsUnknown: (station) => `我不确定${station}站哪个出口有电梯可用。`,
+  exitLiftOutage: (exit) => `${exit}的电梯正在维修。`,
+  liftOutages: (count) => `站里有 ${count} 部电梯正在维修。`,
   noLiftOutages: '目前没有电梯维修通报。',
   liftOutagesUnknown: '暂时查不到电梯维修情况。',
 };

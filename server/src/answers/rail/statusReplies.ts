@@ -13,7 +13,8 @@ const en = {
   allNormal: 'All MRT and LRT lines are running normally.',
   normal: (lines: string, lineCount: number) =>
     `The ${lines} ${lineCount > 1 ? 'are' : 'is'} running normally.`,
-  openLinesNormal: 'No delays are reported, but some lines are outside their operating hours.',
+  openLinesNormal: 'Some lines are closed now, and no delays are reported on the others.',
+  lastTrainsSoon: "It's late, so check the last train from your station.",
   between: (from: string, to: string) => ` between ${from} and ${to}`,
   atStation: (station: string) => ` at ${station}`,
   incident: ({ line, isDisrupted, segment, towards, delayMin }: IncidentPhrases) =>
@@ -35,7 +36,8 @@ const en = {
 const zh: typeof en = {
   allNormal: '所有地铁和轻轨都正常运行。',
   normal: (lines) => `${lines}正常运行。`,
-  openLinesNormal: '目前没有延误通报，不过部分路线不在服务时间内。',
+  openLinesNormal: '部分路线不在服务时间内，其余路线没有延误通报。',
+  lastTrainsSoon: '时间不早了，记得查一下你那一站的末班车。',
   between: (from, to) => `${from}至${to}之间`,
   atStation: (station) => `${station}站`,
   incident: ({ line, isDisrupted, segment, towards, delayMin }) =>

@@ -1,13 +1,23 @@
 import { getDistanceMeters } from '../../lib/geo.ts';
 import { normalizeText } from '../../nlu/text/normalize.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
-import type { ExitSuggestion, StationExit } from '../../schemas/station.ts';
+import type { ExitSuggestion, LiftOutage, StationExit } from '../../schemas/station.ts';
 
 export const MAX_EXIT_WALK_METERS = 1200;
 
 interface MeasuredExit {
   exit: StationExit;
   distanceM: number | null;
+}
+
+/** Lists the exits that are known to be step-free and whose lift is not under maintenance. */
+export function listStepFreeExits(
+  exits: readonly StationExit[],
+  liftOutages: readonly LiftOutage[],
+): StationExit[] {
+  return exits.filter(
+    ({ name, isStepFree }) => isStepFree && liftOutages.every(({ exitName }) => exitName !== name),
+  );
 }
 
 /** Nearest first. Exits whose distance is unknown come last. */

@@ -28,14 +28,16 @@ export async function loadRail(
   const exits = await loadStationExits(snapshot);
   const checkTimetableExpiry = createExpiryCheck(timetable, clock, logger);
   checkTimetableExpiry();
+  const status = new TrainStatusService(timetable, feeds, clock);
   return {
     timetable,
     exits,
     fares: new FareService(await loadFareDistances(snapshot), calendar),
-    status: new TrainStatusService(timetable, feeds, clock),
+    status,
     stations: new StationService({
       timetable,
       exits,
+      status,
       calendar,
       feeds,
       clock,

@@ -3,20 +3,23 @@ import type { Feeds } from '../../feeds/feeds.ts';
 import type { Clock } from '../../lib/clock.ts';
 import { formatIsoTime } from '../../lib/singaporeTime.ts';
 import { waitAtMost } from '../../lib/timeout.ts';
+import type { NamedLocation } from '../../schemas/common.ts';
 import type {
-  ExitSuggestion,
   LiftOutage,
+  LineIncident,
   PlatformCrowd,
   StationCard,
   StationDetail,
 } from '../../schemas/station.ts';
 import type { ServiceCalendar } from '../calendar/serviceCalendar.ts';
+import { findExitSuggestion, listStepFreeExits } from './exitSuggestion.ts';
 import { isLineOpen } from './lineHours.ts';
 import { getLineOfCode } from './lines.ts';
 import { findCrowdReading } from './platformCrowds.ts';
 import type { StationExits } from './railRepository.ts';
-import { findStation } from './stations.ts';
+import { findStation, type Station } from './stations.ts';
 import { buildStationTimes, type TimesRequest } from './stationTimes.ts';
+import type { TrainStatusService } from './status/trainStatusService.ts';
 import type { Timetable } from './timetable.ts';
 
 const OPTIONAL_FEED_TIMEOUT_MS = 500;
@@ -25,12 +28,15 @@ export interface StationRequest extends TimesRequest {
   topic: StationDetail['topic'];
   /** Crowd levels are current when this is absent. */
   forecastTime?: Date;
-  exitSuggestion?: ExitSuggestion;
+  /** The place to suggest an exit for. `searchTerm` is its name as typed. */
+  destination?: NamedLocation;
+  searchTerm?: string;
 }
 
 interface StationDependencies {
   timetable: Timetable;
   exits: StationExits;
+  status: TrainStatusService;
   calendar: ServiceCalendar;
   feeds: Feeds;
   clock: Clock;
@@ -52,15 +58,20 @@ export class StationService {
 
   async getCard(request: StationRequest): Promise<StationCard> {
     const { timetable, exits, calendar, feeds, clock, checkTimetableExpiry } = this.dependencies;
-    const { station, topic, forecastTime } = request;
+    const { station, topic, forecastTime, destination, searchTerm } = request;
     const { code, name, nameZh, lat, lng } = station;
     checkTimetableExpiry();
-    const [lifts, platforms] = await Promise.all([
+    const [lifts, platforms, incidents] = await Promise.all([
       waitForFeed(readLiftMaintenanceFeed(feeds), topic === 'lifts'),
       Promise.all(station.codes.map((platformCode) => this.getCrowd(platformCode, request))),
+      this.listIncidents(station),
     ]);
     // A lift can be filed under any code of its interchange.
     const stationLifts = lifts?.value?.filter((lift) => findStation(lift.stationCode) === station);
+    const liftOutages = stationLifts?.map(toLiftOutage) ?? [];
+    const stationExits = exits.get(code) ?? [];
+    const usableExits =
+      topic === 'lifts' ? listStepFreeExits(stationExits, liftOutages) : stationExits;
 
     const measurementTime = forecastTime ? null : platforms.find(({ timeIso }) => timeIso)?.timeIso;
     const sourceTimes: Partial<Record<typeof topic, string | null>> = {
@@ -77,15 +88,28 @@ export class StationService {
         lng,
         topic,
         platforms,
-        times: buildStationTimes(timetable, calendar, request),
-        exits: exits.get(code) ?? [],
-        exitSuggestion: request.exitSuggestion ?? null,
+        incidents,
+        times: buildStationTimes(timetable, calendar, request, clock.now()),
+        exits: stationExits,
+        exitSuggestion: findExitSuggestion(usableExits, destination, searchTerm) ?? null,
         liftFeedStatus: lifts?.status ?? 'unavailable',
-        liftOutages: stationLifts?.map(toLiftOutage) ?? [],
+        liftOutages,
       },
       sourceTime: sourceTimes[topic] ?? formatIsoTime(clock.now()),
       isEstimate: topic !== 'exits' && topic !== 'lifts',
     };
+  }
+
+  private async listIncidents({ lines }: Station): Promise<LineIncident[]> {
+    const network = await waitAtMost(
+      this.dependencies.status.getNetworkStatus(),
+      OPTIONAL_FEED_TIMEOUT_MS,
+    );
+    return (network?.lines ?? []).flatMap(({ line, status }) =>
+      lines.includes(line) && (status === 'disrupted' || status === 'delayed')
+        ? { line, status }
+        : [],
+    );
   }
 
   private async getCrowd(

@@ -1,4 +1,9 @@
-import { addDays, formatClockTime, type IsoDate } from '../../lib/singaporeTime.ts';
+import {
+  addDays,
+  formatClockTime,
+  getTimeAtMinute,
+  type IsoDate,
+} from '../../lib/singaporeTime.ts';
 import type { RailLine } from '../../schemas/common.ts';
 import type { DirectionTimes, StationTimes } from '../../schemas/station.ts';
 import type { DayType, ServiceCalendar } from '../calendar/serviceCalendar.ts';
@@ -18,7 +23,7 @@ export interface TimesRequest {
 }
 
 /** A filter that would leave no direction is ignored. */
-export function selectAskedDirections(
+function selectAskedDirections(
   directions: StationDirection[],
   { line, towards }: TimesRequest,
 ): StationDirection[] {
@@ -30,18 +35,36 @@ export function selectAskedDirections(
   return reaching.length > 0 ? reaching : candidates;
 }
 
-function toDirectionTimes(direction: StationDirection, isAsked: boolean): DirectionTimes {
+export function listAskedDirections(
+  timetable: Timetable,
+  request: TimesRequest,
+): StationDirection[] {
+  const day = timetable.getDayTimetable(request.serviceDate);
+  return selectAskedDirections(listStationDirections(day, request.station), request);
+}
+
+/** `minute` is rounded down, so the train is not certain to have left until that minute ends. */
+export function hasTrainLeft(serviceDate: IsoDate, minute: number, now: Date): boolean {
+  return getTimeAtMinute(serviceDate, minute + 1) <= now;
+}
+
+function toDirectionTimes(
+  direction: StationDirection,
+  serviceDate: IsoDate,
+  now: Date,
+): Omit<DirectionTimes, 'isAsked'> {
   const { code, heading, firstMinute, lastMinute, laterTrains } = direction;
   return {
     line: getLineOfCode(code),
     code,
     heading,
-    isAsked,
     firstTrain: formatClockTime(firstMinute),
     lastTrain: formatClockTime(lastMinute),
+    hasLastTrainLeft: hasTrainLeft(serviceDate, lastMinute, now),
     laterTrains: laterTrains.map(({ minute, terminusCode }) => ({
       time: formatClockTime(minute),
       terminus: getStationName(terminusCode),
+      hasLeft: hasTrainLeft(serviceDate, minute, now),
     })),
   };
 }
@@ -51,6 +74,7 @@ export function buildStationTimes(
   timetable: Timetable,
   calendar: ServiceCalendar,
   request: TimesRequest,
+  now: Date,
 ): StationTimes {
   const { station, serviceDate } = request;
   const dates = Array.from({ length: DAY_TYPE_SEARCH_DAY_COUNT }, (_, offset) =>
@@ -59,11 +83,13 @@ export function buildStationTimes(
 
   function listTimes(dayType: DayType): DirectionTimes[] {
     const date = dates.find((candidate) => calendar.getDayType(candidate) === dayType);
-    const directions = date ? listStationDirections(timetable.getDayTimetable(date), station) : [];
+    if (!date) return [];
+    const directions = listStationDirections(timetable.getDayTimetable(date), station);
     const askedDirections = selectAskedDirections(directions, request);
-    return directions.map((direction) =>
-      toDirectionTimes(direction, askedDirections.includes(direction)),
-    );
+    return directions.map((direction) => ({
+      ...toDirectionTimes(direction, date, now),
+      isAsked: askedDirections.includes(direction),
+    }));
   }
 
   return {

@@ -58,8 +58,13 @@ export function getStationName(code: string): StationName {
   return { code, name, nameZh };
 }
 
-export function findNearestStation(point: Coordinates, radiusMeters: number): Station | undefined {
-  return STATION_INDEX.listNearest(point, { maxCount: 1, radiusMeters })[0]?.item;
+export function findNearestStation(
+  point: Coordinates,
+  radiusMeters: number,
+  line?: RailLine,
+): Station | undefined {
+  const filter = ({ lines }: Station): boolean => !line || lines.includes(line);
+  return STATION_INDEX.listNearest(point, { maxCount: 1, radiusMeters, filter })[0]?.item;
 }
 
 /** Returns the station's code on `line`, or its first code when the line does not call there. */

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findExitSuggestion } from '../exitSuggestion.ts';
+import { findExitSuggestion, listStepFreeExits } from '../exitSuggestion.ts';
 
 const exits = [
   { name: 'A', coordinates: { lat: 1.301, lng: 103.85 }, landmarks: ['North Plaza Car Park'] },
@@ -37,5 +37,17 @@ describe('findExitSuggestion', () => {
 
   it('suggests nothing for a place beyond walking distance', () => {
     expect(findExitSuggestion(exits, buildPlace('New Tower', 1.35))).toBeUndefined();
+  });
+});
+
+describe('listStepFreeExits', () => {
+  it('omits an exit whose access is unknown or whose lift is under maintenance', () => {
+    const stationExits = [
+      { name: 'A', isStepFree: true },
+      { name: 'B', isStepFree: true },
+      { name: 'C', isStepFree: null },
+    ];
+
+    expect(listStepFreeExits(stationExits, [{ exitName: 'A' }])).toMatchObject([{ name: 'B' }]);
   });
 });
