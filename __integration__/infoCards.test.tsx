@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getScalePosition } from '../src/features/weather/airBands';
-import { askQuestion, openCard, pressButton } from '../test/actions';
-import { buildAnswer } from '../test/builders/chat';
+import { openCard, pressButton } from '../test/actions';
+import { askForCard } from '../test/askForCard';
 import {
   BEDOK,
   buildAirCard,
@@ -14,23 +14,15 @@ import {
   buildWeatherCard,
 } from '../test/builders/info';
 import { advanceTime } from '../test/device';
-import { renderApp } from '../test/render';
 import { getIsoTime } from '../test/time';
 
 const CAUSEWAY_IMAGE = 'Traffic camera: Causeway';
-
-async function askForCard(card, lang = 'en') {
-  const answer = buildAnswer({ cards: [card], lang, query: { intent: card.type } });
-  const { api } = await renderApp({ responses: { '/ask': answer } });
-  await askQuestion(card.type);
-  return { api, cardElement: screen.getByTestId(`card-${card.type}`) };
-}
 
 describe('weather', () => {
   it('shows the place, condition and period in Chinese', async () => {
     const { cardElement } = await askForCard(buildWeatherCard(), 'zh');
 
-    expect(cardElement).toHaveTextContent(/勿洛.*阵雨今天 08:00–10:00.*仅为预估/);
+    expect(cardElement).toHaveTextContent(/勿洛.*今天 08:00–10:00阵雨.*仅为预估/);
   });
 
   it('shows an unknown condition in English on a Chinese card', async () => {
@@ -38,6 +30,17 @@ describe('weather', () => {
     const { cardElement } = await askForCard(buildWeatherCard({ selected }), 'zh');
 
     expect(cardElement).toHaveTextContent(/Volcanic ash/);
+  });
+
+  it('names the parts of the next 24 hours', async () => {
+    const forecasts = [
+      ['2027-01-08T12:00+08:00', '2027-01-08T18:00+08:00'],
+      ['2027-01-08T18:00+08:00', '2027-01-09T06:00+08:00'],
+      ['2027-01-09T06:00+08:00', '2027-01-09T12:00+08:00'],
+    ].map(([startIso, endIso]) => buildForecast({ horizon: 'twentyFourHour', startIso, endIso }));
+    const { cardElement } = await askForCard(buildWeatherCard({ forecasts }));
+
+    expect(cardElement).toHaveTextContent(/Afternoon.*Overnight.*Morning/);
   });
 
   it('names the days of the outlook, and dates one that has passed', async () => {
@@ -58,6 +61,13 @@ describe('air quality', () => {
 
     expect(cardElement).toHaveTextContent(/120Unhealthy/);
     expect(screen.getAllByText('No reading')).toHaveLength(4);
+  });
+
+  it('gives the health advice on the screen', async () => {
+    await askForCard(buildAirCard());
+    await openCard('air');
+
+    expect(screen.getByText('Cut down on strenuous outdoor activity')).toBeOnTheScreen();
   });
 
   it.each([

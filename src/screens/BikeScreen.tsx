@@ -14,14 +14,14 @@ export function BikeScreen({ route: { params } }: StackScreenProps<'Bike'>): Rea
   const cardState = useRefreshedCard(params.card, params.query);
   const { payload } = cardState.card;
   const sites = useBikeSites(payload.sites);
+  const heading = { title: t('title'), subtitle: getLocalName(payload.near) };
 
   return (
     <InfoScreen
-      title={t('title')}
-      subtitle={getLocalName(payload.near)}
+      {...heading}
       cardState={cardState}
       footnote={t('source')}
-      footer={<ShowSitesOnMapButton sites={sites} />}
+      footer={<ShowSitesOnMapButton sites={sites} {...heading} />}
     >
       <SiteList sites={sites} origin={payload.near} />
     </InfoScreen>

@@ -18,14 +18,14 @@ export function TaxiScreen({ route: { params } }: StackScreenProps<'Taxi'>): Rea
   const cardState = useRefreshedCard(params.card, params.query, REFRESH_INTERVAL_MS);
   const { near, stands, vacantTaxiCount, vacantTaxiRadiusM } = cardState.card.payload;
   const sites = useTaxiSites(stands);
+  const heading = { title: t('title'), subtitle: getLocalName(near) };
 
   return (
     <InfoScreen
-      title={t('title')}
-      subtitle={getLocalName(near)}
+      {...heading}
       cardState={cardState}
       footnote={t('source')}
-      footer={<ShowSitesOnMapButton sites={sites} />}
+      footer={<ShowSitesOnMapButton sites={sites} {...heading} />}
     >
       {vacantTaxiCount !== null && (
         <Card>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../components/ui';
 import { InfoScreen } from '../features/answers/InfoScreen';
 import { ForecastSection } from '../features/weather/ForecastSection';
 import { ForecastSummary } from '../features/weather/ForecastSummary';
+import { RangeCards } from '../features/weather/RangeCards';
 import { useWeatherPlace } from '../features/weather/useWeatherPlace';
 import { useRefreshedCard } from '../hooks/useRefreshedCard';
 import { joinDetails } from '../lib/format';
@@ -23,9 +23,8 @@ export function WeatherScreen({ route: { params } }: StackScreenProps<'Weather'>
       cardState={cardState}
       footnote={t('weatherSource')}
     >
-      <Card>
-        <ForecastSummary forecast={selected} topic={params.query?.topic} />
-      </Card>
+      <ForecastSummary forecast={selected} topic={params.query?.topic} />
+      {selected.ranges && <RangeCards ranges={selected.ranges} />}
       {selected.horizon !== 'twoHour' && (
         <ForecastSection horizon="twoHour" forecasts={forecasts} />
       )}

@@ -49,7 +49,11 @@ export function buildAirCard(): CardOf<'air'> {
       { name: 'unhealthy', minValue: 101 },
     ],
   };
-  return { type: 'air', payload: { feedStatus: 'live', primary }, ...buildCardFields() };
+  return {
+    type: 'air',
+    payload: { feedStatus: 'live', primary, advice: 'reduceExertion' },
+    ...buildCardFields(),
+  };
 }
 
 export function buildCheckpoint(

@@ -36,10 +36,10 @@ const AREAS = Object.entries({
 });
 
 const OUTLOOK_DAYS = [
-  { text: 'Thundery Showers', low: 24, high: 32 },
+  { text: 'Thundery Showers', summary: 'Afternoon thundery showers', low: 24, high: 32 },
   { text: 'Partly Cloudy (Day)', low: 25, high: 33 },
   { text: 'Fair and Warm', low: 26, high: 35 },
-  { text: 'Moderate Rain', low: 23, high: 30 },
+  { text: 'Moderate Rain', summary: 'Early hours moderate rain', low: 23, high: 30 },
 ];
 
 /** Every afternoon has showers in the east. The rest of the island stays dry. */
@@ -104,9 +104,9 @@ function buildTwentyFourHourForecast(now: Date): object {
 }
 
 function buildFourDayOutlook(now: Date): object {
-  const forecasts = OUTLOOK_DAYS.map(({ text, low, high }, index) => ({
+  const forecasts = OUTLOOK_DAYS.map(({ text, summary = text, low, high }, index) => ({
     timestamp: formatHour(now, (index + 1) * 24),
-    forecast: { text },
+    forecast: { text, summary },
     ...buildRangeFields(low, high),
   }));
   return { records: [{ timestamp: formatHour(now, getPeriodStartHour(now)), forecasts }] };

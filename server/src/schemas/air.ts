@@ -28,6 +28,14 @@ const airBandSchema = z
   .meta({ id: 'AirBand' });
 export type AirBand = z.infer<typeof airBandSchema>;
 
+export const airAdviceSchema = z
+  .enum(['normal', 'reduceExertion', 'avoidExertion', 'stayIndoors'])
+  .meta({
+    id: 'AirAdvice',
+    description: "NEA's advice for healthy people, from mildest to strictest",
+  });
+export type AirAdvice = z.infer<typeof airAdviceSchema>;
+
 const airReadingSchema = z
   .object({ region: regionSchema, value: z.int(), band: airBandNameSchema })
   .meta({ id: 'AirReading' });
@@ -54,6 +62,7 @@ export const airCardSchema = z
       region: regionSchema.optional().meta({ description: 'The region that contains `near`' }),
       primary: airIndexSchema,
       secondary: airIndexSchema.optional(),
+      advice: airAdviceSchema,
     }),
     ...cardFields,
   })

@@ -48,6 +48,9 @@ const forecastSchema = z
     startIso: isoTimeSchema,
     endIso: isoTimeSchema,
     condition: weatherConditionSchema,
+    timing: bilingualNameSchema
+      .optional()
+      .meta({ description: 'When in an outlook day the rain is expected' }),
     limitedTo: z.array(bilingualNameSchema).meta({
       description: 'The areas with rain, when an island-wide forecast has it in some areas only',
     }),
@@ -62,7 +65,9 @@ export const weatherCardSchema = z
     payload: z.object({
       feedStatus: feedStatusSchema,
       near: namedLocationSchema.optional().meta({ description: 'Absent for the whole island' }),
-      area: bilingualNameSchema.optional().meta({ description: 'The nearest forecast area' }),
+      area: bilingualNameSchema
+        .optional()
+        .meta({ description: 'The area of a selected 2-hour forecast' }),
       selected: forecastSchema.meta({ description: 'The forecast for the time in the question' }),
       forecasts: z.array(forecastSchema).meta({ description: 'Every forecast that has not ended' }),
     }),

@@ -36,7 +36,7 @@ it.each(['hang', 'quota', 'html', 'empty'])(
   },
 );
 
-it.each(['quota', 'html', 'empty'])(
+it.each(['hang', 'quota', 'html', 'empty'])(
   'says what is unavailable under the fault "%s" with no usable cache',
   async (fault) => {
     simulator.state.fault = fault;

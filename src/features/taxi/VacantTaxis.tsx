@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, Text } from '../../components/ui';
-import { useLanguage } from '../../i18n';
-import { formatDistance } from '../../lib/format';
 
 interface VacantTaxisProps {
   count: number;
@@ -12,14 +10,14 @@ interface VacantTaxisProps {
 
 export function VacantTaxis({ count, radiusMeters }: VacantTaxisProps): ReactElement {
   const { t } = useTranslation('taxi');
-  const radius = formatDistance(radiusMeters, useLanguage());
+  const radiusKm = radiusMeters / 1000;
 
   return (
     <Row accessible wrap gap="sm" align="baseline">
       <Text variant="display" tabular>
         {count}
       </Text>
-      <Text color="textSecondary">{t('vacantTaxis', { count, radius })}</Text>
+      <Text color="textSecondary">{t('vacantTaxis', { count, radiusKm })}</Text>
     </Row>
   );
 }

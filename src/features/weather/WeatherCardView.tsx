@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { CardProps } from '../../lib/chatCard';
-import { spacing } from '../../theme';
 import { AnswerFrame } from '../answers/AnswerFrame';
-import { ForecastRow } from './ForecastSection';
+import { DayPartStrip } from './DayPartStrip';
+import { ForecastList } from './ForecastList';
 import { ForecastSummary } from './ForecastSummary';
 import { useWeatherPlace } from './useWeatherPlace';
 
@@ -12,7 +11,7 @@ export function WeatherCardView({ card, query, onPress }: CardProps<'weather'>):
   const { placeName, areaNote } = useWeatherPlace(card);
   const { selected, forecasts } = card.payload;
   const isOutlook = query?.topic === 'outlook' && !query.time;
-  const days = forecasts.filter(({ horizon }) => horizon === 'fourDay');
+  const periods = forecasts.filter(({ horizon }) => horizon === 'twentyFourHour');
 
   return (
     <AnswerFrame
@@ -23,19 +22,11 @@ export function WeatherCardView({ card, query, onPress }: CardProps<'weather'>):
       onPress={onPress}
     >
       {isOutlook ? (
-        <View style={styles.outlook}>
-          {days.map((day) => (
-            <ForecastRow key={day.startIso} forecast={day} />
-          ))}
-        </View>
+        <ForecastList forecasts={forecasts.filter(({ horizon }) => horizon === 'fourDay')} />
       ) : (
         <ForecastSummary forecast={selected} topic={query?.topic} />
       )}
+      {selected.horizon !== 'fourDay' && periods.length > 0 && <DayPartStrip periods={periods} />}
     </AnswerFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  // List rows have their own padding, which replaces the frame's.
-  outlook: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
-});

@@ -1,4 +1,4 @@
-import type { AirBand, AirBandName } from '../../lib/apiSchema.generated';
+import type { AirAdvice, AirBand, AirBandName } from '../../lib/apiSchema.generated';
 import type { Tone } from '../../theme';
 
 export const BAND_TONES: Record<AirBandName, Tone> = {
@@ -11,6 +11,13 @@ export const BAND_TONES: Record<AirBandName, Tone> = {
   elevated: 'caution',
   high: 'critical',
   veryHigh: 'critical',
+};
+
+export const ADVICE_TONES: Record<AirAdvice, Tone> = {
+  normal: 'good',
+  reduceExertion: 'caution',
+  avoidExertion: 'critical',
+  stayIndoors: 'critical',
 };
 
 /** The top band has no upper bound, so it is drawn with the span of the one below it. */

@@ -3,14 +3,14 @@ import type { TFunction } from 'i18next';
 
 import type { Forecast, ValueRange } from '../../lib/apiSchema.generated';
 import type { Language } from '../../lib/language';
-import { formatClockTime, formatDate } from '../../lib/singaporeTime';
+import { formatClockTime, formatDate, getSingaporeHour } from '../../lib/singaporeTime';
 
 type Translate = TFunction<'weather'>;
 
 const DAY_MS = 24 * 60 * 60_000;
 const MAX_NAMED_AREA_COUNT = 4;
 
-export function formatRange({ low, high }: ValueRange, unit = ''): string {
+export function formatRange({ low, high }: ValueRange, unit: string): string {
   return `${low}–${high}${unit}`;
 }
 
@@ -34,6 +34,14 @@ export function formatPeriod(
   const day = formatDay(startIso, nowMs, language, t);
   if (horizon === 'fourDay') return day;
   return `${day} ${formatClockTime(startIso)}–${formatClockTime(endIso)}`;
+}
+
+/** Names a period by its end, because NEA sometimes joins an evening and the night after it. */
+export function getDayPart({ endIso }: Forecast): 'night' | 'morning' | 'afternoon' | 'evening' {
+  const lastHour = getSingaporeHour(Date.parse(endIso) - 1);
+  if (lastHour < 6) return 'night';
+  if (lastHour < 12) return 'morning';
+  return lastHour < 18 ? 'afternoon' : 'evening';
 }
 
 /** Returns "In Bedok, Changi", or `undefined` when `areaNames` is empty. */

@@ -11,7 +11,8 @@ const CLOCK_INTERVAL_MS = 60_000;
 interface ForecastText {
   condition: string;
   period: string;
-  rainAreas?: string;
+  /** The areas or the time of day that the rain is limited to. */
+  rainDetail?: string;
 }
 
 export function useForecastText(forecast: Forecast): ForecastText {
@@ -23,6 +24,8 @@ export function useForecastText(forecast: Forecast): ForecastText {
   return {
     condition: getLocalName(forecast.condition),
     period: formatPeriod(forecast, nowMs, language, t),
-    rainAreas: formatRainAreas(forecast.limitedTo.map(getLocalName), t),
+    rainDetail: forecast.timing
+      ? getLocalName(forecast.timing)
+      : formatRainAreas(forecast.limitedTo.map(getLocalName), t),
   };
 }

@@ -4,7 +4,7 @@ import { useLocalName } from '../../hooks/useLocalName';
 import type { CardOf } from '../../lib/chatCard';
 
 /** Returns the place of the question, and its forecast area where that has another name. */
-export function useWeatherPlace({ payload: { near, area } }: CardOf<'weather'>): {
+export function useWeatherPlace({ payload: { near, area, selected } }: CardOf<'weather'>): {
   placeName: string;
   areaNote?: string;
 } {
@@ -13,6 +13,7 @@ export function useWeatherPlace({ payload: { near, area } }: CardOf<'weather'>):
   if (!near) return { placeName: t('island') };
 
   const placeName = getLocalName(near);
+  if (selected.horizon === 'fourDay') return { placeName, areaNote: t('islandWide') };
   if (!area || area.name === near.name) return { placeName };
   return { placeName, areaNote: t('forecastArea', { name: getLocalName(area) }) };
 }

@@ -1,15 +1,21 @@
 import type { IconName } from '../../components/ui';
 import type { WeatherSymbol } from '../../lib/apiSchema.generated';
+import type { ColorName } from '../../theme';
 
 export const WEATHER_ICONS: Record<WeatherSymbol, IconName> = {
-  sun: 'sunny-outline',
-  moon: 'moon-outline',
-  partlyCloudyDay: 'partly-sunny-outline',
-  partlyCloudyNight: 'cloudy-night-outline',
-  cloud: 'cloudy-outline',
-  haze: 'reorder-four-outline',
-  wind: 'flag-outline',
-  rain: 'rainy-outline',
-  thunderstorm: 'thunderstorm-outline',
-  unknown: 'thermometer-outline',
+  sun: 'sunny',
+  moon: 'moon',
+  partlyCloudyDay: 'partly-sunny',
+  partlyCloudyNight: 'cloudy-night',
+  cloud: 'cloudy',
+  haze: 'reorder-four',
+  wind: 'flag',
+  rain: 'rainy',
+  thunderstorm: 'thunderstorm',
+  unknown: 'thermometer',
 };
+
+/** Rain is what changes a journey, so only its symbols have the accent color. */
+export function getSymbolColor(symbol: WeatherSymbol): ColorName {
+  return symbol === 'rain' || symbol === 'thunderstorm' ? 'accent' : 'textSecondary';
+}

@@ -3,8 +3,8 @@ import { defineStrings } from '../defineStrings';
 export const taxi = defineStrings({
   en: {
     title: 'Taxi stands',
-    vacantTaxis_one: 'vacant taxi within {{radius}}',
-    vacantTaxis_other: 'vacant taxis within {{radius}}',
+    vacantTaxis_one: 'vacant taxi within {{radiusKm}} km',
+    vacantTaxis_other: 'vacant taxis within {{radiusKm}} km',
     kinds: { stand: 'Stand {{code}}', stop: 'Stop {{code}}' },
     barrierFree: 'Barrier-free',
     source:
@@ -12,7 +12,7 @@ export const taxi = defineStrings({
   },
   zh: {
     title: '德士站',
-    vacantTaxis_other: '辆空德士在 {{radius}}内',
+    vacantTaxis_other: '辆空德士（{{radiusKm}} 公里内）',
     kinds: { stand: '德士站 {{code}}', stop: '上下车点 {{code}}' },
     barrierFree: '无障碍',
     source:

@@ -17,10 +17,14 @@ export async function answerAir(
   const card = await services.air.findCard(topic === 'pm25' ? 'pm25' : 'psi', near);
   if (!card) return { text: replies.unavailable, cards: [] };
 
-  const { region, primary, secondary } = card.payload;
+  const { region, primary, secondary, advice } = card.payload;
   const describeReading =
     primary.selected.region === region ? replies.inRegion : replies.islandHighest;
-  const lead = describeReading(primary, getLocalName(REGION_NAMES[primary.selected.region], lang));
-  const detail = describeStaleness(card, context) ?? (secondary && replies.otherMeasure(secondary));
+  const reading = describeReading(
+    primary,
+    getLocalName(REGION_NAMES[primary.selected.region], lang),
+  );
+  const lead = replies.readings(reading, secondary);
+  const detail = describeStaleness(card, context) ?? replies.advice[advice];
   return { text: joinSentences([lead, detail], lang), cards: [card] };
 }

@@ -18,7 +18,7 @@ export const BIKE_REPLIES: Localized<typeof en> = {
   zh: {
     unavailable: '暂时拿不到脚踏车停放处的资料，请过几分钟再试。',
     noSite: (radius) => `${radius}内找不到脚踏车停放处。`,
-    nearestSite: (name, distance) => `最近的脚踏车停放处在 ${name}，距离 ${distance}。`,
+    nearestSite: (name, distance) => `最近的脚踏车停放处距离 ${distance}：${name}。`,
     capacity: ({ lotCount, shelteredLotCount }) => {
       if (shelteredLotCount === 0) return `那里有 ${lotCount} 个露天车位。`;
       if (shelteredLotCount === lotCount) return `那里有 ${lotCount} 个有盖车位。`;

@@ -3,7 +3,7 @@ import type { Localized } from '../answer.ts';
 
 const en = {
   nearestStand: ({ kind, name, roadName }: TaxiStand, distance: string): string =>
-    `The nearest taxi ${kind} is ${distance} away: ${name}${roadName ? `, on ${roadName}` : ''}.`,
+    `The nearest taxi ${kind} is ${distance} away: ${name}${roadName ? `, ${roadName}` : ''}.`,
   noStand: (radius: string): string =>
     `There's no taxi stand within ${radius}, so flag one down or book a ride.`,
   vacantTaxis: (count: number, radius: string): string =>

@@ -36,10 +36,13 @@ export async function answerWeather(query: ParsedQuery, context: AnswerContext):
   const card = await services.weather.findCard(target, query.near);
   if (!card) return { text: replies.unavailable, cards: [] };
 
+  // The outlook covers a whole day, so it cannot confirm rain at one time of that day.
+  const isApproximate = target.kind === 'instant' && card.payload.selected.horizon === 'fourDay';
+  const topic = isApproximate && query.topic === 'rain' ? undefined : query.topic;
   const [lead, detail] =
     target.kind === 'outlook'
       ? describeOutlook(card.payload, context)
-      : describeForecast(card.payload, query.topic, context);
+      : describeForecast(card.payload, topic, context);
   const text = joinSentences([lead, describeStaleness(card, context) ?? detail], lang);
   return { text, cards: [card] };
 }

@@ -14,8 +14,13 @@ type Sentences = [lead: string, detail?: string];
 
 const MAX_NAMED_AREA_COUNT = 3;
 
-function formatWhere({ limitedTo }: Forecast, { near, area }: Weather, lang: Lang): string {
+function formatWhere(
+  { horizon, limitedTo }: Forecast,
+  { near, area }: Weather,
+  lang: Lang,
+): string {
   const replies = WEATHER_REPLIES[lang];
+  if (horizon === 'fourDay') return replies.inSingapore;
   if (near) {
     const place = isUserLocation(near) ? area : near;
     return place ? replies.around(getLocalName(place, lang)) : replies.nearUser;
@@ -38,6 +43,7 @@ function formatDay(forecast: Forecast, { lang, now }: AnswerContext): string {
 function formatWhen(forecast: Forecast, context: AnswerContext): string {
   const replies = WEATHER_REPLIES[context.lang];
   const day = formatDay(forecast, context);
+  if (forecast.timing) return replies.partOfDay(day, getLocalName(forecast.timing, context.lang));
   if (forecast.horizon === 'fourDay') return day;
   const end = formatTimeOfDay(new Date(forecast.endIso));
   if (hasStarted(forecast, context.now)) return replies.until(end);
@@ -47,6 +53,7 @@ function formatWhen(forecast: Forecast, context: AnswerContext): string {
 function toPhrases(forecast: Forecast, weather: Weather, context: AnswerContext): ForecastPhrases {
   return {
     condition: getLocalName(forecast.condition, context.lang),
+    hasRain: hasRain(forecast.condition),
     where: formatWhere(forecast, weather, context.lang),
     when: formatWhen(forecast, context),
   };
@@ -64,7 +71,9 @@ function describeRainAdvice(weather: Weather, context: AnswerContext): string | 
       getStartDate(forecast) === getStartDate(selected) &&
       new Date(forecast.endIso) > new Date(selected.endIso),
   );
-  return laterRain && replies.laterRain(toPhrases(laterRain, weather, context));
+  if (!laterRain) return undefined;
+  const phrases = toPhrases(laterRain, weather, context);
+  return weather.near ? replies.laterRain(phrases) : replies.laterIslandRain(phrases);
 }
 
 export function describeForecast(
@@ -77,10 +86,8 @@ export function describeForecast(
   const phrases = toPhrases(selected, weather, context);
   if (topic === 'temperature' && selected.ranges) {
     const day = formatDay(selected, context);
-    return [
-      replies.temperature(day, selected.ranges.temperatureCelsius),
-      replies.forecast(phrases),
-    ];
+    const rain = hasRain(selected.condition) ? replies.forecast(phrases) : undefined;
+    return [replies.temperature(day, selected.ranges.temperatureCelsius), rain];
   }
   const advice = describeRainAdvice(weather, context);
   if (topic !== 'rain' || selected.condition.symbol === 'unknown') {

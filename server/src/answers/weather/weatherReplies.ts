@@ -4,6 +4,7 @@ import type { Localized } from '../answer.ts';
 /** The localized parts of a forecast sentence. */
 export interface ForecastPhrases {
   condition: string;
+  hasRain: boolean;
   where: string;
   when: string;
 }
@@ -11,6 +12,7 @@ export interface ForecastPhrases {
 const en = {
   unavailable: "I can't get the weather forecast right now. Try again in a few minutes.",
   outOfRange: 'I only have forecasts for today and the next four days.',
+  inSingapore: 'in Singapore',
   acrossIsland: 'across Singapore',
   inManyAreas: 'in parts of Singapore',
   nearUser: 'near you',
@@ -19,14 +21,16 @@ const en = {
   until: (time: string): string => `until ${time === '00:00' ? 'midnight' : time}`,
   between: (day: string, start: string, end: string): string =>
     `from ${start} to ${end === '00:00' ? 'midnight' : end} ${day}`,
+  partOfDay: (day: string, dayPart: string): string => `${day}, in the ${dayPart.toLowerCase()}`,
   forecast: ({ condition, where, when }: ForecastPhrases): string =>
     `${condition} ${where} ${when}.`,
   rain: ({ condition, where, when }: ForecastPhrases): string =>
     `Yes, expect ${condition.toLowerCase()} ${where} ${when}.`,
-  noRain: ({ condition, where, when }: ForecastPhrases): string =>
-    `No rain is forecast ${where} ${when}: ${condition.toLowerCase()}.`,
+  noRain: ({ where, when }: ForecastPhrases): string => `No rain is forecast ${where} ${when}.`,
   umbrella: 'Bring an umbrella!',
   laterRain: ({ condition, when }: ForecastPhrases): string => `${condition} may follow ${when}.`,
+  laterIslandRain: ({ condition, where, when }: ForecastPhrases): string =>
+    `${condition} may follow ${where} ${when}.`,
   temperature: (day: string, { low, high }: ValueRange): string =>
     `Expect ${low} to ${high}°C ${day}.`,
   rainyOutlook: (dayList: string): string => `Rain is forecast ${dayList}.`,
@@ -40,6 +44,7 @@ export const WEATHER_REPLIES: Localized<typeof en> = {
   zh: {
     unavailable: '暂时拿不到天气预报，请过几分钟再试。',
     outOfRange: '我只有今天和未来四天的天气预报。',
+    inSingapore: '本地',
     acrossIsland: '全岛',
     inManyAreas: '部分地区',
     nearUser: '你附近',
@@ -47,11 +52,14 @@ export const WEATHER_REPLIES: Localized<typeof en> = {
     inAreas: (areaList) => areaList,
     until: (time) => (time === '00:00' ? '午夜之前' : `${time} 之前`),
     between: (day, start, end) => `${day} ${start} 至${end === '00:00' ? '午夜' : ` ${end}`}`,
-    forecast: ({ condition, where, when }) => `${when}，${where}的天气预报是${condition}。`,
-    rain: ({ condition, where, when }) => `会的，${when}，${where}预计有${condition}。`,
-    noRain: ({ condition, where, when }) => `${when}，${where}预计不会下雨，${condition}。`,
+    partOfDay: (day, dayPart) => day + dayPart,
+    forecast: ({ condition, hasRain, where, when }) =>
+      `${when}，${where}预计${hasRain ? '有' : ''}${condition}。`,
+    rain: ({ condition, where, when }) => `会下雨：${when}，${where}预计有${condition}。`,
+    noRain: ({ where, when }) => `${when}，${where}预计不会下雨。`,
     umbrella: '记得带伞！',
     laterRain: ({ condition, when }) => `不过${when}，可能有${condition}。`,
+    laterIslandRain: ({ condition, where, when }) => `不过${when}，${where}可能有${condition}。`,
     temperature: (day, { low, high }) => `${day}气温预计 ${low} 至 ${high}°C。`,
     rainyOutlook: (dayList) => `${dayList}预计有雨。`,
     dryOutlook: '未来几天预计不会下雨。',

@@ -8,7 +8,7 @@ import type { FeedStatus, NamedLocation } from '../../schemas/common.ts';
 import type { Region } from '../../schemas/region.ts';
 import type { LoadContext } from '../loadContext.ts';
 import { findRegion } from '../weather/regions.ts';
-import { AIR_BANDS, getBandName } from './bands.ts';
+import { AIR_BANDS, getBandName, getStrictestAdvice } from './bands.ts';
 
 // Readings are hourly. The age of a reading also reveals a feed that responds but has stalled.
 const STALE_READING_AGE_MS = 3 * HOUR_MS;
@@ -32,7 +32,8 @@ export class AirService {
       this.findIndex(measure, region),
       this.findIndex(measure === 'psi' ? 'pm25' : 'psi', region),
     ]);
-    const [first, second] = results.filter((result) => result !== undefined);
+    const availableResults = results.filter((result) => result !== undefined);
+    const [first, second] = availableResults;
     if (!first) return undefined;
     return {
       type: 'air',
@@ -42,6 +43,7 @@ export class AirService {
         region,
         primary: first.index,
         secondary: second?.index,
+        advice: getStrictestAdvice(availableResults.map(({ index }) => index.selected.band)),
       },
       sourceTime: first.index.measuredIso,
       isEstimate: true,

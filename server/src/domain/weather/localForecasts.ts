@@ -8,6 +8,7 @@ import type { Coordinates } from '../../schemas/common.ts';
 import type { BilingualName, Forecast } from '../../schemas/weather.ts';
 import { toAreaName } from './areaNames.ts';
 import { hasRain, toWeatherCondition } from './conditions.ts';
+import { findRainTiming } from './rainTiming.ts';
 import { findRegion, REGION_NAMES } from './regions.ts';
 
 /** Every point of Singapore is nearer than this to the label of a forecast area. */
@@ -69,11 +70,12 @@ export function listTwentyFourHourForecasts(
 }
 
 export function listFourDayForecasts({ days }: FourDayOutlook): Forecast[] {
-  return days.map(({ date, text, ranges }) => ({
+  return days.map(({ date, text, summary, ranges }) => ({
     horizon: 'fourDay',
     startIso: formatIsoTime(getTimeAtMinute(date, 0)),
     endIso: formatIsoTime(getTimeAtMinute(date, MINUTES_PER_DAY)),
     condition: toWeatherCondition(text),
+    timing: findRainTiming(summary, text),
     limitedTo: [],
     ranges,
   }));

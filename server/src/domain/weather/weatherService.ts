@@ -84,7 +84,8 @@ export class WeatherService {
     if (!source) return undefined;
 
     const nearestArea = near && twoHour.value && findNearestArea(twoHour.value, near);
-    const area = nearestArea && toAreaName(nearestArea.name);
+    const area =
+      nearestArea && selected.horizon === 'twoHour' ? toAreaName(nearestArea.name) : undefined;
     // The 2-hour forecast has no temperature of its own.
     const ranges =
       selected.ranges ?? forecasts.find(({ horizon }) => horizon === 'twentyFourHour')?.ranges;

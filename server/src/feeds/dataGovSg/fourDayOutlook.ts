@@ -10,12 +10,12 @@ const NAME = 'four-day-outlook';
 
 export interface FourDayOutlook {
   issuedIso: string;
-  days: { date: IsoDate; text: string; ranges: WeatherRanges }[];
+  days: { date: IsoDate; text: string; summary: string; ranges: WeatherRanges }[];
 }
 
 const daySchema = rangeFieldsSchema.extend({
   timestamp: isoTimeSchema,
-  forecast: forecastTextSchema,
+  forecast: forecastTextSchema.extend({ summary: z.string().catch('') }),
 });
 
 const recordSchema = z.object({ timestamp: isoTimeSchema, forecasts: z.array(z.unknown()).min(1) });
@@ -27,6 +27,7 @@ function parseData(data: unknown): FourDayOutlook {
   const days = parseRows(NAME, daySchema, forecasts).map((day) => ({
     date: getCalendarDate(new Date(day.timestamp)),
     text: day.forecast.text,
+    summary: day.forecast.summary,
     ranges: toWeatherRanges(day),
   }));
   return { issuedIso: timestamp, days };

@@ -7,7 +7,7 @@ import { parseRows } from '../upstream.ts';
 const PATH = 'EstTravelTimes';
 
 const segmentSchema = z
-  .object({ Name: z.string(), EndPoint: z.string(), EstTime: z.number().positive() })
+  .object({ Name: z.string(), EndPoint: z.string(), EstTime: z.number().nonnegative() })
   .transform((row) => ({ expressway: row.Name, endPoint: row.EndPoint, minutes: row.EstTime }));
 export type ExpresswaySegment = z.infer<typeof segmentSchema>;
 
