@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { SERVICE_AREA } from '../../lib/geo.ts';
 
-/** A numeric code whose leading zeros a spreadsheet may have dropped. */
+/** A numeric code that a spreadsheet may have saved as a number: 1012 or 1012.0 for 01012. */
 export function createCodeCellSchema(digitCount: number): z.ZodType<string, string> {
   return z
     .string()
-    .regex(new RegExp(`^\\d{1,${digitCount}}$`), `expected a code of ${digitCount} digits`)
-    .transform((code) => code.padStart(digitCount, '0'));
+    .regex(
+      new RegExp(`^\\d{1,${digitCount}}(\\.0{1,2})?$`),
+      `expected a code of ${digitCount} digits`,
+    )
+    .transform((code) => String(Number(code)).padStart(digitCount, '0'));
 }
 
 /** A whole number, with or without thousands separators. "5.200" is ambiguous, so it is an error. */

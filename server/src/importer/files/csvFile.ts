@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import type { z } from 'zod';
+import { minBy } from '../../lib/aggregates.ts';
 import { DataFileError, parseFileRow } from './dataFileError.ts';
 import { readTextFile } from './textFile.ts';
 
@@ -36,19 +37,30 @@ function parseRecords(fileName: string, text: string, options: Options): string[
   }
 }
 
-/** The header is the first row that, split by one of the delimiters, names every column. */
+/** Pasted text brings no-break spaces, full-width digits, line breaks and control characters. */
+function normalizeCell(cell: string): string {
+  return cell
+    .normalize('NFKC')
+    .replaceAll(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+/** The header is the first row that, split by one of the delimiters, names the most columns. */
 function getLayout(fileName: string, text: string, columnNames: string[]): CsvLayout {
   const leadingLines = text.split(/\r\n|\n|\r/, MAX_HEADER_ROW_NUMBER).join('\n');
-  for (const delimiter of DELIMITERS) {
-    const options = { delimiter, skip_records_with_error: true };
-    for (const [headerIndex, cells] of parseRecords(fileName, leadingLines, options).entries()) {
-      const header = cells.map(normalizeColumnName);
-      if (columnNames.every((name) => header.includes(normalizeColumnName(name)))) {
-        return { delimiter, headerIndex, header };
-      }
-    }
-  }
-  throw new DataFileError(fileName, `expected a header with columns ${columnNames.join(', ')}`, 1);
+  const layouts = DELIMITERS.flatMap((delimiter) =>
+    parseRecords(fileName, leadingLines, { delimiter, skip_records_with_error: true }).map(
+      (cells, headerIndex) => ({ delimiter, headerIndex, header: cells.map(normalizeColumnName) }),
+    ),
+  );
+  const listMissingNames = (header: string[] = []): string[] =>
+    columnNames.filter((name) => !header.includes(normalizeColumnName(name)));
+  const layout = minBy(layouts, ({ header }) => listMissingNames(header).length);
+  const missingNames = listMissingNames(layout?.header);
+  if (layout && missingNames.length === 0) return layout;
+
+  const reason = `expected a header with columns ${columnNames.join(', ')}; missing ${missingNames.join(', ')}`;
+  throw new DataFileError(fileName, reason, (layout?.headerIndex ?? 0) + 1);
 }
 
 /** Reads a CSV file as a spreadsheet saves it. The keys of `rowSchema` name the columns. */
@@ -66,7 +78,7 @@ export async function readCsvRows<Schema extends z.ZodObject>(
   }));
 
   return parseRecords(fileName, text, { delimiter }).flatMap((record, recordIndex) => {
-    const cells = record.map((cell) => cell.trim());
+    const cells = record.map(normalizeCell);
     if (recordIndex <= headerIndex || cells.every((cell) => cell === '')) return [];
     if (cells.slice(header.length).some(Boolean)) {
       const reason = `${cells.length} cells, but the header has ${header.length} columns`;

@@ -8,6 +8,14 @@ export class DataFileError extends OperatorError {
   }
 }
 
+/** Adds the invalid text to the message, when the issue is about one text field of `row`. */
+function formatRowError(error: z.ZodError, row: unknown): string {
+  const [fieldName = ''] = error.issues[0]?.path ?? [];
+  const value = (row as Record<PropertyKey, unknown> | null)?.[fieldName];
+  const message = formatZodError(error);
+  return typeof value === 'string' ? `${message} (found ${JSON.stringify(value)})` : message;
+}
+
 export function parseFileRow<Row>(
   fileName: string,
   schema: z.ZodType<Row>,
@@ -15,6 +23,7 @@ export function parseFileRow<Row>(
   rowNumber: number,
 ): Row {
   const result = schema.safeParse(row);
-  if (!result.success) throw new DataFileError(fileName, formatZodError(result.error), rowNumber);
+  if (!result.success)
+    throw new DataFileError(fileName, formatRowError(result.error, row), rowNumber);
   return result.data;
 }

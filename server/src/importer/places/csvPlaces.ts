@@ -26,7 +26,7 @@ const rowSchema = z.object({
   category: z
     .string()
     .transform((cell) => CATEGORIES.find((name) => name.toLowerCase() === cell.toLowerCase()))
-    .pipe(z.enum(CATEGORIES)),
+    .pipe(z.enum(CATEGORIES, `expected one of ${CATEGORIES.join(', ')}`)),
   tags: listCellSchema,
   address: z.string(),
   lat: latitudeCellSchema,
@@ -52,7 +52,7 @@ function cleanAddress(address: string): string | undefined {
     .replace(/[\s,]*(singapore\s*)?\b\d{6}\b.*/i, '')
     .replace(/(?<=#\w+-)\d\b/, '0$&');
   // A unit number or a postal code alone tells the reader less than the nearest address does.
-  return /[a-z]{3}/i.test(street)
+  return /\p{L}{3}/u.test(street)
     ? joinAddressParts([toDisplayCase(street)], postalCode)
     : undefined;
 }

@@ -4,7 +4,7 @@ import { findStation } from '../../domain/rail/stations.ts';
 /** Accepts any code of a station, and yields the one that identifies it. */
 export const stationCodeCellSchema = z.string().transform((code, context) => {
   const station = findStation(code);
-  if (!station) context.addIssue(`unknown station code "${code}"`);
+  if (!station) context.addIssue('expected a known station code');
   return station?.code ?? z.NEVER;
 });
 

@@ -19,19 +19,23 @@ describe('readCsvRows', () => {
     ['reordered and extra columns', 'lat,note,stop_code\n1.3,new,01012\n'],
     ['empty rows', 'stop_code,lat\n\n,\n01012,1.3\n,\n'],
     ['a title above the header', 'Stops, January\n\nstop_code,lat\n01012,1.3\n'],
+    ['a code saved as a decimal number', 'stop_code,lat\n1012.0,1.3\n'],
+    ['full-width digits and a NUL', 'stop_code,lat\n０１０１２\0,1.3\n'],
     ['dropped leading zeros', 'stop_code,lat\n1012,1.3\n'],
   ])('reads a file with %s', async (_variant, content) => {
     expect(await readRows(content)).toEqual([{ stop_code: '01012', lat: 1.3 }]);
   });
 
-  it('names the file, row and column of an invalid cell', async () => {
+  it('names the file, row, column and value of an invalid cell', async () => {
     await expect(readRows('stop_code,lat\n\n01012,north\n')).rejects.toThrow(
-      'stops.csv, row 3: lat: expected degrees',
+      'stops.csv, row 3: lat: expected degrees from 1.15 to 1.51 (found "north")',
     );
   });
 
-  it('names the expected columns when one is missing', async () => {
-    await expect(readRows('stop_code\n01012\n')).rejects.toThrow('columns stop_code, lat');
+  it('names the missing column', async () => {
+    await expect(readRows('stop_code\n01012\n')).rejects.toThrow(
+      'columns stop_code, lat; missing lat',
+    );
   });
 
   it('rejects a row with more cells than columns', async () => {

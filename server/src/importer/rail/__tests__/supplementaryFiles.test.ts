@@ -88,7 +88,7 @@ describe('readStationExits', () => {
   });
 
   it.each([
-    ['row 2: station_code: unknown station code "ZZ9"', ['ZZ9,A,,,,']],
+    ['row 2: station_code: expected a known station code (found "ZZ9")', ['ZZ9,A,,,,']],
     ['row 2: expected both lat and lng, or neither', ['CC8,A,1.3,,,']],
     ['row 2: has_lift: expected true, false or an empty cell', ['CC8,A,,,maybe,']],
     ['row 3: duplicate key NS17/A', ['NS17,A,,,,', 'CC15,A,,,,']],
