@@ -5,7 +5,7 @@ import { joinDetails } from '../src/lib/format';
 import { useServerStatus } from './serverStatus';
 
 const NOTICE_LABELS = {
-  en: { sampleData: 'sample data', simulatedFeeds: 'simulated live times' },
+  en: { sampleData: 'sample data', simulatedFeeds: 'simulated times' },
   zh: { sampleData: '示例数据', simulatedFeeds: '实时信息为模拟' },
 };
 

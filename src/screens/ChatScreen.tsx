@@ -1,17 +1,15 @@
 import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
   Keyboard,
   KeyboardAvoidingView,
   useWindowDimensions,
-  View,
 } from 'react-native';
 
-import { Banner, useIsKeyboardVisible } from '../components/ui';
-import { AdFrame } from '../features/ads/AdFrame';
+import { useIsKeyboardVisible } from '../components/ui';
 import { getCardRoute } from '../features/chat/cardRoute';
+import { ChatBanners } from '../features/chat/ChatBanners';
 import { ChatHeader } from '../features/chat/ChatHeader';
 import { Composer } from '../features/chat/Composer';
 import { MessageList } from '../features/chat/MessageList';
@@ -19,7 +17,6 @@ import { SuggestionChips } from '../features/chat/SuggestionChips';
 import { Welcome } from '../features/chat/Welcome';
 import { CommuteBoard } from '../features/commute/CommuteBoard';
 import { Snackbars } from '../features/saved/Snackbars';
-import { StorageBanner } from '../features/saved/StorageBanner';
 import { useAsk, useIsAwaitingAnswer } from '../hooks/useAsk';
 import { useBookmarks } from '../hooks/useBookmarks';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -33,10 +30,10 @@ import { createStylesHook, spacing } from '../theme';
 // A short window drops the optional parts, so that the conversation keeps its height.
 const MASCOT_MIN_HEIGHT = 800;
 const CHIPS_MIN_HEIGHT = 640;
+const AD_MIN_HEIGHT = 540;
 const BOARD_HEIGHT = 76;
 
 export function ChatScreen({ navigation }: TabScreenProps<'Chat'>): ReactElement {
-  const { t } = useTranslation('chat');
   const styles = useStyles();
   const messages = useMessages();
   const isAwaitingAnswer = useIsAwaitingAnswer();
@@ -70,11 +67,7 @@ export function ChatScreen({ navigation }: TabScreenProps<'Chat'>): ReactElement
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ChatHeader>{showsBoard && <CommuteBoard bookmarks={bookmarks} />}</ChatHeader>
-      <View style={styles.banners}>
-        <StorageBanner />
-        {!isOnline && <Banner icon="cloud-offline-outline" message={t('offline')} />}
-        {isOnline && !isKeyboardVisible && <AdFrame />}
-      </View>
+      <ChatBanners showsAd={!isKeyboardVisible && availableHeight >= AD_MIN_HEIGHT} />
       {messages.length === 0 ? (
         <Welcome showsMascot={availableHeight >= MASCOT_MIN_HEIGHT}>
           <SuggestionChips layout="wrap" disabled={!isOnline} onSelect={sendText} />
@@ -100,10 +93,4 @@ export function ChatScreen({ navigation }: TabScreenProps<'Chat'>): ReactElement
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
-  banners: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
 }));

@@ -77,6 +77,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
             iconTone="critical"
             title={t('clearChat')}
             subtitle={t('messageCount', { count: messageCount })}
+            showsChevron={false}
             onPress={() => setIsConfirmingClear(true)}
           />
           <ListItem

@@ -19,6 +19,7 @@ interface ListItemProps {
   trailing?: ReactNode;
   /** Controls at the end of the row, outside the row's own touch target. They replace the chevron. */
   actions?: ReactNode;
+  showsChevron?: boolean;
   disabled?: boolean;
   onPress?: () => void;
 }
@@ -31,6 +32,7 @@ export function ListItem({
   leading,
   trailing,
   actions,
+  showsChevron = !actions,
   disabled,
   onPress,
 }: ListItemProps): ReactElement {
@@ -55,7 +57,7 @@ export function ListItem({
       {onPress ? (
         <Touchable disabled={disabled} onPress={onPress} style={styles.content}>
           {content}
-          {!actions && <Icon name="chevron-forward" size={18} />}
+          {showsChevron && <Icon name="chevron-forward" size={18} />}
         </Touchable>
       ) : (
         <View accessible style={styles.content}>

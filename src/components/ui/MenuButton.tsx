@@ -50,7 +50,12 @@ export function MenuButton({
       <BottomSheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <ListGroup>
           {items.map((item) => (
-            <ListItem key={item.title} {...item} onPress={() => selectItem(item)} />
+            <ListItem
+              key={item.title}
+              {...item}
+              showsChevron={false}
+              onPress={() => selectItem(item)}
+            />
           ))}
         </ListGroup>
       </BottomSheet>

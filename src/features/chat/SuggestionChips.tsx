@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip, Row } from '../../components/ui';
 import { spacing } from '../../theme';
@@ -10,6 +10,9 @@ interface SuggestionChipsProps {
   disabled: boolean;
   onSelect: (text: string) => void;
 }
+
+/** On a narrower window two chips fit in a row only without icons. */
+const ICONS_MIN_WIDTH = 360;
 
 const SUGGESTIONS = [
   { key: 'bus', icon: 'bus-outline' },
@@ -26,10 +29,17 @@ export function SuggestionChips({
   onSelect,
 }: SuggestionChipsProps): ReactElement {
   const { t } = useTranslation('chat');
+  const showsIcons = useWindowDimensions().width >= ICONS_MIN_WIDTH;
   const chips = SUGGESTIONS.map(({ key, icon }) => {
     const text = t(`suggestions.${key}`);
     return (
-      <Chip key={key} icon={icon} label={text} disabled={disabled} onPress={() => onSelect(text)} />
+      <Chip
+        key={key}
+        icon={showsIcons ? icon : undefined}
+        label={text}
+        disabled={disabled}
+        onPress={() => onSelect(text)}
+      />
     );
   });
 

@@ -19,7 +19,7 @@ export function Welcome({ showsMascot, children }: WelcomeProps): ReactElement {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <MascotCard
-        mascotSize={showsMascot ? 112 : undefined}
+        mascotSize={showsMascot ? 128 : undefined}
         title={t('introductionTitle')}
         message={t('introduction')}
       />

@@ -46,7 +46,7 @@ export function BookmarkRow({ bookmark, isLast, isReordering }: BookmarkRowProps
       title={label}
       items={[
         {
-          icon: 'pencil-outline',
+          icon: 'create-outline',
           title: t('rename'),
           onPress: () => navigation.navigate('BookmarkEditor', { bookmarkId: id }),
         },

@@ -78,7 +78,7 @@ function PlaceRow({ place }: { place: SavedPlace }): ReactElement {
               disabled: !isOnline,
               onPress: askDirections,
             },
-            { icon: 'pencil-outline', title: t('edit'), onPress: openEditor },
+            { icon: 'create-outline', title: t('edit'), onPress: openEditor },
             {
               icon: 'trash-outline',
               iconTone: 'critical',

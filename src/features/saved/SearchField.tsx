@@ -14,6 +14,7 @@ interface SearchResultsProps<Result> {
 interface SearchFieldProps<Result> extends SearchResultsProps<Result> {
   label: string;
   placeholder: string;
+  autoFocus?: boolean;
   error?: string;
   onChangeText: (text: string) => void;
 }

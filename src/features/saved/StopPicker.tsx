@@ -19,6 +19,7 @@ export function StopPicker({ error, onSelect }: StopPickerProps): ReactElement {
     <SearchField
       label={t('stop')}
       placeholder={t('stopPlaceholder')}
+      autoFocus
       error={error}
       search={search}
       emptyMessage={t('noStops')}

@@ -23,7 +23,7 @@ export const chat = defineStrings({
     typing: 'Ding is checking',
     offline: "You're offline. You can still read earlier answers.",
     savePlace: 'Save “{{name}}”',
-    savePlaceDetail: "It's saved only on this phone",
+    savePlaceDetail: 'Only on this phone',
     unreadableMessage: "This answer can't be shown. Please ask again.",
     jokeTitle: 'While you wait',
     menu: 'More',
