@@ -12,12 +12,23 @@ const LOCALES = ['en', 'zh-Hans'];
 
 /** Adds the translations as one variant group, which is how Xcode records a localized file. */
 function addPhraseFiles(project: XcodeProject, groupName: string, directory: string): void {
-  const { fileRef: variantGroupKey } = project.addLocalizationVariantGroup(PHRASES_FILE_NAME);
+  const variantGroupKey = project.pbxCreateVariantGroup(PHRASES_FILE_NAME);
   project.addToPbxGroup(variantGroupKey, project.findPBXGroupKey({ name: groupName }));
   for (const locale of LOCALES) {
+    const path = `${directory}/${locale}.lproj/${PHRASES_FILE_NAME}`;
+    const { fileRef } = project.addFile(path, variantGroupKey);
+    project.pbxFileReferenceSection()[fileRef].name = `"${locale}"`;
     project.addKnownRegion(locale);
-    project.addFile(`${directory}/${locale}.lproj/${PHRASES_FILE_NAME}`, variantGroupKey);
   }
+
+  const buildFile = {
+    uuid: project.generateUuid(),
+    fileRef: variantGroupKey,
+    basename: PHRASES_FILE_NAME,
+    group: 'Resources',
+  };
+  project.addToPbxBuildFileSection(buildFile);
+  project.addToPbxResourcesBuildPhase(buildFile);
 }
 
 /** Adds plugins/appShortcut to the app target. Xcode does not extract App Intents from a pod. */
