@@ -1,5 +1,6 @@
 /* Removes browser defaults that a phone does not draw. */
-input {
+input,
+[tabindex='-1'] {
   outline: none;
 }
 

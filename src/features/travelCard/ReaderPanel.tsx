@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Column, Icon, Text, type IconName } from '../../components/ui';
 import type { CardReadErrorKind } from '../../lib/cardReading';
 import { createStylesHook, radius, spacing } from '../../theme';
 import { TapIllustration } from './TapIllustration';
 
+/** Gives the panel the same share of the window in every status. */
+const MIN_HEIGHT_RATIO = 0.46;
 const ERROR_ICONS: Record<CardReadErrorKind, IconName> = {
   unsupported: 'ban-outline',
   disabled: 'radio-outline',
@@ -18,9 +21,10 @@ const ERROR_ICONS: Record<CardReadErrorKind, IconName> = {
 export function ReaderPanel({ status }: { status: 'waiting' | CardReadErrorKind }): ReactElement {
   const { t } = useTranslation('travelCard');
   const styles = useStyles();
+  const minHeight = useWindowDimensions().height * MIN_HEIGHT_RATIO;
 
   return (
-    <Column align="center" gap="lg" style={styles.panel}>
+    <Column align="center" justify="center" gap="lg" style={[styles.panel, { minHeight }]}>
       {status === 'waiting' ? (
         <TapIllustration />
       ) : (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Card, ListGroup, Section, Text } from '../../components/ui';
+import { Banner, Card, Section, Text } from '../../components/ui';
 import type { CardReading } from '../../lib/cardReading';
 import { CardFace } from './CardFace';
-import { TripRow } from './TripRow';
+import { TripList } from './TripList';
 
 export function ReadingDetails({ reading }: { reading: CardReading }): ReactElement {
   const { t } = useTranslation('travelCard');
@@ -19,13 +19,7 @@ export function ReadingDetails({ reading }: { reading: CardReading }): ReactElem
       <Banner tone="neutral" icon="information-circle-outline" message={t('simplyGo.message')} />
       <Section title={t('trips.title')}>
         {!hasAllTrips && <Banner message={t('trips.incomplete')} />}
-        {trips.length > 0 && (
-          <ListGroup>
-            {trips.map((trip, index) => (
-              <TripRow key={index} trip={trip} />
-            ))}
-          </ListGroup>
-        )}
+        <TripList trips={trips} />
         {trips.length === 0 && hasAllTrips && (
           <Card>
             <Text color="textSecondary">{t('trips.empty')}</Text>

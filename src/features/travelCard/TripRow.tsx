@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListItem, Text, type IconName } from '../../components/ui';
-import { useLanguage } from '../../i18n';
 import type { CardTrip } from '../../lib/cardReading';
 import { formatFare, joinDetails } from '../../lib/format';
-import { formatClockTime, formatDate } from '../../lib/singaporeTime';
+import { formatClockTime } from '../../lib/singaporeTime';
 
 const TRIP_ICONS: Record<CardTrip['kind'], IconName> = {
   bus: 'bus-outline',
@@ -34,7 +33,6 @@ function TripAmount({ amountCents }: Pick<CardTrip, 'amountCents'>): ReactElemen
 
 export function TripRow({ trip }: { trip: CardTrip }): ReactElement {
   const { t } = useTranslation('travelCard');
-  const language = useLanguage();
   const { kind, date, amountCents, serviceNo, stationCodes } = trip;
   const isRefund = kind === 'bus' && (amountCents ?? 0) > 0;
 
@@ -42,12 +40,12 @@ export function TripRow({ trip }: { trip: CardTrip }): ReactElement {
     <ListItem
       icon={TRIP_ICONS[kind]}
       iconTone={kind === 'topup' ? 'good' : 'accent'}
-      title={joinDetails(
-        serviceNo ? t('trips.busService', { serviceNo }) : t(`trips.${kind}`),
+      title={serviceNo ? t('trips.busService', { serviceNo }) : t(`trips.${kind}`)}
+      subtitle={joinDetails(
+        formatClockTime(date),
         stationCodes && `${stationCodes.from}–${stationCodes.to}`,
         isRefund && t('trips.refund'),
       )}
-      subtitle={`${formatDate(date, language)} ${formatClockTime(date)}`}
       trailing={<TripAmount amountCents={amountCents} />}
     />
   );

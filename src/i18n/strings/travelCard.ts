@@ -13,7 +13,7 @@ export const travelCard = defineStrings({
       },
       unsupported: {
         title: "This phone can't read cards",
-        message: 'It has no NFC reader. Check your balance at a ticketing machine in any station.',
+        message: 'It has no NFC reader. Check your balance at an MRT ticketing machine.',
       },
       disabled: {
         title: 'NFC is turned off',
@@ -73,7 +73,7 @@ export const travelCard = defineStrings({
     status: {
       waiting: {
         title: '请把卡贴近手机',
-        message: '把卡平贴在手机背面上方，保持不动。',
+        message: '平贴在手机背面上方，别移动。',
       },
       unsupported: {
         title: '这部手机无法读卡',
@@ -89,7 +89,7 @@ export const travelCard = defineStrings({
       },
       timeout: {
         title: '30 秒内没有感应到卡',
-        message: '请重试，并把卡在手机背面慢慢移动。',
+        message: '请再试一次，并把卡在手机背面慢慢移动，找到感应位置。',
       },
       cancelled: {
         title: '已停止读卡',

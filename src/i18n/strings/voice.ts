@@ -23,13 +23,13 @@ export const voice = defineStrings({
         message: 'Allow the microphone for Sampai in your phone settings.',
       },
       modelMissing: {
-        title: 'Download {{language}} first',
-        message: 'Your phone needs a one-time download to understand you privately.',
+        title: '{{language}} voice pack needed',
+        message: 'Download it once, and your voice stays on this phone.',
       },
       dictationUnavailable: {
         title: "{{language}} dictation isn't set up",
         message:
-          'In Settings › General › Keyboard, turn on Dictation and add a keyboard for this language. Older iPhones may not support it.',
+          'In Settings › General › Keyboard, turn on Dictation and add this language. Older iPhones may lack it.',
       },
       noSpeech: {
         title: "Ding didn't catch that",

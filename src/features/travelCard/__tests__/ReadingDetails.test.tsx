@@ -10,15 +10,23 @@ function renderReading(overrides) {
 
 it.each([
   [{ kind: 'bus', serviceNo: '30', amountCents: -128 }, 'Bus 30', '-$1.28'],
-  [{ kind: 'bus', amountCents: 64 }, 'Bus · Refund', '+$0.64'],
+  [{ kind: 'bus', amountCents: 64 }, '00:30 · Refund', '+$0.64'],
   [{ kind: 'topup', amountCents: 1000 }, 'Top-up', '+$10.00'],
   [{ kind: 'other' }, 'Other', 'Unknown'],
-])('shows the trip %j', async (trip, expectedTitle, expectedAmount) => {
+])('shows the trip %j', async (trip, expectedText, expectedAmount) => {
   await renderReading({ trips: [{ ...trip, date: '2027-01-07T16:30:00Z' }] });
 
-  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(screen.getByText(expectedAmount)).toBeOnTheScreen();
-  expect(screen.getByText('8 Jan 2027 00:30')).toBeOnTheScreen();
+});
+
+it('groups trips by their Singapore date', async () => {
+  const dates = ['2027-01-08T00:05:00Z', '2027-01-07T16:00:00Z', '2027-01-07T15:59:00Z'];
+
+  await renderReading({ trips: dates.map((date) => ({ kind: 'other', date })) });
+
+  const headings = screen.getAllByRole('heading', { name: /2027/ });
+  expect(headings.map(({ props }) => props.children)).toEqual(['8 Jan 2027', '7 Jan 2027']);
 });
 
 it('marks a negative balance as low', async () => {
