@@ -51,6 +51,12 @@ describe('the drive card', () => {
     expect(card.getByText('08:10')).toBeOnTheScreen();
   });
 
+  it('leaves out the current lots for a later trip', async () => {
+    const { card } = await showCard(buildArriveByAnswer(24));
+
+    expect(card.queryByText('437')).not.toBeOnTheScreen();
+  });
+
   it('gives no time to leave for an arrival time that cannot be met', async () => {
     const { card } = await showCard(buildArriveByAnswer(10));
 

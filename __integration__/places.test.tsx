@@ -4,6 +4,7 @@ import { askQuestion, openCard, pressButton } from '../test/actions';
 import { buildBusArrivalsResponse } from '../test/builders/arrivals';
 import { buildAnswer } from '../test/builders/chat';
 import { BEDOK, buildNearbyPlace, buildPlacesAnswer } from '../test/builders/places';
+import { setOnline } from '../test/device';
 import { renderApp } from '../test/render';
 
 async function showAnswer(answer) {
@@ -61,6 +62,23 @@ it.each([
     });
   },
 );
+
+it('counts the services of a busy stop that do not fit', async () => {
+  const serviceNos = Array.from({ length: 20 }, (_, index) => String(100 + index));
+  const { card } = await showAnswer(
+    buildPlacesAnswer({ places: [buildNearbyPlace({ serviceNos })] }),
+  );
+
+  expect(card.getByText('+15')).toBeOnTheScreen();
+});
+
+it('keeps the list readable and disables directions when offline', async () => {
+  await showAnswer(buildPlacesAnswer());
+  await openCard('places');
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Directions to Ah Seng Chicken Rice' })).toBeDisabled();
+});
 
 it('opens the arrivals of a stop', async () => {
   const stop = buildNearbyPlace({

@@ -7,8 +7,13 @@ import { usePlaceSites } from '../features/places/usePlaceSites';
 import { usePlacesTitles } from '../features/places/usePlacesTitles';
 import { useLocalName } from '../hooks/useLocalName';
 import { useShowOnMap } from '../hooks/useShowOnMap';
-import type { NearbyPlace } from '../lib/apiSchema.generated';
+import type { NearbyPlace, PlaceCategory } from '../lib/apiSchema.generated';
 import type { StackScreenProps } from '../lib/routes';
+
+function getNoteKey(category?: PlaceCategory): 'stopsNote' | 'stationsNote' | 'placesNote' {
+  if (category === 'busStop') return 'stopsNote';
+  return category === 'station' ? 'stationsNote' : 'placesNote';
+}
 
 export function PlacesScreen({ navigation, route }: StackScreenProps<'Places'>): ReactElement {
   const { t } = useTranslation('places');
@@ -33,7 +38,7 @@ export function PlacesScreen({ navigation, route }: StackScreenProps<'Places'>):
     >
       <SiteList sites={sites} origin={near} />
       <Text variant="caption" color="textSecondary">
-        {t(category === 'busStop' ? 'stopsNote' : 'placesNote')}
+        {t(getNoteKey(category))}
       </Text>
     </Screen>
   );

@@ -75,6 +75,26 @@ describe('drives from random addresses to random shops at Saturday noon', () => 
   });
 });
 
+describe('a typed drive question', () => {
+  it.each([
+    'changi airport',
+    'sentosa',
+    'vivocity',
+    'the zoo',
+    'woodlands checkpoint',
+    'tuas checkpoint',
+  ])('reaches and leaves %s without a long detour', async (name) => {
+    for (const text of [`drive from bishan to ${name}`, `drive from ${name} to bishan`]) {
+      const { from, to, polyline, distanceM } = (await server.ask(text)).cards[0].payload;
+      const points = decodePolyline(polyline);
+
+      expect(getDistanceMeters(points[0], from)).toBeLessThan(300);
+      expect(getDistanceMeters(points.at(-1), to)).toBeLessThan(300);
+      expect(distanceM).toBeLessThan(2.2 * getDistanceMeters(from, to));
+    }
+  });
+});
+
 describe('the street graphs', () => {
   it('give the same drive cost as plain Dijkstra for 300 pairs', async () => {
     const { driveNetwork } = server.services.streets;

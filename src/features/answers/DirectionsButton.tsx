@@ -25,6 +25,7 @@ export function DirectionsButton({ from, to, mode }: DirectionsButtonProps): Rea
     <IconButton
       icon="navigate-outline"
       color="accent"
+      background="accentTint"
       label={label}
       disabled={!isOnline}
       onPress={() => askQuery(label, query)}

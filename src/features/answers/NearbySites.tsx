@@ -42,8 +42,7 @@ const PREVIEW_SITE_COUNT = 3;
 /** Directions to a farther site may use a bus or a train. */
 const MAX_WALK_METERS = 1000;
 
-function SiteRow({ site }: { site: NearbySite }): ReactElement {
-  const language = useLanguage();
+function SiteRow({ site, trailing }: { site: NearbySite; trailing?: ReactNode }): ReactElement {
   const getLocalName = useLocalName();
 
   return (
@@ -52,9 +51,7 @@ function SiteRow({ site }: { site: NearbySite }): ReactElement {
         <Text weight="medium" style={styles.fill}>
           {getLocalName(site)}
         </Text>
-        <Text variant="heading" tabular>
-          {formatDistance(site.distanceM, language)}
-        </Text>
+        {trailing}
       </Row>
       {site.detail ? (
         <Row wrap style={styles.details}>
@@ -75,12 +72,45 @@ function SiteRow({ site }: { site: NearbySite }): ReactElement {
 
 /** The nearest sites, for a chat card. */
 export function SitePreview({ sites }: SitesProps): ReactElement[] {
+  const language = useLanguage();
+
   return sites.slice(0, PREVIEW_SITE_COUNT).map((site) => (
     <Fragment key={site.id}>
       <Divider />
-      <SiteRow site={site} />
+      <SiteRow
+        site={site}
+        trailing={
+          <Text variant="heading" tabular>
+            {formatDistance(site.distanceM, language)}
+          </Text>
+        }
+      />
     </Fragment>
   ));
+}
+
+/** The distance is below the button, so that a long name has the rest of the width. */
+function SiteListItem({ site, origin }: { site: NearbySite; origin: NamedLocation }): ReactElement {
+  const language = useLanguage();
+  const mode = site.distanceM <= MAX_WALK_METERS ? 'walk' : undefined;
+
+  return (
+    <Row gap="sm" align="stretch" style={styles.listItem}>
+      {site.onPress ? (
+        <Touchable onPress={site.onPress} style={styles.fill}>
+          <SiteRow site={site} />
+        </Touchable>
+      ) : (
+        <SiteRow site={site} />
+      )}
+      <Column align="center" gap="xs" style={styles.action}>
+        <DirectionsButton from={origin} to={site} mode={mode} />
+        <Text variant="label" weight="medium" tabular>
+          {formatDistance(site.distanceM, language)}
+        </Text>
+      </Column>
+    </Row>
+  );
 }
 
 /** Every site, each with directions from `origin`. */
@@ -88,20 +118,7 @@ export function SiteList({ sites, origin }: SitesProps & { origin: NamedLocation
   return (
     <ListGroup>
       {sites.map((site) => (
-        <Row key={site.id} gap="xs" style={styles.listItem}>
-          {site.onPress ? (
-            <Touchable onPress={site.onPress} style={styles.fill} hitSlop={spacing.md}>
-              <SiteRow site={site} />
-            </Touchable>
-          ) : (
-            <SiteRow site={site} />
-          )}
-          <DirectionsButton
-            from={origin}
-            to={site}
-            mode={site.distanceM <= MAX_WALK_METERS ? 'walk' : undefined}
-          />
-        </Row>
+        <SiteListItem key={site.id} site={site} origin={origin} />
       ))}
     </ListGroup>
   );
@@ -120,8 +137,9 @@ export function ShowSitesOnMapButton({
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexShrink: 1 },
+  row: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
   fill: { flex: 1 },
   details: { columnGap: spacing.sm, rowGap: spacing.xs },
-  listItem: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.md },
+  listItem: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.md },
+  action: { minWidth: 64 },
 });

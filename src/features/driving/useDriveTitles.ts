@@ -9,6 +9,6 @@ export function useDriveTitles(payload: DrivePayload): { title: string; subtitle
   const drive = findDrive(payload);
   const name = getLocalName(payload.to);
 
-  if (!drive) return { title: t('carParks'), subtitle: t('near', { name }) };
+  if (!drive) return { title: t('carParks'), subtitle: name };
   return { title: t('driveTo', { name }), subtitle: t('from', { name: getLocalName(drive.from) }) };
 }

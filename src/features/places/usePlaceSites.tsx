@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ServiceBadge, StationCodeBadge } from '../../components/transit';
+import { StationCodeBadge } from '../../components/transit';
 import type { NearbyPlace } from '../../lib/apiSchema.generated';
 import { joinDetails } from '../../lib/format';
 import type { NearbySite } from '../answers/NearbySites';
+import { ServiceBadges } from './ServiceBadges';
 
 function renderBadges({ stationCodes, serviceNos }: NearbyPlace): ReactNode {
   if (stationCodes) return <StationCodeBadge codes={stationCodes} />;
-  return serviceNos?.map((serviceNo) => <ServiceBadge key={serviceNo} serviceNo={serviceNo} />);
+  return serviceNos && <ServiceBadges serviceNos={serviceNos} />;
 }
 
 export function usePlaceSites(places: NearbyPlace[]): (NearbySite & NearbyPlace)[] {

@@ -8,7 +8,7 @@ export function usePlacesTitles(payload: PlacesPayload): { title: string; subtit
   const { t } = useTranslation('places');
   const getLocalName = useLocalName();
   const { near, searchTerm, category } = payload;
-  const subtitle = t('near', { name: getLocalName(near) });
+  const subtitle = getLocalName(near);
 
   if (searchTerm)
     return { title: searchTerm.charAt(0).toUpperCase() + searchTerm.slice(1), subtitle };

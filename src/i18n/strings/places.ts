@@ -6,6 +6,7 @@ export const places = defineStrings({
     near: 'Near {{name}}',
     placesNote:
       'Distances are in a straight line. Check opening hours before you go: places can move or close.',
+    stationsNote: 'Distances are in a straight line, to the middle of each station.',
     stopsNote: 'Distances are in a straight line. Tap a stop for its next buses.',
     categories: {
       food: 'Food',
@@ -38,8 +39,9 @@ export const places = defineStrings({
   },
   zh: {
     title: '地点',
-    near: '{{name}}附近',
+    near: '{{name}} 附近',
     placesNote: '距离为直线距离。地点可能已搬迁或停业，出发前请先确认营业时间。',
+    stationsNote: '距离为到车站中心的直线距离。',
     stopsNote: '距离为直线距离。点按巴士站可查看到站时间。',
     categories: {
       food: '美食',

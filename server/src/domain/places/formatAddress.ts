@@ -19,6 +19,10 @@ export function joinAddressParts(
   return [...parts, postalCode && `Singapore ${postalCode}`].filter(Boolean).join(', ');
 }
 
+export function omitPostalCode(address: string): string {
+  return address.replace(/, Singapore \d+$/, '');
+}
+
 export function toGeocodeResult(
   address: Address,
   name = formatStreetAddress(address),

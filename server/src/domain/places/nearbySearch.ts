@@ -2,6 +2,7 @@ import { uniqueBy } from '../../lib/collections.ts';
 import { SpatialIndex } from '../../lib/geo.ts';
 import type { Coordinates } from '../../schemas/common.ts';
 import { placeCategorySchema, type NearbyPlace, type PlaceCategory } from '../../schemas/places.ts';
+import { omitPostalCode } from './formatAddress.ts';
 import { PhraseIndex } from './phraseIndex.ts';
 import { findConcept, toSearchText } from './searchTerm.ts';
 import type { Place } from './types.ts';
@@ -71,7 +72,8 @@ function listNearest(
   return index
     .listNearest(center, { ...defaults, ...options })
     .map(({ item, distanceMeters: distanceM }) => {
-      const { name, nameZh, category, address, isAddressApproximate, lat, lng } = item;
+      const { name, nameZh, category, isAddressApproximate, lat, lng } = item;
+      const address = item.address && omitPostalCode(item.address);
       return { name, nameZh, category, address, isAddressApproximate, lat, lng, distanceM };
     });
 }

@@ -32,7 +32,7 @@ const CODE_OR_SYMBOL = /^([a-z]{1,2}|\d+[a-z]?|[&@])$/;
 /** Words that one source adds to a name and another leaves out. */
 const OPTIONAL_WORDS = createWordSet('and at restaurant the');
 
-const BRANCH_SUFFIX = / [-–|] .*/;
+const BRANCH_SUFFIX = / [-–|] .*| \([^()\p{Script=Han}]+\)(?= [-–|] |$).*/u;
 const CHINESE_PART = /[(（]?(\p{Script=Han}[\p{Script=Han} ·・]*\p{Script=Han})[)）]?/u;
 
 /** Turns a registered name into a shop sign: "UMI SUSHI (S) PTE. LTD." gives "Umi Sushi". */
@@ -43,6 +43,7 @@ export function cleanTradeName(name: string): string {
   );
   const isLowerCase = tradeName === tradeName.toLowerCase();
   return toDisplayCase(isLowerCase ? tradeName.toUpperCase() : tradeName)
+    .replaceAll('`', "'")
     .replaceAll(/\s+/g, ' ')
     .trim();
 }

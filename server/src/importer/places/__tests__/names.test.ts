@@ -17,6 +17,7 @@ describe('parseShopName', () => {
   it.each([
     ['Pin Xiang Chicken Rice 品香雞飯', { name: 'Pin Xiang Chicken Rice', nameZh: '品香鸡饭' }],
     ['Beutea (茶仙子) - Tampines 1', { name: 'Beutea', nameZh: '茶仙子' }],
+    ['Q&M Dental (Hougang) Pte Ltd', { name: 'Q&M Dental', altNames: ['Q&M Dental (Hougang)'] }],
     ['333 肉骨茶', { name: '333 肉骨茶' }],
   ])('reads %s', (text, expectedNames) => {
     expect(parseShopName(text)).toMatchObject(expectedNames);
