@@ -1,6 +1,6 @@
 import { findBoardingCall } from '../../domain/campus/boardingCall.ts';
+import { ShuttleEstimates } from '../../domain/campus/shuttleEstimates.ts';
 import type { ShuttleRoute, ShuttleStop } from '../../domain/campus/types.ts';
-import { getServiceDate } from '../../lib/singaporeTime.ts';
 import type { CampusId } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { AnswerContext } from '../answer.ts';
@@ -30,10 +30,15 @@ export function findShuttleSubject(
     route ? call.route === route : !campus || call.route.campus === campus,
   );
   const maxWalkMeters = namedStop ? ACROSS_THE_ROAD_METERS : MAX_WALK_METERS;
-  const dayType = services.calendar.getDayType(getServiceDate(new Date(query.time ?? now)));
+  const estimates = new ShuttleEstimates(services.calendar, new Date(query.time ?? now));
   const call =
     origin &&
-    findBoardingCall(candidates, { origin, maxWalkMeters, destination: query.to, dayType });
+    findBoardingCall(candidates, {
+      origin,
+      maxWalkMeters,
+      destination: query.to,
+      describeCall: (candidate) => estimates.describeCall(candidate),
+    });
   if (call) {
     return { campus: call.stop.campus, stop: call.stop, route: query.to ? call.route : route };
   }

@@ -1,6 +1,6 @@
 import { getDistanceMeters } from '../../lib/geo.ts';
+import type { ShuttleService } from '../../schemas/campus.ts';
 import type { Coordinates } from '../../schemas/common.ts';
-import type { DayType } from '../calendar/serviceCalendar.ts';
 import type { ShuttleCall } from './types.ts';
 
 /** Riding past one stop takes about as long as walking this far. */
@@ -8,27 +8,38 @@ const STOP_COST_METERS = 100;
 const MAX_DESTINATION_WALK_METERS = 300;
 /** Favors the route that calls at the named destination over one that passes near it. */
 const DESTINATION_WALK_WEIGHT = 2;
+/** Waiting one minute takes as long as walking this far. */
+const WAIT_MINUTE_COST_METERS = 80;
+/** The longest known headway stands in for an unknown one. */
+const UNKNOWN_HEADWAY_MINUTES = 40;
+/** Ranks a route that is outside its hours after every route that is running. */
+const OUT_OF_HOURS_WAIT_MINUTES = 120;
 
 interface BoardingRequest {
   origin: Coordinates;
   maxWalkMeters: number;
   destination?: Coordinates;
-  dayType: DayType;
+  describeCall: (call: ShuttleCall) => ShuttleService;
 }
 
-/** Returns the cost of the ride and the walk after it, or Infinity when the call is of no use. */
+function getMeanWaitMinutes({ firstBus, status, headwayMin }: ShuttleService): number {
+  if (firstBus === null) return Infinity;
+  if (status !== 'operating') return OUT_OF_HOURS_WAIT_MINUTES;
+  return (headwayMin ?? UNKNOWN_HEADWAY_MINUTES) / 2;
+}
+
+/** Returns the cost of the wait, the ride and the last walk, or Infinity for a useless call. */
 function getOnwardCostMeters(
-  { route, laterStops }: ShuttleCall,
-  { destination, dayType }: BoardingRequest,
+  call: ShuttleCall,
+  { destination, describeCall }: BoardingRequest,
 ): number {
   if (!destination) return 0;
-  if (!route.timetables[dayType]) return Infinity;
-  const costs = laterStops.map((stop, index) => {
+  const costs = call.laterStops.map((stop, index) => {
     const walkMeters = getDistanceMeters(stop, destination);
     if (walkMeters > MAX_DESTINATION_WALK_METERS) return Infinity;
     return index * STOP_COST_METERS + walkMeters * DESTINATION_WALK_WEIGHT;
   });
-  return Math.min(...costs);
+  return Math.min(...costs) + getMeanWaitMinutes(describeCall(call)) * WAIT_MINUTE_COST_METERS;
 }
 
 /** Finds the nearest of `calls`, or with a destination, the one that gets there soonest. */

@@ -88,6 +88,19 @@ describe('answerCampusShuttle', () => {
     expect((await getAnswer(slots, { time: SATURDAY_NOON })).payload.routeId).toBe('CWR');
   });
 
+  it('prefers a frequent route to a more direct one whose headway is unknown', async () => {
+    const slots = { shuttleStopId: 'nus-kent-ridge-mrt', to: getStop('nus-utown') };
+
+    expect((await getAnswer(slots)).payload.routeId).toBe('D2');
+  });
+
+  it('passes over a route that has ended for the day', async () => {
+    const slots = { shuttleStopId: 'nus-kent-vale', to: getStop('nus-museum') };
+    const { payload } = await getAnswer(slots, { time: '2027-01-08T21:00:00+08:00' });
+
+    expect(payload.routeId).toBe('K');
+  });
+
   it('uses the nearest stop of a user on campus', async () => {
     const { payload } = await getAnswer({}, { location: { lat: 1.3045, lng: 103.774 } });
 
