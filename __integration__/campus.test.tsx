@@ -18,7 +18,7 @@ function renderCampusApp() {
 async function openCampusMap() {
   const api = await renderCampusApp();
   await openMap();
-  fireEvent.press(screen.getByRole('radio', { name: 'NUS shuttle' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'NUS' }));
   await settleUpdates();
   return api;
 }

@@ -34,6 +34,12 @@ const MARKER_COLLISION_LAYER: SymbolLayerSpecification = {
   paint: { 'icon-opacity': 0 },
 };
 
+/** Below the tip of the pin, or else above its head. */
+const DESTINATION_LABEL_LAYOUT: SymbolOptions['layout'] = {
+  ...getPointLabelLayout(14, 0),
+  'text-variable-anchor-offset': ['top', [0, 0.75], 'bottom', [0, -3.75]],
+};
+
 function listPathPins({ kind, polyline, color, startPin, endPin }: MapPath): MapPin[] {
   const points = decodePolyline(polyline);
   const stations = kind === 'rail' ? points : [];
@@ -95,7 +101,7 @@ function listLabelLayers(scene: MapScene): SymbolLayerSpecification[] {
     ['stop', { minzoom: STREET_ZOOM, layout: getPointLabelLayout(11, 19), paint }],
     ['place', { minzoom: getPlaceMinZoom(scene), layout: getPointLabelLayout(12, 21), paint }],
     ['endpoint', { layout: getPointLabelLayout(12, 18), paint }],
-    ['destination', { layout: getPointLabelLayout(14, 14), paint }],
+    ['destination', { layout: DESTINATION_LABEL_LAYOUT, paint }],
     ['boarding', boardingOptions],
   ];
   return labels.map(([kind, options]) => createSymbolLayer(`${kind}-labels`, kind, options));

@@ -75,7 +75,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
           />
         }
         onInsetChange={(edge, height) => setInsets((current) => ({ ...current, [edge]: height }))}
-        onRecenter={() => camera.fitContent()}
+        onRecenter={status === 'ready' ? () => camera.fitContent() : undefined}
       />
     </Column>
   );

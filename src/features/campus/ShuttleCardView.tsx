@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, Chip, Column, Divider, IconTile, Row, Text } from '../../components/ui';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
-import type { ShuttleCard } from '../../lib/apiSchema.generated';
+import type { PublicBusStop, ShuttleCard } from '../../lib/apiSchema.generated';
 import type { CardProps } from '../../lib/chatCard';
 import { AnswerFrame } from '../answers/AnswerFrame';
 import { PublicBuses } from './PublicBuses';
@@ -14,12 +14,18 @@ import { ShuttleTimes, type ShuttleServiceProps } from './ShuttleTimes';
 
 const MAX_ROW_COUNT = 4;
 
+/** Whether `stop` has a service that no nearer one has. The detail screen lists every stop. */
+function hasNewService(stop: PublicBusStop, index: number, stops: PublicBusStop[]): boolean {
+  const nearerServices = stops.slice(0, index).flatMap(({ services }) => services);
+  const nearerServiceNos = nearerServices.map(({ serviceNo }) => serviceNo);
+  return stop.services.some(({ serviceNo }) => !nearerServiceNos.includes(serviceNo));
+}
+
 export function ShuttleCardView({ card, onPress }: CardProps<'shuttle'>): ReactElement {
   const { t } = useTranslation(['campus', 'common']);
   const showOnMap = useShowOnMap();
   const { campus, stopName, routeId, services, publicStops } = card.payload;
   const askedService = services.find((service) => service.routeId === routeId);
-  const [publicStop] = publicStops;
   const campusTitle = t(`title.${campus}`);
   const nextStop = askedService?.nextStopName && t('nextStop', { name: askedService.nextStopName });
 
@@ -46,16 +52,15 @@ export function ShuttleCardView({ card, onPress }: CardProps<'shuttle'>): ReactE
         <Row>
           <Badge icon="time-outline" label={t('estimated')} />
         </Row>
-        {publicStop && (
-          <>
-            <Divider />
-            <PublicBuses
-              title={t('publicBusesAt', { name: publicStop.stopName })}
-              stop={publicStop}
-              sourceTime={card.sourceTime}
-            />
-          </>
-        )}
+        {publicStops.length > 0 && <Divider />}
+        {publicStops.filter(hasNewService).map((stop) => (
+          <PublicBuses
+            key={stop.stopCode}
+            title={t('publicBusesAt', { name: stop.stopName })}
+            stop={stop}
+            sourceTime={card.sourceTime}
+          />
+        ))}
       </AnswerFrame>
       <Row>
         <Chip

@@ -21,8 +21,8 @@ export function ShuttleEta({ etaIso, sourceTime, variant }: ShuttleEtaProps): Re
 
   return (
     <Row accessible aria-label={label} align="baseline">
-      <Text color="textSecondary">~</Text>
-      <Text variant={eta.kind === 'minutes' ? variant : 'title'} tabular>
+      {eta.kind !== 'arriving' && <Text color="textSecondary">~</Text>}
+      <Text variant={eta.kind === 'clockTime' ? 'title' : variant} tabular>
         {formatEta(eta, translateArrivals)}
       </Text>
       {eta.kind === 'minutes' && (

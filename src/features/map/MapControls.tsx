@@ -11,7 +11,8 @@ interface MapControlsProps {
   panel: ReactNode;
   /** Reports how much of the map the header or the panel covers. */
   onInsetChange: (edge: 'top' | 'bottom', height: number) => void;
-  onRecenter: () => void;
+  /** Absent while there is no map to recentre. */
+  onRecenter?: () => void;
 }
 
 /** Lays the controls over the map. Touches between them reach the map. */
@@ -32,9 +33,11 @@ export function MapControls({
       >
         {header}
       </View>
-      <Card padded={false} style={styles.recenter}>
-        <IconButton icon="locate" color="accent" label={t('recenter')} onPress={onRecenter} />
-      </Card>
+      {onRecenter && (
+        <Card padded={false} style={styles.recenter}>
+          <IconButton icon="locate" color="accent" label={t('recenter')} onPress={onRecenter} />
+        </Card>
+      )}
       <View onLayout={({ nativeEvent }) => onInsetChange('bottom', nativeEvent.layout.height)}>
         {panel}
       </View>

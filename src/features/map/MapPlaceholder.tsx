@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { EmptyView, Icon, Pulse } from '../../components/ui';
+import { Button, Icon, Pulse, Text } from '../../components/ui';
 import type { MapScene } from '../../lib/apiSchema.generated';
-import { createStylesHook } from '../../theme';
+import { createStylesHook, spacing } from '../../theme';
 
 interface MapPlaceholderProps {
   hasFailed: boolean;
@@ -17,6 +17,7 @@ export function MapPlaceholder({ hasFailed, insets, onRetry }: MapPlaceholderPro
   const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
   const padding = { paddingTop: insets.top, paddingBottom: insets.bottom };
+  const icon = <Icon name="map-outline" size={40} />;
 
   return (
     <ScrollView
@@ -24,18 +25,16 @@ export function MapPlaceholder({ hasFailed, insets, onRetry }: MapPlaceholderPro
       contentContainerStyle={[styles.content, padding]}
     >
       {hasFailed ? (
-        <EmptyView
-          icon="map-outline"
-          tone="neutral"
-          title={t('loadFailedTitle')}
-          message={t('loadFailedMessage')}
-          action={{ label: t('reload'), onPress: onRetry }}
-        />
+        <>
+          {icon}
+          <Text role="alert" style={styles.message}>
+            {t('loadFailed')}
+          </Text>
+          <Button variant="secondary" label={t('reload')} onPress={onRetry} />
+        </>
       ) : (
-        <View accessible role="progressbar" aria-label={t('common:loading')} style={styles.loading}>
-          <Pulse>
-            <Icon name="map-outline" size={48} />
-          </Pulse>
+        <View accessible role="progressbar" aria-label={t('common:loading')}>
+          <Pulse>{icon}</Pulse>
         </View>
       )}
     </ScrollView>
@@ -44,6 +43,12 @@ export function MapPlaceholder({ hasFailed, insets, onRetry }: MapPlaceholderPro
 
 const useStyles = createStylesHook((colors) => ({
   cover: { backgroundColor: colors.canvas },
-  content: { flexGrow: 1, justifyContent: 'center' },
-  loading: { alignSelf: 'center' },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
+  message: { textAlign: 'center' },
 }));

@@ -2,7 +2,7 @@ import { defineStrings } from '../defineStrings';
 
 export const campus = defineStrings({
   en: {
-    name: { nus: 'NUS shuttle', ntu: 'NTU shuttle' },
+    name: { nus: 'NUS', ntu: 'NTU' },
     title: { nus: 'NUS shuttles', ntu: 'NTU shuttles' },
     estimated: 'Estimated from the schedule',
     method:
@@ -29,7 +29,7 @@ export const campus = defineStrings({
     publicBusesAt: 'Public buses at {{name}}',
   },
   zh: {
-    name: { nus: '国大校车', ntu: '南大校车' },
+    name: { nus: '国大', ntu: '南大' },
     title: { nus: '国大校车', ntu: '南大校车' },
     estimated: '按时刻表估计',
     method:
