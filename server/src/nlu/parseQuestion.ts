@@ -1,14 +1,16 @@
-import { classifyIntent, type Classification } from './classifyIntent.ts';
 import { markLabels } from './entities/labels.ts';
-import { listMentions } from './entities/mentions.ts';
+import { listMentions, type Mention } from './entities/mentions.ts';
+import { markNegations } from './entities/negations.ts';
+import { markNumberedRoads } from './entities/roads.ts';
 import { markService } from './entities/services.ts';
 import { markStopOfService } from './entities/serviceStops.ts';
-import { extractTime } from './entities/times.ts';
-import { collectFeatures, type Feature } from './features.ts';
-import type { SlotSource } from './fillSlots.ts';
+import { extractTime, type TimeExpression } from './entities/times.ts';
 import type { Gazetteer } from './gazetteer/gazetteer.ts';
+import { classifyIntent, type Classification } from './intents/classifyIntent.ts';
+import { collectFeatures, type Feature } from './intents/features.ts';
 import { matchPhrases } from './matching/matchPhrases.ts';
 import type { PhraseIndex } from './matching/phraseIndex.ts';
+import type { Span } from './matching/span.ts';
 import { tokenize } from './text/normalize.ts';
 
 export interface ParserIndexes {
@@ -16,23 +18,23 @@ export interface ParserIndexes {
   phraseIndex: PhraseIndex;
 }
 
-/** What the text says by itself, before the user's position and the previous query are applied. */
-export interface Question extends Classification, SlotSource {
+/** What the text says by itself, before the clock, the user's position and the previous query. */
+export interface Question extends Classification {
+  spans: readonly Span[];
+  mentions: readonly Mention[];
+  time: TimeExpression;
   features: ReadonlySet<Feature>;
 }
 
-export function parseQuestion(
-  text: string,
-  { gazetteer, phraseIndex }: ParserIndexes,
-  now: Date,
-): Question {
-  const phrases = matchPhrases(tokenize(text), phraseIndex);
+export function parseQuestion(text: string, { gazetteer, phraseIndex }: ParserIndexes): Question {
+  const phrases = markNegations(matchPhrases(tokenize(text), phraseIndex));
   // Each stage claims the numbers that it recognizes, so the bus service is chosen last.
-  const { spans: timedSpans, slots: timeSlots } = extractTime(markLabels(phrases, gazetteer), now);
+  const addressedSpans = markNumberedRoads(markLabels(phrases, gazetteer), gazetteer);
+  const { spans: timedSpans, time } = extractTime(addressedSpans);
   const spans = markStopOfService(markService(timedSpans, gazetteer), gazetteer);
   const mentions = listMentions(spans, gazetteer);
-  const features = collectFeatures(spans, mentions);
-  return { ...classifyIntent(features), spans, mentions, features, timeSlots };
+  const features = collectFeatures(spans, mentions, gazetteer);
+  return { ...classifyIntent(features), spans, mentions, features, time };
 }
 
 export function hasFeature({ features }: Question, ...names: Feature[]): boolean {

@@ -1,160 +1,129 @@
-import { fillSlots } from '../../nlu/fillSlots.ts';
+import { getDistanceMeters } from '../../lib/geo.ts';
+import { findServiceNo } from '../../nlu/entities/services.ts';
+import { isFragment, listContentSpans } from '../../nlu/intents/fragments.ts';
+import { hasConcept } from '../../nlu/matching/span.ts';
 import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
 import { COMPLETE_QUESTION_WEIGHT } from '../../nlu/vocabulary/intentCues.ts';
-import type { NamedLocation } from '../../schemas/common.ts';
 import type { Intent, ParsedQuery } from '../../schemas/query.ts';
-import type { BusNetwork } from '../bus/busNetwork.ts';
 import { findOppositeStop } from '../bus/oppositeStop.ts';
-import { findStation } from '../rail/stations.ts';
-import { SUBJECTS, type UserContext } from './interpretation.ts';
-import { toNamedLocation } from './resolveLocations.ts';
-import { findStationSlot } from './resolveStation.ts';
+import { inheritLocation } from './inheritLocation.ts';
+import { SUBJECTS, type ResolutionContext } from './interpretation.ts';
 
-/** The intents that a bare place, service number or time gets when it stands alone. */
-const DEFAULT_INTENTS: Intent[] = ['route', 'busArrival', 'outOfScope'];
-
-interface FollowUpContext extends UserContext {
-  busNetwork: BusNetwork;
-}
-
-function isFragment(question: Question): boolean {
-  return (
-    question.cueWeight < COMPLETE_QUESTION_WEIGHT &&
-    DEFAULT_INTENTS.includes(question.intent) &&
-    !hasFeature(question, 'manyUnknown', 'twoPlaces', 'howToGo')
-  );
-}
+/** A stop this close to the previous one is a correction of it, or the answer to its picker. */
+const SAME_SITE_METERS = 400;
 
 /** Whether the answer to `query` was a request for a location. */
 function awaitsLocation({ intent, stopCode, from, to, station, near }: ParsedQuery): boolean {
   return SUBJECTS[intent] === 'trip' ? !from || !to : !stopCode && !station && !near;
 }
 
-function reverseQuery(query: ParsedQuery, { busNetwork }: FollowUpContext): ParsedQuery {
-  if (SUBJECTS[query.intent] === 'trip') {
-    const { intent, from, to, mode, preference } = query;
-    return { intent, from: to, to: from, mode, preference };
-  }
-  const stop = busNetwork.findStop(query.stopCode ?? '');
-  const oppositeStop = stop && findOppositeStop(busNetwork, stop);
-  return oppositeStop ? { ...query, stopCode: oppositeStop.code } : query;
+/** "10?" asks about the previous stop. "When is bus 10" is complete when the position is known. */
+function continuesAtStop(
+  question: Question,
+  { stopCode = '' }: ParsedQuery,
+  { busNetwork, location }: ResolutionContext,
+): boolean {
+  const serviceNo = findServiceNo(question.spans);
+  if (!serviceNo) return true;
+  const isComplete = location !== undefined && listContentSpans(question).length > 1;
+  return !isComplete && busNetwork.listCalls(stopCode, serviceNo).length > 0;
 }
 
-/** Applies a fragment such as "other side", "by bus" or "Bedok" to the previous query. */
-function findAmendedQuery(
+/** Whether a fragment that names a place, with no word such as "and", gives `previous` that place. */
+function relocatesQuery(
   question: Question,
   previous: ParsedQuery,
-  context: FollowUpContext,
-): ParsedQuery | undefined {
+  { busNetwork }: ResolutionContext,
+): boolean {
+  if (hasFeature(question, 'trip') || question.mentions.length > 1) return false;
   const subject = SUBJECTS[previous.intent];
-  if (question.mentions.length > 0) {
-    const isNewQuestion =
-      hasFeature(question, 'destination', 'stopPlace') || subject === 'trip' || subject === 'stop';
-    const isContinued = awaitsLocation(previous) || hasFeature(question, 'followUp', 'origin');
-    const isOtherSubject = hasFeature(question, 'destination') && subject !== 'trip';
-    return (isContinued || !isNewQuestion) && !isOtherSubject ? previous : undefined;
-  }
-  if (hasFeature(question, 'reverse', 'otherSide', 'opposite'))
-    return reverseQuery(previous, context);
-  if (hasFeature(question, 'service')) return undefined;
-  if (subject === 'stop' && hasFeature(question, 'first', 'last'))
-    return { ...previous, intent: 'busFirstLast' };
-  const intent =
-    previous.intent === 'drive' && fillSlots('route', question).mode ? 'route' : previous.intent;
-  return Object.keys(fillSlots(intent, question)).length > 0 ? { ...previous, intent } : undefined;
+  if (subject === 'trip' && hasFeature(question, 'origin')) return true;
+  const isBarePlace = listContentSpans(question).every((span) =>
+    hasConcept(span, 'stop', 'opposite', 'exitName', 'to', 'towards'),
+  );
+  if (!isBarePlace) return false;
+  if (awaitsLocation(previous) || hasFeature(question, 'towards')) return true;
+  const stop = busNetwork.findStop(previous.stopCode ?? '');
+  const place = question.mentions[0]?.matches[0]?.entry;
+  if (stop && place) return getDistanceMeters(stop, place) <= SAME_SITE_METERS;
+  return subject !== 'trip' && subject !== 'stop' && !hasFeature(question, 'stopPlace');
 }
 
-/** Finds the place that "there" refers to. */
-function findSubjectPlace(
-  query: ParsedQuery,
-  { busNetwork }: FollowUpContext,
-): NamedLocation | undefined {
-  const place =
-    findStation(query.station?.code ?? '') ??
-    query.to ??
-    query.near ??
-    busNetwork.findStop(query.stopCode ?? '');
-  return place && toNamedLocation(place);
-}
-
-function inheritStop(
+function continuesQuery(
   question: Question,
   previous: ParsedQuery,
-  { busNetwork, location }: FollowUpContext,
-): ParsedQuery {
-  const { intent } = question;
-  const { stopCode } = previous;
-  if (SUBJECTS[previous.intent] !== 'stop') return { intent };
-  if (hasFeature(question, 'anyPlace')) {
-    // A stop code that answers "which stop?" is a complete question by its words alone.
-    return stopCode || hasFeature(question, 'service', 'bus') ? { intent } : previous;
+  context: ResolutionContext,
+): boolean {
+  if (!isFragment(question, previous.intent)) return false;
+  const isMarked = hasFeature(question, 'followUp');
+  if (question.mentions.length === 0) {
+    return (
+      isMarked || (!hasFeature(question, 'near') && continuesAtStop(question, previous, context))
+    );
   }
-  const { serviceNo } = fillSlots(intent, question);
-  if (!serviceNo) return { intent, stopCode, serviceNo: previous.serviceNo };
-  if (isFragment(question) && hasFeature(question, 'followUp')) return previous;
-  const callsThere = busNetwork.listCalls(stopCode ?? '', serviceNo).length > 0;
-  return callsThere && (isFragment(question) || !location) ? { intent, stopCode } : { intent };
+  if (isMarked && question.cueWeight < COMPLETE_QUESTION_WEIGHT) return true;
+  return relocatesQuery(question, previous, context);
 }
 
-/** Gives a question that names no place, such as "how much?", the place of the previous query. */
-function inheritLocations(
+function amendStopQuery(
   question: Question,
   previous: ParsedQuery,
-  context: FollowUpContext,
+  { busNetwork }: ResolutionContext,
 ): ParsedQuery {
-  const { intent, mentions } = question;
-  if (hasFeature(question, 'nearMe', 'here') && !hasFeature(question, 'there')) return { intent };
-  if (SUBJECTS[intent] === 'stop') return inheritStop(question, previous, context);
+  const stop = busNetwork.findStop(previous.stopCode ?? '');
+  const crossesRoad = stop && hasFeature(question, 'otherSide', 'opposite', 'reverse');
+  const stopCode = (crossesRoad && findOppositeStop(busNetwork, stop)?.code) || previous.stopCode;
+  const serviceNo = hasFeature(question, 'allServices') ? undefined : previous.serviceNo;
+  if (hasFeature(question, 'first', 'last', 'hours')) {
+    return { intent: 'busFirstLast', serviceNo, stopCode, time: previous.time };
+  }
+  return hasFeature(question, 'next', 'arrival', 'howLong')
+    ? { intent: 'busArrival', serviceNo, stopCode }
+    : { ...previous, serviceNo, stopCode };
+}
 
-  const place = findSubjectPlace(previous, context);
-  if (mentions.length > 0) {
-    return SUBJECTS[intent] === 'trip' && hasFeature(question, 'there')
-      ? { intent, to: place }
-      : { intent };
-  }
-  switch (SUBJECTS[intent]) {
-    case 'trip': {
-      const { from, time, timeMode, mode } = previous;
-      if (SUBJECTS[previous.intent] !== 'trip') return { intent, to: place };
-      return {
-        intent,
-        from,
-        to: place,
-        time,
-        timeMode,
-        mode: intent === 'fare' ? mode : undefined,
-      };
-    }
-    case 'station': {
-      const boardingPoint = intent === 'stationExits' ? undefined : previous.from;
-      return { intent, station: findStationSlot(boardingPoint ?? place) };
-    }
-    case 'area': {
-      const isAboutDestination = previous.intent === 'drive' && intent === 'carPark';
-      return isAboutDestination || hasFeature(question, 'there', 'followUp')
-        ? { intent, near: place }
-        : { intent };
-    }
-    case 'campus':
-      return previous.intent === intent &&
-        hasFeature(question, 'followUp') &&
-        !hasFeature(question, 'campusName')
-        ? previous
-        : { intent };
-    default:
-      return { intent };
-  }
+function getTripIntent(question: Question, previousIntent: Intent): Intent {
+  if (hasFeature(question, 'price')) return 'fare';
+  if (hasFeature(question, 'noOwnVehicle')) return 'route';
+  if (hasFeature(question, 'drive', 'car')) return 'drive';
+  const asksForRoute =
+    previousIntent === 'drive'
+      ? hasFeature(question, 'bus', 'train', 'walk', 'publicTransport')
+      : hasFeature(question, 'howToGo', 'howLong', 'transfer');
+  return asksForRoute ? 'route' : previousIntent;
+}
+
+function amendTripQuery(question: Question, previous: ParsedQuery): ParsedQuery {
+  const intent = getTripIntent(question, previous.intent);
+  if (!hasFeature(question, 'reverse')) return { ...previous, intent };
+  const { from, to, mode, preference, avoidLine } = previous;
+  return { intent, from: to, to: from, mode, preference, avoidLine };
+}
+
+/** Returns the slots of `previous` that still hold after the fragment `question`. */
+function amendQuery(
+  question: Question,
+  previous: ParsedQuery,
+  context: ResolutionContext,
+): ParsedQuery {
+  const { intent, near } = previous;
+  if (SUBJECTS[intent] === 'stop') return amendStopQuery(question, previous, context);
+  if (SUBJECTS[intent] === 'trip') return amendTripQuery(question, previous);
+  if (intent === 'campusShuttle' && hasFeature(question, 'campusName')) return { intent };
+  return hasFeature(question, 'category') ? { intent, near } : previous;
 }
 
 /** Returns the intent and the slots that the question takes over from the previous query. */
 export function getBaseQuery(
   question: Question,
   previous: ParsedQuery | undefined,
-  context: FollowUpContext,
+  context: ResolutionContext,
 ): ParsedQuery {
   if (!previous || !SUBJECTS[previous.intent]) return { intent: question.intent };
-  const amendedQuery = isFragment(question)
-    ? findAmendedQuery(question, previous, context)
-    : undefined;
-  return amendedQuery ?? inheritLocations(question, previous, context);
+  if (!continuesQuery(question, previous, context)) {
+    return inheritLocation(question, previous, context);
+  }
+  const query = amendQuery(question, previous, context);
+  const isAboutNow = hasFeature(question, 'now') && question.mentions.length === 0;
+  return isAboutNow ? { ...query, time: undefined, timeMode: undefined } : query;
 }

@@ -13,7 +13,7 @@ interface GazetteerSources {
   places: Pick<Places, 'namedPlaces' | 'findAddress'>;
 }
 
-function listStopEntries(busNetwork: BusNetwork): GazetteerEntry[] {
+export function listStopEntries(busNetwork: BusNetwork): GazetteerEntry[] {
   return busNetwork.stops.map(({ roadName, ...stop }) => ({
     ...stop,
     kind: 'stop',

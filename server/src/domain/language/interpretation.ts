@@ -2,13 +2,20 @@ import type { GazetteerEntry } from '../../nlu/gazetteer/types.ts';
 import type { SavedPlaceReference } from '../../schemas/ask.ts';
 import type { Coordinates } from '../../schemas/common.ts';
 import type { Intent, ParsedQuery } from '../../schemas/query.ts';
+import type { BusNetwork } from '../bus/busNetwork.ts';
 import type { BusStop } from '../bus/types.ts';
+import type { StopFinder } from './stopFinder.ts';
 
 export const MAX_CHOICE_COUNT = 5;
 
 export interface UserContext {
   location?: Coordinates;
   savedPlaces?: readonly SavedPlaceReference[];
+}
+
+export interface ResolutionContext extends UserContext {
+  busNetwork: BusNetwork;
+  stopFinder: StopFinder;
 }
 
 export interface PlaceChoice {
@@ -25,7 +32,7 @@ export type Interpretation = { query: ParsedQuery } & (
 );
 
 /** What a question must locate: a bus stop, two endpoints, a station or the center of an area. */
-export type Subject = 'stop' | 'trip' | 'station' | 'area' | 'campus' | 'checkpoint' | 'line';
+type Subject = 'stop' | 'trip' | 'station' | 'area' | 'campus' | 'checkpoint' | 'line';
 
 export const SUBJECTS: Partial<Record<Intent, Subject>> = {
   busArrival: 'stop',

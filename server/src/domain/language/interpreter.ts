@@ -1,20 +1,24 @@
 import type { Clock } from '../../lib/clock.ts';
-import { getCalendarDate } from '../../lib/singaporeTime.ts';
-import { fillSlots } from '../../nlu/fillSlots.ts';
 import type { Gazetteer } from '../../nlu/gazetteer/gazetteer.ts';
 import { buildLexicon } from '../../nlu/matching/lexicon.ts';
 import { PhraseIndex } from '../../nlu/matching/phraseIndex.ts';
 import { parseQuestion, type Question } from '../../nlu/parseQuestion.ts';
+import { fillSlots } from '../../nlu/slots/fillSlots.ts';
 import { checkpointIdSchema } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { BusNetwork } from '../bus/busNetwork.ts';
 import { DISH_PHRASES, SHOP_PHRASES } from '../places/searchVocabulary.ts';
 import { getBaseQuery } from './followUp.ts';
-import { SUBJECTS, type Interpretation, type UserContext } from './interpretation.ts';
+import {
+  SUBJECTS,
+  type Interpretation,
+  type ResolutionContext,
+  type UserContext,
+} from './interpretation.ts';
 import { resolveArea } from './resolveArea.ts';
 import { resolveCampus } from './resolveCampus.ts';
 import { resolveLineStation, resolveStation } from './resolveStation.ts';
-import { resolveStop, type StopContext } from './resolveStop.ts';
+import { resolveStop } from './resolveStop.ts';
 import { resolveTrip } from './resolveTrip.ts';
 import { StopFinder } from './stopFinder.ts';
 
@@ -47,7 +51,7 @@ function resolveCheckpoint(query: ParsedQuery, { spans }: Question): ParsedQuery
 function resolveSubject(
   query: ParsedQuery,
   question: Question,
-  context: StopContext,
+  context: ResolutionContext,
 ): Interpretation {
   switch (SUBJECTS[query.intent]) {
     case 'stop':
@@ -69,17 +73,6 @@ function resolveSubject(
   }
 }
 
-function applySlots(baseQuery: ParsedQuery, question: Question, now: Date): ParsedQuery {
-  const slots = fillSlots(baseQuery.intent, question);
-  if (!slots.time) return { ...baseQuery, ...slots };
-  // Except in a forecast, "today" with no clock time means now.
-  const isNow =
-    !slots.timeMode &&
-    baseQuery.intent !== 'weather' &&
-    slots.time.startsWith(getCalendarDate(now));
-  return { ...baseQuery, ...slots, time: isNow ? undefined : slots.time, timeMode: slots.timeMode };
-}
-
 export function createInterpreter({
   gazetteer,
   busNetwork,
@@ -87,15 +80,14 @@ export function createInterpreter({
 }: InterpreterDependencies): Interpreter {
   const phraseIndex = new PhraseIndex(buildLexicon([...DISH_PHRASES, ...SHOP_PHRASES]), gazetteer);
   const stopFinder = new StopFinder(busNetwork);
-  const parse = (text: string): Question =>
-    parseQuestion(text, { gazetteer, phraseIndex }, clock.now());
+  const parse = (text: string): Question => parseQuestion(text, { gazetteer, phraseIndex });
   return {
     parse,
     interpret(text, { previousQuery, location, savedPlaces }) {
       const question = parse(text);
       const context = { location, savedPlaces, busNetwork, stopFinder };
       const baseQuery = getBaseQuery(question, previousQuery, context);
-      return resolveSubject(applySlots(baseQuery, question, clock.now()), question, context);
+      return resolveSubject(fillSlots(baseQuery, question, clock.now()), question, context);
     },
   };
 }

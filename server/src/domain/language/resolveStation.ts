@@ -58,8 +58,11 @@ export function resolveStation(
 }
 
 /** Fills `station` for "any breakdown at Bishan?". The user's position selects no line. */
-export function resolveLineStation(query: ParsedQuery, { mentions }: Question): ParsedQuery {
-  if (query.line) return query;
+export function resolveLineStation(query: ParsedQuery, { mentions, spans }: Question): ParsedQuery {
   const entry = mentions[0]?.matches[0]?.entry;
-  return entry?.kind === 'station' ? { ...query, station: findStationSlot(entry) } : query;
+  if (entry?.kind !== 'station' || spans.some((span) => hasConcept(span, 'railLine'))) return query;
+  const lrtLine = entry.lines?.find((line) => line.endsWith('LRT'));
+  return lrtLine && spans.some((span) => hasConcept(span, 'lrt'))
+    ? { intent: query.intent, line: lrtLine }
+    : { intent: query.intent, station: findStationSlot(entry) };
 }

@@ -1,26 +1,20 @@
 import { getDistanceMeters } from '../../lib/geo.ts';
-import type { Mention } from '../../nlu/entities/mentions.ts';
+import { isLocated, type Mention } from '../../nlu/entities/mentions.ts';
 import { hasConcept } from '../../nlu/matching/span.ts';
-import type { Question } from '../../nlu/parseQuestion.ts';
+import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
 import type { Coordinates } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
-import type { BusNetwork } from '../bus/busNetwork.ts';
 import { isTerminating } from '../bus/headings.ts';
 import { findOppositeStop } from '../bus/oppositeStop.ts';
 import type { BusCall, BusStop } from '../bus/types.ts';
-import { MAX_CHOICE_COUNT, type Interpretation, type UserContext } from './interpretation.ts';
+import { MAX_CHOICE_COUNT, type Interpretation, type ResolutionContext } from './interpretation.ts';
 import { findLocation } from './resolveLocations.ts';
-import { narrow, type StopFinder } from './stopFinder.ts';
+import { narrow, type StopTest } from './stopFinder.ts';
 
 /** A bus goes to a place when it later calls this close to it. */
 const DESTINATION_METERS = 600;
 
 const QUALIFIER_CONCEPTS = ['opposite', 'interchange', 'station', 'before', 'after'] as const;
-
-export interface StopContext extends UserContext {
-  busNetwork: BusNetwork;
-  stopFinder: StopFinder;
-}
 
 function listQualifiers({ spans }: Question): string[] {
   return [
@@ -40,13 +34,15 @@ function goesTo({ pattern, position }: BusCall, destination: Coordinates): boole
 function listDescribedStops(
   mentions: Mention[],
   question: Question,
-  isEligible: (stop: BusStop) => boolean,
-  context: StopContext,
+  isEligible: StopTest,
+  context: ResolutionContext,
 ): BusStop[] {
   const { stopFinder, busNetwork } = context;
   const [mention] = mentions;
   const description = {
-    names: mentions.flatMap(({ parts }) => parts.filter(({ places }) => places)),
+    names: mentions.flatMap(({ parts }) =>
+      parts.filter((part) => hasConcept(part, 'place', 'commonWordPlace')),
+    ),
     place: mention && (mention.matches[0]?.entry ?? findLocation(mention, context)),
     qualifiers: listQualifiers(question),
   };
@@ -60,42 +56,59 @@ function listDescribedStops(
     .listStops(description, () => true)
     .flatMap((stop) => findOppositeStop(busNetwork, stop) ?? [])
     .filter(isEligible);
-  return oppositeStops.length > 0 ? oppositeStops : stops;
+  return oppositeStops.length > 0 ? [...new Set(oppositeStops)] : stops;
+}
+
+/** Finds the stop of a question that names none: the previous stop, or the nearest served one. */
+function findImpliedStop(
+  { stopCode }: ParsedQuery,
+  isServed: StopTest,
+  { busNetwork, location }: ResolutionContext,
+): BusStop | undefined {
+  if (stopCode || !location) return busNetwork.findStop(stopCode ?? '');
+  return busNetwork.stopIndex.listNearest(location, { maxCount: 1, filter: isServed })[0]?.item;
+}
+
+/** "Exit B" and "towards Bedok" choose between the two sides of the road. */
+function listSidesOfRoad(stop: BusStop, question: Question, context: ResolutionContext): BusStop[] {
+  const oppositeStop = findOppositeStop(context.busNetwork, stop);
+  if (!oppositeStop || !hasFeature(question, 'exitName', 'towards')) return [stop];
+  return context.stopFinder.applyQualifiers([stop, oppositeStop], listQualifiers(question));
 }
 
 export function resolveStop(
   query: ParsedQuery,
   question: Question,
-  context: StopContext,
+  context: ResolutionContext,
 ): Interpretation {
+  if (hasFeature(question, 'stopCode')) return { kind: 'resolved', query };
   const { busNetwork, location } = context;
   const serviceNo = query.serviceNo && busNetwork.findServiceNo(query.serviceNo);
   const listCalls = (stop: BusStop): readonly BusCall[] =>
     busNetwork.listCalls(stop.code, serviceNo ?? '');
-  const isServed = (stop: BusStop): boolean => !serviceNo || listCalls(stop).length > 0;
+  const isServed: StopTest = (stop) => !serviceNo || listCalls(stop).length > 0;
 
-  const located = question.mentions.filter(
-    ({ kind }) => kind === 'place' || kind === 'placeholder',
+  const located = question.mentions.filter(isLocated);
+  const mentions = narrow(
+    located.filter(({ role }) => role !== 'towards'),
+    ({ role }) => role !== 'to',
   );
-  if (question.features.has('stopCode') || (query.stopCode && located.length === 0)) {
-    return { kind: 'resolved', query };
+  let stops: BusStop[];
+  if (mentions.length > 0) {
+    stops = listDescribedStops(mentions, question, isServed, context);
+    // When the service does not call there, the answer says so and lists the services that do.
+    if (stops.length === 0) stops = listDescribedStops(mentions, question, () => true, context);
+  } else {
+    const stop = findImpliedStop(query, isServed, context);
+    if (!stop) return { kind: 'resolved', query };
+    stops = narrow(listSidesOfRoad(stop, question, context), isServed);
   }
-  if (located.length === 0) {
-    const [nearest] = location
-      ? busNetwork.stopIndex.listNearest(location, { maxCount: 1, filter: isServed })
-      : [];
-    return { kind: 'resolved', query: { ...query, stopCode: nearest?.item.code } };
-  }
-
-  const mentions = narrow(located, ({ role }) => role !== 'to' && role !== 'towards');
-  let stops = listDescribedStops(mentions, question, isServed, context);
-  // When the service does not call there, the answer says so and lists the services that do.
-  if (stops.length === 0) stops = listDescribedStops(mentions, question, () => true, context);
 
   const direction = located.find((mention) => !mentions.includes(mention));
   const destination = direction && findLocation(direction, context);
-  if (destination)
+  if (destination) {
     stops = narrow(stops, (stop) => listCalls(stop).some((call) => goesTo(call, destination)));
+  }
 
   const getSortKey = (stop: BusStop): number => {
     if (serviceNo && listCalls(stop).every(isTerminating)) return Number.MAX_SAFE_INTEGER;

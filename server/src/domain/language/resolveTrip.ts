@@ -1,6 +1,6 @@
 import { toUserLocation } from '../../lib/userLocation.ts';
-import type { Mention } from '../../nlu/entities/mentions.ts';
-import type { Question } from '../../nlu/parseQuestion.ts';
+import { isLocated, type Mention } from '../../nlu/entities/mentions.ts';
+import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Interpretation, UserContext } from './interpretation.ts';
 import { resolveLocations } from './resolveLocations.ts';
@@ -17,12 +17,16 @@ export function splitMention(mention: Mention): Mention[] {
   }));
 }
 
-function listEndpointMentions({ mentions, intent }: Question): readonly Mention[] {
+function listEndpointMentions(question: Question): readonly Mention[] {
+  const { mentions } = question;
   // In "going to work from Bedok to Bugis", the two known places are the endpoints.
-  const located = mentions.filter(({ kind }) => kind === 'place' || kind === 'placeholder');
+  const located = mentions.filter(isLocated);
   if (located.length >= 2) return located;
-  const isUnmarkedFare = intent === 'fare' && mentions.length === 1 && !mentions[0]?.role;
-  if (isUnmarkedFare) return mentions.flatMap(splitMention);
+  const isUnmarkedPair =
+    mentions.length === 1 &&
+    !mentions[0]?.role &&
+    hasFeature(question, 'price', 'howLong', 'walk', 'bus', 'train', 'drive');
+  if (isUnmarkedPair) return mentions.flatMap(splitMention);
   return mentions.filter(
     (mention) => located.includes(mention) || !mention.role || mention.role !== located[0]?.role,
   );

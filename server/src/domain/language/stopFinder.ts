@@ -10,13 +10,20 @@ import type { BusStop } from '../bus/types.ts';
 /** A stop this close to a place serves it, whatever its name. */
 const AT_PLACE_METERS = 350;
 
+/** How far a station's stops and its bus interchange can be from its center. */
+const HUB_METERS = 700;
+
 /** A stop that has a place's name can be this far from its center. */
 const NAMED_AFTER_PLACE_METERS = 1500;
 
 /** How far the stops of a town or a road can be from its center. */
 const AREA_METERS = 2500;
 
-export interface StopDescription {
+export type StopTest = (stop: BusStop) => boolean;
+
+type StopSearch = () => BusStop[];
+
+interface StopDescription {
   /** The place names in the question. */
   names: Span[];
   /** The best reading of those names together, such as an address. */
@@ -31,6 +38,14 @@ export function narrow<Item>(items: Item[], test: (item: Item) => boolean): Item
   return passingItems.length > 0 ? passingItems : items;
 }
 
+function runUntilFound(searches: (StopSearch | false)[]): BusStop[] {
+  for (const search of searches) {
+    const stops = search ? search() : [];
+    if (stops.length > 0) return stops;
+  }
+  return [];
+}
+
 /** Finds the stops that a description can mean, by name first and then by position. */
 export class StopFinder {
   /** Normalized, with a space at each end so that whole words can be matched. */
@@ -43,95 +58,103 @@ export class StopFinder {
     this.roadNames = new Map([...roadNames].map((name) => [name, normalizeText(name)]));
   }
 
-  listStops(
-    { names, place, qualifiers }: StopDescription,
-    isEligible: (stop: BusStop) => boolean,
-  ): BusStop[] {
-    const namedStops = this.listNamedStops(names, isEligible);
-    let stops =
-      namedStops.length > 0 || !place
-        ? namedStops
-        : this.listStopsAt(place, qualifiers, isEligible);
-    for (const name of names) {
+  listStops(description: StopDescription, isEligible: StopTest): BusStop[] {
+    let stops = runUntilFound(this.listSearches(description, isEligible));
+    for (const name of description.names) {
       stops = narrow(stops, (stop) => this.roadNames.get(stop.roadName) === name.text);
     }
-    for (const qualifier of qualifiers) {
-      stops = narrow(stops, (stop) => this.hasWords(stop, qualifier));
-    }
-    return stops;
+    return this.applyQualifiers(stops, description.qualifiers);
+  }
+
+  applyQualifiers(stops: BusStop[], qualifiers: string[]): BusStop[] {
+    return qualifiers.reduce(
+      (remaining, qualifier) => narrow(remaining, (stop) => this.hasWords(stop, qualifier)),
+      stops,
+    );
   }
 
   hasWords(stop: BusStop, words: string): boolean {
     return this.stopNames.get(stop)?.includes(` ${words} `) ?? false;
   }
 
-  /** Lists the stops that one of `names` names exactly, in the area that the others name. */
-  private listNamedStops(names: Span[], isEligible: (stop: BusStop) => boolean): BusStop[] {
-    const stopLists = names.map((name) => {
-      const areas = names.filter((other) => other !== name && !isBlock(other));
-      const isInAreas = (stop: BusStop): boolean =>
-        areas.every(
-          ({ text, places = [] }) =>
-            this.roadNames.get(stop.roadName)?.includes(text) ||
-            places.some(({ entry }) => getDistanceMeters(entry, stop) <= AREA_METERS),
-        );
-      // A stop can share its whole name with a town or station, but the larger place is meant.
-      const matches = name.places?.[0]?.entry.kind === 'town' ? [] : (name.places ?? []);
-      return matches
-        .flatMap(
-          ({ entry }) => (entry.kind === 'stop' && this.network.findStop(entry.code ?? '')) || [],
-        )
-        .filter((stop) => isEligible(stop) && isInAreas(stop));
-    });
-    return [...new Set(stopLists.find((stops) => stops.length > 0))];
+  /** Lists the readings of a description, from the most literal to the loosest. */
+  private listSearches(
+    { names, place, qualifiers }: StopDescription,
+    isEligible: StopTest,
+  ): (StopSearch | false)[] {
+    const name = normalizeText(place?.name ?? '');
+    const searchWithin =
+      (radiusMeters: number, test: StopTest = () => true): StopSearch =>
+      () => {
+        const filter: StopTest = (stop) => isEligible(stop) && test(stop);
+        const neighbors =
+          place && this.network.stopIndex.listNearest(place, { radiusMeters, filter });
+        return neighbors?.map(({ item }) => item) ?? [];
+      };
+    const hasName: StopTest = (stop) =>
+      this.hasWords(stop, name) || names.some(({ text }) => this.hasWords(stop, text));
+    const isAtStation: StopTest = (stop) => this.hasWords(stop, `${name} station`);
+    const isHub: StopTest = (stop) =>
+      isAtStation(stop) || (hasName(stop) && this.hasWords(stop, 'interchange'));
+    const isOnRoad: StopTest = (stop) => this.roadNames.get(stop.roadName) === name;
+
+    const isStation = place?.kind === 'station';
+    const isStopName = place?.kind === 'stop' || names.some(isBlock);
+    const asksForTerminus = !isStopName && qualifiers.includes('interchange');
+    return [
+      asksForTerminus && searchWithin(HUB_METERS, (stop) => this.isTerminus(stop)),
+      isStation && qualifiers.includes('station') && searchWithin(HUB_METERS, isAtStation),
+      () => this.listNamedStops(names, isEligible, (span) => this.listExactStops(span)),
+      isStopName &&
+        (() => this.listNamedStops(names, isEligible, (span) => this.listContainingStops(span))),
+      searchWithin(HUB_METERS, isHub),
+      place?.kind === 'road' && searchWithin(2 * AREA_METERS, isOnRoad),
+      searchWithin(isStation ? AT_PLACE_METERS : NAMED_AFTER_PLACE_METERS, hasName),
+      searchWithin(AT_PLACE_METERS),
+      searchWithin(AREA_METERS, hasName),
+      place?.kind !== 'stop' && searchWithin(NAMED_AFTER_PLACE_METERS),
+    ];
   }
 
-  /** Lists the stops that serve `place`, nearest first. */
-  private listStopsAt(
-    place: NonNullable<StopDescription['place']>,
-    qualifiers: string[],
-    isEligible: (stop: BusStop) => boolean,
-  ): BusStop[] {
-    const name = normalizeText(place.name ?? '');
-    const neighbors = this.network.stopIndex.listNearest(place, {
-      radiusMeters: AREA_METERS,
-      filter: isEligible,
-    });
-    const listWithin = (radiusMeters: number, test: (stop: BusStop) => boolean): BusStop[] =>
-      neighbors.flatMap(({ item, distanceMeters }) =>
-        distanceMeters <= radiusMeters && test(item) ? item : [],
-      );
-    const isHub = (stop: BusStop): boolean =>
-      this.hasWords(stop, `${name} station`) ||
-      (this.hasWords(stop, name) && this.hasWords(stop, 'interchange'));
-    const isTerminus = (stop: BusStop): boolean =>
-      this.hasWords(stop, 'interchange') || this.hasWords(stop, 'terminal');
+  /** "Opp Bedok Int" and "Eunos Stn/Int" are roadside stops. */
+  private isTerminus(stop: BusStop): boolean {
+    const hasAnyWord = (...words: string[]): boolean =>
+      words.some((word) => this.hasWords(stop, word));
+    const isRoadside = stop.name.includes('/') || hasAnyWord('opposite', 'before', 'after');
+    return hasAnyWord('interchange', 'terminal') && !isRoadside;
+  }
 
-    const searches = [
-      () =>
-        qualifiers.includes('interchange')
-          ? narrow(
-              listWithin(2 * AT_PLACE_METERS, isTerminus),
-              (stop) => !stop.name.includes('/') && !this.hasWords(stop, 'opposite'),
-            )
-          : [],
-      () => listWithin(2 * AT_PLACE_METERS, isHub),
-      () =>
-        listWithin(
-          AREA_METERS,
-          (stop) => place.kind === 'road' && this.roadNames.get(stop.roadName) === name,
-        ),
-      () =>
-        listWithin(place.kind === 'station' ? AT_PLACE_METERS : NAMED_AFTER_PLACE_METERS, (stop) =>
-          this.hasWords(stop, name),
-        ),
-      () => listWithin(AT_PLACE_METERS, () => true),
-      () => listWithin(NAMED_AFTER_PLACE_METERS, () => place.kind !== 'stop'),
-    ] satisfies (() => BusStop[])[];
-    for (const search of searches) {
-      const stops = search();
-      if (stops.length > 0) return stops;
-    }
-    return [];
+  private listExactStops({ places = [] }: Span): BusStop[] {
+    // A stop can share its whole name with a town, but the town is meant.
+    if (places[0]?.entry.kind === 'town') return [];
+    return places.flatMap(
+      ({ entry }) => (entry.kind === 'stop' && this.network.findStop(entry.code ?? '')) || [],
+    );
+  }
+
+  private listContainingStops({ text }: Span): BusStop[] {
+    return this.network.stops.filter((stop) => this.hasWords(stop, text));
+  }
+
+  /** Lists the stops that one of `names` names, in the area that the others name. */
+  private listNamedStops(
+    names: Span[],
+    isEligible: StopTest,
+    listCandidates: (name: Span) => BusStop[],
+  ): BusStop[] {
+    const searches = narrow(names, isBlock).map((name) => () => {
+      const areas = names.filter((other) => other !== name && !isBlock(other));
+      return [...new Set(listCandidates(name))].filter(
+        (stop) => isEligible(stop) && areas.every((area) => this.isInArea(stop, area)),
+      );
+    });
+    return runUntilFound(searches);
+  }
+
+  private isInArea(stop: BusStop, { text, places = [] }: Span): boolean {
+    return (
+      this.roadNames.get(stop.roadName)?.includes(text) ||
+      places.some(({ entry }) => getDistanceMeters(entry, stop) <= AREA_METERS)
+    );
   }
 }

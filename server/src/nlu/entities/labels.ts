@@ -1,31 +1,39 @@
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
 import { createSpan, hasConcept, type Span } from '../matching/span.ts';
 
-const EXIT_LABEL_PATTERN = /^(?:[a-m]|1?\d)$/;
+const BLOCK_NUMBER_PATTERN = /^\d{1,4}[a-z]?$/;
+const EXIT_NAME_PATTERN = /^(?:[a-m]|1?\d)$/;
 const STOP_CODE_PATTERN = /^\d{5}$/;
 
-function findBlock(label: Span, number: Span, gazetteer: Gazetteer): Span | undefined {
-  if (!hasConcept(label, 'block') || !hasConcept(number, 'number')) return undefined;
-  const text = `block ${number.text}`;
-  const places = gazetteer.namesByKey.get(`block${number.text}`);
-  return createSpan([{ ...number, text, typedText: text }], { concepts: ['place'], places });
-}
-
-function findExit(label: Span, name: Span): Span | undefined {
-  if (!hasConcept(label, 'exit') || !EXIT_LABEL_PATTERN.test(name.text)) return undefined;
-  return createSpan([{ ...label, text: `exit ${name.text}` }], { concepts: ['exit', 'exitName'] });
-}
-
 function joinLabel(first: Span, second: Span, gazetteer: Gazetteer): Span | undefined {
-  const [label, value] = hasConcept(second, 'labelSuffix') ? [second, first] : [first, second];
-  return findBlock(label, value, gazetteer) ?? findExit(label, value);
+  const [label, { text }] = hasConcept(second, 'labelSuffix') ? [second, first] : [first, second];
+  if (hasConcept(label, 'block') && BLOCK_NUMBER_PATTERN.test(text)) {
+    const places = gazetteer.namesByKey.get(`block${text}`);
+    return {
+      ...createSpan([first, second], { concepts: ['place'], places }),
+      text: `block ${text}`,
+    };
+  }
+  if (
+    hasConcept(label, 'exit') &&
+    !hasConcept(label, 'whichExit') &&
+    EXIT_NAME_PATTERN.test(text)
+  ) {
+    return {
+      ...createSpan([first, second], { concepts: ['exit', 'exitName'] }),
+      text: `exit ${text}`,
+    };
+  }
+  return undefined;
 }
 
 function markStopCode(span: Span, previous: Span | undefined): Span {
-  if (!STOP_CODE_PATTERN.test(span.text)) return span;
+  const isLabelled = hasConcept(previous, 'stop');
+  const stopCode = isLabelled && span.text.length === 4 ? `0${span.text}` : span.text;
+  if (!STOP_CODE_PATTERN.test(stopCode)) return span;
   // A code that is not in the data still makes a bus question, which the reply then explains.
-  if (!span.places && !hasConcept(previous, 'stop', 'at')) return span;
-  return { ...span, concepts: ['place', 'stopCode'], slots: { stopCode: span.text } };
+  if (!span.places && !isLabelled && !hasConcept(previous, 'at')) return span;
+  return { ...span, concepts: ['place', 'stopCode'], slots: { stopCode } };
 }
 
 /**
@@ -36,7 +44,7 @@ export function markLabels(spans: readonly Span[], gazetteer: Gazetteer): Span[]
   const marked: Span[] = [];
   for (const [index, span] of spans.entries()) {
     // The 号 of 3号出口 would make 3 a bus service.
-    if (hasConcept(span, 'serviceSuffix') && hasConcept(spans[index + 1], 'exit')) continue;
+    if (hasConcept(span, 'serviceSuffix') && hasConcept(spans[index + 1], 'labelSuffix')) continue;
     const previous = marked.at(-1);
     const joined = previous && joinLabel(previous, span, gazetteer);
     if (joined) marked.pop();

@@ -22,6 +22,8 @@ export interface Mention {
 /** Adjacent names this close describe one place: "lucky plaza orchard". */
 const SAME_PLACE_METERS = 2000;
 
+const POSTAL_CODE_PATTERN = /^\d{6}$/;
+
 // prettier-ignore
 const NAME_CONCEPTS: Concept[] = [
   'place', 'commonWordPlace', 'personalName', 'unknown', 'number', 'category',
@@ -62,6 +64,12 @@ function listRuns(spans: readonly Span[]): Run[] {
   return runs;
 }
 
+/** "Home" and "I'm at the office" need no other word to be an endpoint. */
+function isBarePersonalName(spans: readonly Span[], [name]: Span[]): boolean {
+  if (!hasConcept(name, 'personalName') || hasConcept(name, 'category', 'ability')) return false;
+  return spans.every((span) => span === name || hasConcept(span, 'filler', 'self', 'at'));
+}
+
 /** Whether the run stands where only an endpoint can: after "go to", or before "to bedok". */
 function isEndpoint(spans: readonly Span[], { start, parts }: Run, role?: Role): boolean {
   const isLocation = (span?: Span): boolean =>
@@ -74,6 +82,7 @@ function isEndpoint(spans: readonly Span[], { start, parts }: Run, role?: Role):
     return true;
   }
   if (hasConcept(spans[start - 1], 'howToGo')) return !parts[0]?.startsClause;
+  if (isBarePersonalName(spans, parts)) return true;
   if (role === undefined || role === 'at') return false;
   // An ordinary word after "to" is usually a verb.
   const beforeMarker = spans[start - 2];
@@ -99,7 +108,10 @@ function findMention(spans: readonly Span[], run: Run, gazetteer: Gazetteer): Me
   if (hasPart('place') || (hasPart('commonWordPlace') && (role || isRouteEnd || isAllUnderstood))) {
     return { ...mention, kind: 'place', matches: listPartMatches(parts) };
   }
-  const isUnknown = hasPart('personalName') || (hasPart('unknown') && !hasPart('category'));
+  const isUnknown =
+    hasPart('personalName') ||
+    (hasPart('unknown') && !hasPart('category')) ||
+    POSTAL_CODE_PATTERN.test(mention.text);
   return isRouteEnd && isUnknown ? { ...mention, kind: 'unknownName' } : undefined;
 }
 
@@ -113,9 +125,9 @@ function mergeLocatedNames(
   for (const mention of mentions) {
     const name = merged.at(-1);
     const start = spans.findIndex((span) => span === mention.parts[0]);
-    const isLocated = name?.parts.at(-1) === spans[start - 2] && hasConcept(spans[start - 1], 'at');
+    const isLinked = name?.parts.at(-1) === spans[start - 2] && hasConcept(spans[start - 1], 'at');
     const isVague = name?.kind === 'unknownName' || name?.parts.every(isBlock);
-    if (!name || !isLocated || !isVague || mention.kind !== 'place') {
+    if (!name || !isLinked || !isVague || mention.kind !== 'place') {
       merged.push(mention);
       continue;
     }
@@ -125,6 +137,17 @@ function mergeLocatedNames(
     merged.splice(-1, 1, { ...mention, role: name.role, parts, matches });
   }
   return merged;
+}
+
+/** Whether the mention is a gazetteer place, a block or a saved place. */
+export function isLocated({ kind }: Mention): boolean {
+  return kind === 'place' || kind === 'placeholder';
+}
+
+/** Leaves out the "MRT" of "Bedok MRT", which says nothing about the intent or the mode. */
+export function listFreeSpans(spans: readonly Span[], mentions: readonly Mention[]): Span[] {
+  const nameParts = mentions.filter(isLocated).flatMap(({ parts }) => parts);
+  return spans.filter((span) => !(hasConcept(span, 'station') && nameParts.includes(span)));
 }
 
 export function listMentions(spans: readonly Span[], gazetteer: Gazetteer): Mention[] {

@@ -12,6 +12,14 @@ function getRoleOfAt(spansBefore: readonly Span[]): Role {
   return hasConcept(subject, 'to', 'event') ? 'to' : 'at';
 }
 
+/** Whether the words lead up to the "to" of "nearest taxi stand to Orchard". */
+function asksForNearest(spansBefore: readonly Span[]): boolean {
+  const start = spansBefore.findLastIndex((span) => hasConcept(span, 'nearest'));
+  const isFacilityName = (span: Span): boolean =>
+    !span.places && !hasConcept(span, 'to', 'from', 'howToGo', 'exit', 'placeholder');
+  return start >= 0 && spansBefore.slice(start).every(isFacilityName);
+}
+
 /** Reads the words around the spans from `start` up to `end`. */
 export function findRole(spans: readonly Span[], start: number, end: number): Role | undefined {
   const next = spans[end]?.startsClause ? undefined : spans[end];
@@ -25,7 +33,7 @@ export function findRole(spans: readonly Span[], start: number, end: number): Ro
   if (hasConcept(marker, 'from')) return 'from';
   // In "A怎么去B" the phrase belongs to B.
   if (hasConcept(next, 'arrives') && (spans[end + 1]?.startsClause ?? true)) return 'to';
-  if (hasConcept(marker, 'to')) return 'to';
+  if (hasConcept(marker, 'to')) return asksForNearest(spans.slice(0, markerIndex)) ? 'at' : 'to';
   if (hasConcept(marker, 'towards')) return 'towards';
   if (!hasConcept(marker, 'at', 'near')) return undefined;
   return marker?.startsClause ? 'at' : getRoleOfAt(spans.slice(0, markerIndex));

@@ -1,11 +1,15 @@
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
 import { isMistypedName } from '../gazetteer/nameSearch.ts';
 import type { IndexedName } from '../gazetteer/types.ts';
-import { hasConcept, mergeSpans, type Span } from '../matching/span.ts';
+import { hasConcept, mergeSpans, type Span, type SpanRange } from '../matching/span.ts';
 import { buildKey, buildTypedKey } from '../text/token.ts';
+import { findServiceNo } from './services.ts';
 
 const MAX_SPANS_PER_NAME = 7;
 const MIN_PARTIAL_NAME_LENGTH = 4;
+
+/** A name this heavy, typed correctly, is no typo for a stop. */
+const WELL_KNOWN_WEIGHT = 0.5;
 
 function listWholeNames(spans: Span[], stopNames: IndexedName[]): IndexedName[] {
   const query = { key: buildKey(spans), typedKey: buildTypedKey(spans) };
@@ -15,30 +19,37 @@ function listWholeNames(spans: Span[], stopNames: IndexedName[]): IndexedName[] 
     : stopNames.filter((name) => isMistypedName(query, name));
 }
 
-/** Whether the span is a well-known place as typed, which is then no typo for a stop. */
-function isKnownPlace(span: Span | undefined): boolean {
-  return (span?.places?.[0]?.weight ?? 0) > 0.5;
-}
-
-function markWholeName(
-  spans: Span[],
-  serviceIndex: number,
-  stopNames: IndexedName[],
-): Span[] | undefined {
+/** Lists the ranges that can be a stop's name: the text on either side of the service number. */
+function listNameRanges(spans: Span[], serviceIndex: number): SpanRange[] {
   const afterService = serviceIndex + 1;
   const afterMarker = afterService + (hasConcept(spans[afterService], 'at', 'from') ? 1 : 0);
-  const ranges = [
-    [afterMarker, spans.length],
-    [afterService, spans.length],
-    [0, serviceIndex],
-  ] as const;
-  for (const [start, end] of ranges) {
-    if (start === end || end - start > MAX_SPANS_PER_NAME) continue;
-    if (end - start === 1 && isKnownPlace(spans[start])) return spans;
-    const places = listWholeNames(spans.slice(start, end), stopNames);
-    if (places.length > 0) return mergeSpans(spans, start, end, { concepts: ['place'], places });
+  const lastWordIndex = spans.findLastIndex(
+    (span) => !hasConcept(span, 'filler', 'when', 'howLong', 'arrival', 'thanks', 'now'),
+  );
+  return [
+    { start: afterMarker, end: spans.length },
+    { start: afterService, end: spans.length },
+    { start: afterMarker, end: lastWordIndex + 1 },
+    { start: 0, end: serviceIndex },
+  ].filter(({ start, end }) => end > start && end - start <= MAX_SPANS_PER_NAME);
+}
+
+function markWholeName(spans: Span[], serviceIndex: number, stopNames: IndexedName[]): Span[] {
+  for (const { start, end } of listNameRanges(spans, serviceIndex)) {
+    const parts = spans.slice(start, end);
+    const [first] = parts;
+    const isWellKnown = (first?.places?.[0]?.weight ?? 0) > WELL_KNOWN_WEIGHT;
+    if (parts.length === 1 && isWellKnown && first?.text === first?.typedText) return spans;
+    const places = listWholeNames(parts, stopNames);
+    if (places.length === 0) continue;
+    const isMatched = places.some(({ entry }) =>
+      first?.places?.some((match) => match.entry === entry),
+    );
+    return isMatched && parts.length === 1
+      ? spans
+      : mergeSpans(spans, start, end, { concepts: ['place'], places });
   }
-  return undefined;
+  return spans;
 }
 
 function markPartialName(span: Span, stopNames: IndexedName[]): Span {
@@ -55,9 +66,9 @@ function markPartialName(span: Span, stopNames: IndexedName[]): Span {
  */
 export function markStopOfService(spans: Span[], gazetteer: Gazetteer): Span[] {
   const serviceIndex = spans.findIndex((span) => hasConcept(span, 'service'));
-  const stopNames = gazetteer.findService(spans[serviceIndex]?.slots?.serviceNo ?? '')?.stopNames;
+  const stopNames = gazetteer.findService(findServiceNo(spans) ?? '')?.stopNames;
   if (!stopNames) return spans;
-  const marked = markWholeName(spans, serviceIndex, stopNames) ?? spans;
+  const marked = markWholeName(spans, serviceIndex, stopNames);
   if (marked.some((span) => hasConcept(span, 'place'))) return marked;
   return spans.map((span, index) => {
     const isBesideService = Math.abs(index - serviceIndex) === 1;

@@ -1,8 +1,12 @@
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
 import { hasConcept, mergeSpans, type Span } from '../matching/span.ts';
+import { isChinese } from '../text/token.ts';
 import type { Concept } from '../vocabulary/concepts.ts';
+import { SERVICE_SUFFIX_WORDS } from '../vocabulary/numberWords.ts';
 
 const SERVICE_PATTERN = /^\d{1,3}[a-z]?$/;
+
+const PLURAL_SUFFIX = /s$/;
 
 const ENDPOINT_CONCEPTS: Concept[] = ['place', 'commonWordPlace', 'placeholder', 'personalName'];
 
@@ -33,17 +37,38 @@ function hasOtherUse(spans: readonly Span[], index: number): boolean {
   const [previous, next] = [spans[index - 1], spans[index + 1]];
   if (hasConcept(previous, 'quantityPrefix')) return true;
   if (hasConcept(next, 'unit') && !next?.startsClause) return true;
+  if (hasConcept(previous, 'to') && hasConcept(next, 'place')) return true;
+  // A Chinese numeral is often part of a word: 四马路.
+  if (isChinese(spans[index]?.typedText ?? '') && hasConcept(next, 'unknown')) return true;
   const isEndpoint =
-    hasConcept(previous, 'from', 'to', 'at', 'near') || hasConcept(spans[index + 2], 'to');
+    hasConcept(previous, 'from', 'at', 'near') || hasConcept(spans[index + 2], 'to');
   return isEndpoint && isBlockOrRoad(next);
 }
 
 /** Speech input separates a suffix: "fourteen e". The article of "14 a double decker" is not one. */
 function findSpokenSuffix(spans: readonly Span[], index: number): string {
-  const letter = spans[index + 1]?.text ?? '';
+  const word = spans[index + 1]?.text ?? '';
+  const letter = SERVICE_SUFFIX_WORDS.get(word) ?? word;
   const following = spans[index + 2];
   const isArticle = letter === 'a' && following && !hasConcept(following, 'at', 'from', 'place');
   return /^[a-z]$/.test(letter) && !isArticle ? letter : '';
+}
+
+function findService(
+  spans: readonly Span[],
+  index: number,
+  gazetteer: Gazetteer,
+): { serviceNo: string; spanCount: number } | undefined {
+  const number = spans[index]?.text ?? '';
+  const suffix = findSpokenSuffix(spans, index);
+  const suffixed = suffix ? gazetteer.findService(number + suffix) : undefined;
+  if (suffixed) return { serviceNo: suffixed.serviceNo, spanCount: 2 };
+  const service = gazetteer.findService(number.replace(PLURAL_SUFFIX, ''));
+  return service && { serviceNo: service.serviceNo, spanCount: 1 };
+}
+
+export function findServiceNo(spans: readonly Span[]): string | undefined {
+  return spans.find((span) => hasConcept(span, 'service'))?.slots?.serviceNo;
 }
 
 /** Marks the one number that is most likely to be a bus service. */
@@ -52,21 +77,21 @@ export function markService(inputSpans: readonly Span[], gazetteer: Gazetteer): 
   const candidates = spans.flatMap((span, index) => {
     if (!hasConcept(span, 'number') || !SERVICE_PATTERN.test(span.text)) return [];
     const isMarked = hasBusWord(spans, index);
-    const isPossible = isMarked || gazetteer.findService(span.text);
-    return isPossible && !hasOtherUse(spans, index) ? { text: span.text, index, isMarked } : [];
+    const service = findService(spans, index, gazetteer);
+    if (!(service || isMarked) || hasOtherUse(spans, index)) return [];
+    return { serviceNo: span.text.toUpperCase(), spanCount: 1, ...service, index, isMarked };
   });
   const best =
-    candidates.find(({ isMarked }) => isMarked) ??
+    candidates.find(({ isMarked }) => isMarked || candidates.length === 1) ??
+    candidates.find(({ serviceNo }) =>
+      spans.some((span) => hasConcept(span, 'place') && gazetteer.isServed(serviceNo, span.places)),
+    ) ??
     candidates.find(({ index }) => hasConcept(spans[index + 1], 'serviceSuffix')) ??
     candidates[0];
   if (!best) return spans;
 
-  const { text, index, isMarked } = best;
-  const suffix = findSpokenSuffix(spans, index);
-  const suffixedService = suffix ? gazetteer.findService(text + suffix) : undefined;
-  const serviceNo =
-    (suffixedService ?? gazetteer.findService(text))?.serviceNo ?? text.toUpperCase();
-  return mergeSpans(spans, index, index + (suffixedService ? 2 : 1), {
+  const { serviceNo, spanCount, index, isMarked } = best;
+  return mergeSpans(spans, index, index + spanCount, {
     concepts: isMarked ? ['service', 'markedService'] : ['service'],
     slots: { serviceNo },
   });

@@ -3,9 +3,9 @@ import { getDistanceMeters } from '../../lib/geo.ts';
 import type { Coordinates, NamedLocation } from '../../schemas/common.ts';
 import { tokenize } from '../text/normalize.ts';
 import { buildKey } from '../text/token.ts';
-import { splitPhrases } from '../vocabulary/concepts.ts';
+import { splitPhrases } from '../vocabulary/phrases.ts';
 import { PLACE_ALIASES } from '../vocabulary/placeAliases.ts';
-import { createName, listNames } from './names.ts';
+import { createName, listLandmarkNames, listNames } from './names.ts';
 import { NameSearch } from './nameSearch.ts';
 import type { GazetteerEntry, IndexedName, PlaceMatch } from './types.ts';
 
@@ -13,6 +13,7 @@ import type { GazetteerEntry, IndexedName, PlaceMatch } from './types.ts';
 const ALIAS_WEIGHT = 1.2;
 
 const WEIGHT_LOSS_PER_METER = 0.1 / 20_000;
+const SERVED_PLACE_METERS = 500;
 const MAX_RESULT_COUNT = 10;
 
 interface SearchOptions {
@@ -66,7 +67,9 @@ export class Gazetteer {
   ) {
     const entryNames = entries.flatMap(listNames);
     const names = [...entryNames, ...listAliases(entryNames)];
-    this.namesByKey = groupByKey(names);
+    const keys = new Set(names.map(({ key }) => key));
+    const landmarkNames = entryNames.flatMap(listLandmarkNames).filter(({ key }) => !keys.has(key));
+    this.namesByKey = groupByKey([...names, ...landmarkNames]);
     this.nameSearch = new NameSearch(names);
     for (const name of entryNames) {
       for (const serviceNo of name.entry.serviceNos ?? []) {
@@ -79,6 +82,15 @@ export class Gazetteer {
 
   findService(serviceNo: string): BusService | undefined {
     return this.servicesByKey.get(serviceNo.toLowerCase());
+  }
+
+  /** Whether the service calls at one of `matches` that is a stop, or near the best of them. */
+  isServed(serviceNo: string, matches: readonly PlaceMatch[] = []): boolean {
+    if (matches.some(({ entry }) => entry.serviceNos?.includes(serviceNo))) return true;
+    const place = matches[0]?.entry;
+    if (!place || place.kind === 'stop') return false;
+    const stopNames = this.findService(serviceNo)?.stopNames ?? [];
+    return stopNames.some(({ entry }) => getDistanceMeters(entry, place) <= SERVED_PLACE_METERS);
   }
 
   /** Lists the best places for a whole, partial or mistyped name, best first. */

@@ -1,4 +1,4 @@
-import type { NamedLocation } from '../../schemas/common.ts';
+import type { NamedLocation, RailLine } from '../../schemas/common.ts';
 
 export interface GazetteerEntry extends NamedLocation {
   // prettier-ignore
@@ -14,6 +14,8 @@ export interface GazetteerEntry extends NamedLocation {
   code?: string;
   /** The bus services that call at a stop. */
   serviceNos?: readonly string[];
+  /** The rail lines that call at a station. */
+  lines?: readonly RailLine[];
 }
 
 /** A place that some text can mean. */

@@ -2,9 +2,10 @@ import type { PlaceCategory } from '../../schemas/places.ts';
 import { tokenize } from '../text/normalize.ts';
 import { buildKey } from '../text/token.ts';
 import { CATEGORY_TERMS } from '../vocabulary/categoryTerms.ts';
-import { CONCEPT_TERMS, splitPhrases, type Concept } from '../vocabulary/concepts.ts';
+import { CONCEPT_TERMS, type Concept } from '../vocabulary/concepts.ts';
+import { splitPhrases } from '../vocabulary/phrases.ts';
 import { SLOT_TERMS } from '../vocabulary/slotTerms.ts';
-import { DAY_PART_TERMS, DAY_TERMS } from '../vocabulary/timeTerms.ts';
+import { DAY_PART_TERMS, DAY_TERMS, MINUTE_TERMS } from '../vocabulary/timeTerms.ts';
 import type { Meaning } from './span.ts';
 
 export interface Phrase extends Meaning {
@@ -28,7 +29,17 @@ function listDefinitions(searchTerms: readonly string[]): Definition[] {
       slots: { category: category as PlaceCategory },
     })),
     ...SLOT_TERMS.map(([concepts, slots, phrases]): Definition => [phrases, { concepts, slots }]),
-    [searchTerms.join(), { concepts: ['category', 'searchTerm'] }],
+    ...MINUTE_TERMS.map(([concept, minutes, phrases]): Definition => [
+      phrases,
+      { concepts: [concept], minutes },
+    ]),
+    ...searchTerms
+      .flatMap(splitPhrases)
+      .toReversed()
+      .map((searchTerm): Definition => [
+        searchTerm,
+        { concepts: ['category', 'searchTerm'], slots: { searchTerm } },
+      ]),
   ];
 }
 

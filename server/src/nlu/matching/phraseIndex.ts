@@ -1,16 +1,18 @@
 import SearchableMap from 'minisearch/SearchableMap';
+import { groupBy } from '../../lib/collections.ts';
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
 import type { IndexedName } from '../gazetteer/types.ts';
+import { getSyllable } from '../text/homophones.ts';
 import { tokenize } from '../text/normalize.ts';
 import { isEnglishWord, listSimilarWords } from '../text/spelling.ts';
 import { buildKey, isChinese, startsWithDigit } from '../text/token.ts';
-import { splitPhrases } from '../vocabulary/concepts.ts';
+import { splitPhrases } from '../vocabulary/phrases.ts';
 import { FACILITY_SUFFIXES } from '../vocabulary/nameWords.ts';
 import type { Phrase } from './lexicon.ts';
 import { hasConcept } from './span.ts';
 
 /** A lighter name that reads like ordinary words is more likely to be those words. */
-const WELL_KNOWN_WEIGHT = 0.55;
+const WELL_KNOWN_WEIGHT = 0.5;
 
 const FACILITY_KEYS = splitPhrases(FACILITY_SUFFIXES).map((phrase) => buildKey(tokenize(phrase)));
 
@@ -53,6 +55,8 @@ export class PhraseIndex {
   private readonly phrasesByKey: Map<string, Phrase>;
   private readonly sortedKeys: string[];
   private readonly words = new SearchableMap<true>();
+  /** The characters of well-known place names. */
+  private readonly charactersBySyllable: ReadonlyMap<string, string[]>;
 
   constructor(lexicon: Lexicon, gazetteer: Gazetteer) {
     this.phrasesByKey = new Map(lexicon);
@@ -70,10 +74,14 @@ export class PhraseIndex {
     }
     this.sortedKeys = [...this.phrasesByKey.keys()].sort();
 
-    const words = new Set([...this.phrasesByKey.values()].flatMap((phrase) => phrase.words));
-    for (const word of words) {
+    const phrases = [...this.phrasesByKey.values()];
+    for (const word of new Set(phrases.flatMap(({ words }) => words))) {
       if (!isChinese(word) && !startsWithDigit(word)) this.words.set(word, true);
     }
+    const wellKnownWords = phrases.flatMap(({ places, words }) =>
+      (places?.[0]?.weight ?? 0) >= WELL_KNOWN_WEIGHT ? words : [],
+    );
+    this.charactersBySyllable = groupBy(new Set(wellKnownWords.filter(isChinese)), getSyllable);
   }
 
   findPhrase(key: string): Phrase | undefined {
@@ -91,7 +99,16 @@ export class PhraseIndex {
     return this.sortedKeys[low]?.startsWith(prefix) ?? false;
   }
 
+  hasWord(word: string): boolean {
+    return this.words.has(word);
+  }
+
   listSimilarWords(word: string, maxEditCount: number): string[] {
     return listSimilarWords(this.words, word, maxEditCount);
+  }
+
+  listHomophones(character: string): string[] {
+    const characters = this.charactersBySyllable.get(getSyllable(character)) ?? [];
+    return characters.filter((other) => other !== character);
   }
 }

@@ -1,6 +1,14 @@
+import { isChineseWord } from '../text/homophones.ts';
 import { isEnglishWord } from '../text/spelling.ts';
-import { appendToKey, isChinese, startsWithDigit, type Token } from '../text/token.ts';
+import {
+  appendToKey,
+  buildTypedKey,
+  isChinese,
+  startsWithDigit,
+  type Token,
+} from '../text/token.ts';
 import type { Concept } from '../vocabulary/concepts.ts';
+import { PRONOUN_NUMBER_WORDS } from '../vocabulary/numberWords.ts';
 import type { Phrase } from './lexicon.ts';
 import type { PhraseIndex } from './phraseIndex.ts';
 import { createSpan, hasConcept, type Span } from './span.ts';
@@ -16,8 +24,11 @@ const MIN_JOINED_KEY_LENGTH = 6;
 /** A real word is taken for a typo only inside a long phrase: "circle lime". */
 const MIN_KEY_LENGTH_FOR_REAL_WORD = 9;
 
-/** The other spellings that each possibly mistyped token can have. */
-export type Corrections = ReadonlyMap<Token, readonly string[]>;
+/** Only a place of this weight is worth a guess at its name. */
+const LIKELY_PLACE_WEIGHT = 0.5;
+
+/** The other spellings that each possibly mistyped word can have. */
+type Corrections = ReadonlyMap<string, readonly string[]>;
 
 /** Consecutive tokens, with any corrections applied, that start a key of the index. */
 interface Reading {
@@ -34,7 +45,7 @@ interface Segmentation {
 
 function extendReading(reading: Reading, token: Token, corrections: Corrections): Reading[] {
   const canCorrect = reading.correctedWords.length < MAX_CORRECTION_COUNT;
-  const spellings = [token.text, ...((canCorrect && corrections.get(token)) || [])];
+  const spellings = [token.text, ...((canCorrect && corrections.get(token.text)) || [])];
   return spellings.map((text) => ({
     key: appendToKey(reading.key, text),
     tokens: [...reading.tokens, text === token.text ? token : { ...token, text }],
@@ -43,26 +54,38 @@ function extendReading(reading: Reading, token: Token, corrections: Corrections)
   }));
 }
 
-function isPlausibleCorrection({ key, tokens, correctedWords }: Reading, phrase: Phrase): boolean {
+/** Two characters often sound like some place, so only a station is guessed from so few. */
+function isPlausibleHomophone({ tokens, correctedWords }: Reading, { places }: Phrase): boolean {
+  const [place] = places ?? [];
+  if (!place || place.weight < LIKELY_PLACE_WEIGHT) return false;
+  if (tokens.length > 2) return true;
+  const isStation = place.entry.kind === 'station';
+  return isStation && correctedWords.length === 1 && !isChineseWord(buildTypedKey(tokens));
+}
+
+function isPlausibleCorrection(reading: Reading, phrase: Phrase, index: PhraseIndex): boolean {
+  const { key, tokens, correctedWords } = reading;
+  if (isChinese(key)) return isPlausibleHomophone(reading, phrase);
   const placeWeight = phrase.places?.[0]?.weight;
-  if (isChinese(key)) return placeWeight !== undefined && placeWeight >= 0.5;
   const [word = ''] = correctedWords;
   if (word === `${key}s`) return true;
   if (hasConcept(phrase, 'commonWordPlace')) return false;
-  if (correctedWords.some(isEnglishWord)) {
+  const isRealWord = (typed: string): boolean =>
+    isEnglishWord(typed) || (placeWeight === undefined && index.hasWord(typed));
+  if (correctedWords.some(isRealWord)) {
     return tokens.length > correctedWords.length && key.length >= MIN_KEY_LENGTH_FOR_REAL_WORD;
   }
   // The less likely the phrase, the longer it must be for a near miss to be no coincidence.
   if (placeWeight === undefined)
     return key.length >= 4 || hasConcept(phrase, 'bus', 'train', 'block');
-  return key.length >= (placeWeight >= 0.5 ? 5 : 7);
+  return key.length >= (placeWeight >= LIKELY_PLACE_WEIGHT ? 5 : 7);
 }
 
-function isPlausible(reading: Reading, phrase: Phrase): boolean {
+function isPlausible(reading: Reading, phrase: Phrase, index: PhraseIndex): boolean {
   const { key, tokens, correctedWords } = reading;
   const isJoined = tokens.length > phrase.words.length;
   if (isJoined && key.length < MIN_JOINED_KEY_LENGTH) return key.length === tokens.length;
-  return correctedWords.length === 0 || isPlausibleCorrection(reading, phrase);
+  return correctedWords.length === 0 || isPlausibleCorrection(reading, phrase, index);
 }
 
 function getCost({ correctedWords }: Reading, { places }: Phrase): number {
@@ -85,16 +108,16 @@ function listPhrases(
     if (readings.length === 0) break;
     for (const reading of readings) {
       const phrase = index.findPhrase(reading.key);
-      if (!phrase || !isPlausible(reading, phrase)) continue;
+      if (!phrase || !isPlausible(reading, phrase, index)) continue;
       phrases.push({ cost: getCost(reading, phrase), tokens: reading.tokens, phrase });
     }
   }
   return phrases;
 }
 
-function classifyUnmatchedText(text: string): Concept[] {
+function classifyUnmatchedToken({ text, typedText }: Token): Concept[] {
   if (text.startsWith('{')) return ['placeholder'];
-  if (startsWithDigit(text)) return ['number'];
+  if (startsWithDigit(text)) return [PRONOUN_NUMBER_WORDS.has(typedText) ? 'filler' : 'number'];
   if (isChinese(text) || isEnglishWord(text)) return ['unknown'];
   return text.length === 1 ? ['filler'] : ['unknown', 'unknownName'];
 }
@@ -117,7 +140,7 @@ export function segment(tokens: Token[], index: PhraseIndex, corrections: Correc
     best;
     start += best.tokens.length, best = bestFrom[start]
   ) {
-    const meaning = best.phrase ?? { concepts: classifyUnmatchedText(tokens[start]?.text ?? '') };
+    const meaning = best.phrase ?? { concepts: best.tokens.flatMap(classifyUnmatchedToken) };
     spans.push(createSpan(best.tokens, meaning));
   }
   return spans;

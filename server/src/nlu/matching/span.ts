@@ -11,15 +11,33 @@ export interface Meaning {
   /** The day that the phrase names, in English. */
   dayPhrase?: string;
   dayPartHour?: number;
+  /** A duration, or the offset from the hour in a clock time. */
+  minutes?: number;
 }
 
 /** One or more consecutive tokens with one meaning. */
 export interface Span extends Token, Meaning {}
 
+/** The spans from `start` up to `end`. */
+export interface SpanRange {
+  start: number;
+  end: number;
+}
+
 export function createSpan(tokens: readonly Token[], meaning: Meaning): Span {
   const { text, typedText, startsClause } = joinTokens(tokens);
-  const { concepts, slots, places, dayPhrase, dayPartHour } = meaning;
-  return { text, typedText, startsClause, concepts, slots, places, dayPhrase, dayPartHour };
+  const { concepts, slots, places, dayPhrase, dayPartHour, minutes } = meaning;
+  return {
+    text,
+    typedText,
+    startsClause,
+    concepts,
+    slots,
+    places,
+    dayPhrase,
+    dayPartHour,
+    minutes,
+  };
 }
 
 export function hasConcept(span: Meaning | undefined, ...concepts: Concept[]): boolean {

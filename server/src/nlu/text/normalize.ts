@@ -13,6 +13,7 @@ const CANONICAL_SPELLINGS = new Map(
 
 const TOKEN_PATTERNS = {
   placeholder: /\{\w+\}/,
+  unitNumber: /#\s?b?\d+\s?-\s?\d+/,
   clockTime: /\d{1,2}[:.]\d\d(?!\d)/,
   numberWithSuffix: /\d+(?:st|nd|rd|th|[a-z])(?![a-z])/,
   number: /\d+/,
@@ -27,12 +28,16 @@ const TOKEN_PATTERN = new RegExp(
   'gu',
 );
 
+/** Speech input can write a service number or a stop code digit by digit. */
+const SPACED_DIGITS_PATTERN = /\b\d(?: \d){2,4}\b/g;
+
 /** Removes differences of case, width, accent, apostrophe and Chinese script. */
 function foldCharacters(text: string): string {
   const folded = text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/['’‘`\p{Mark}]/gu, '');
+    .replace(/['’‘`\p{Mark}]/gu, '')
+    .replace(SPACED_DIGITS_PATTERN, (digits) => digits.replaceAll(' ', ''));
   return isChinese(folded) ? toSimplified(folded) : folded;
 }
 
@@ -44,6 +49,7 @@ export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
   let followsPunctuation = false;
   for (const word of foldCharacters(text).match(TOKEN_PATTERN) ?? []) {
+    if (word.startsWith('#')) continue;
     const isPunctuation = TOKEN_PATTERNS.punctuation.test(word.charAt(0));
     if (!isPunctuation) tokens.push(createToken(word, followsPunctuation));
     followsPunctuation = isPunctuation;

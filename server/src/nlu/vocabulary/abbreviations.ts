@@ -30,6 +30,7 @@ export const ABBREVIATIONS: Record<string, string> = {
   institute: 'inst instn institution', interchange: 'int', international: 'intl', junior: 'jnr',
   'junior college': 'jc', library: 'lib', limited: 'ltd', manufacturing: 'mfg', market: 'mkt',
   medical: 'med', methodist: 'meth', mohamed: 'mohd', mosque: 'mque', national: 'natl',
+  'lamp post': 'lp', masjid: 'mjd', plant: 'plt', reclamation: 'reclam', water: 'wtr',
   neighbourhood: 'nhood', polytechnic: 'poly', presbyterian: 'presby', primary: 'pr pri',
   private: 'pte', reservoir: 'resvr', school: 'sch', science: 'sci', secondary: 'sec',
   senior: 'snr', service: 'svc svcs services', station: 'stn', swimming: 'swim',

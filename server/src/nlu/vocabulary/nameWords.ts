@@ -4,13 +4,33 @@ export const OPTIONAL_NAME_SUFFIXES = `singapore, shopping centre, shopping mall
   general hospital, hotel, building, condominium, school, centre, food centre, hawker centre,
   market and food centre, nature reserve, complex`;
 
-/** Wordings that people use in place of the published one. */
+/** Starts that people say at the end: "Masjid Sultan" is "Sultan Mosque". */
+export const MOVABLE_NAME_PREFIXES: [prefix: string, suffix: string][] = [
+  ['masjid ', ' mosque'],
+  ['church of ', ' church'],
+  ['embassy of ', ' embassy'],
+];
+
+/** The English type of each kind of numbered road. */
+export const ROAD_TYPES = new Map([
+  ...['avenue', 'street', 'lorong'].map((type) => [type, type] as const),
+  ['道', 'avenue'],
+  ['街', 'street'],
+  ['巷', 'lorong'],
+  ['通道', 'drive'],
+]);
+
+/** Endings that people use in place of the published one. */
 export const NAME_REWORDINGS: [published: string, spoken: string][] = [
   ['community club', 'community centre'],
   ['community centre', 'community club'],
   ['market and food centre', 'market'],
   ['food centre', 'hawker centre'],
   ['food centre', 'hawker'],
+  [' p g', ' playground'],
+  [' po', ' post office'],
+  [' npc', ' police centre'],
+  [' temp interchange', ' temporary interchange'],
   ['interchange', 'bus interchange'],
   ['terminal', 'bus terminal'],
 ];
@@ -21,8 +41,3 @@ export const NAME_REWORDINGS: [published: string, spoken: string][] = [
  */
 export const FACILITY_SUFFIXES = `mrt, mrt station, lrt station, bus interchange, car park, carpark,
   taxi stand, bus stop, 地铁站, 转换站, 停车场, 巴士站`;
-
-/** Characters that sound alike, and that speech input and typing confuse in place names. */
-export const CHINESE_HOMOPHONES = `宏红洪, 滨宾槟兵, 巴峇芭吧, 窑窖瑶摇, 廊郎朗, 岗冈港刚, 洛落络乐, 勿务物,
-  兀乌屋, 兰蓝, 义意宜益, 碧壁必, 榜磅邦, 鹅俄, 盛胜圣, 厝错措, 泰太, 节结杰, 樟章张, 士斯市, 莱来,
-  尼泥妮, 立利力丽里礼, 裕玉育, 耶也爷, 坊访房舫, 督都, 让壤, 笼龙隆, 实石十, 淘陶, 淡丹, 桥侨, 茂贸`;

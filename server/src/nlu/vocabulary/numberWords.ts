@@ -8,6 +8,16 @@ export const NUMBER_WORDS: Record<string, number> = {
   十: 10, 百: 100,
 };
 
+/** These count only in a label or a time. Elsewhere they are grammar: "which one". */
+export const PRONOUN_NUMBER_WORDS = new Set(['one', '一']);
+
+/** The letter that a word adds to a service number: "410 white" is 410W. */
+export const SERVICE_SUFFIX_WORDS = new Map([
+  ['green', 'g'],
+  ['white', 'w'],
+  ['express', 'e'],
+]);
+
 /** Zero between two number words: "one oh six". */
 export const ZERO_LETTERS = new Set(['oh', 'o']);
 

@@ -1,3 +1,12 @@
+import { combinePhrases } from './phrases.ts';
+
+function getTerminalAliases(number: string): string {
+  const names = `t${number}, terminal ${number},
+    ${combinePhrases(`第${number}, ${number}号`, '搭客大厦, 航站楼, 航厦, 候机楼, 客运大楼')}`;
+  const airportNames = 'changi airport, changi, airport, 樟宜机场, 樟宜, 机场';
+  return `Changi Airport Terminal ${number}, ${names}, ${combinePhrases(airportNames, names)}`;
+}
+
 /**
  * Each row lists names of one place. The first that the imported data knows identifies the place,
  * and the others become its aliases. A row with no known name has no effect.
@@ -21,6 +30,10 @@ export const PLACE_ALIASES: string[] = [
   'Stadium, 国家体育场, national stadium, sports hub, singapore sports hub, 体育城',
   'Expo, singapore expo, 博览中心, 新加坡博览中心',
   'Bugis, 白沙浮',
+  'Chinatown, 唐人街',
+  'Clarke Quay, cq, 克拉克码头',
+  'Tanjong Pagar, tpg',
+  'Tiong Bahru, tiong',
   'Bras Basah, 勿拉士峇沙',
   'Bukit Panjang, bukit panjang lrt, 武吉班让轻轨',
   'Sengkang, sengkang lrt, 盛港轻轨',
@@ -35,10 +48,7 @@ export const PLACE_ALIASES: string[] = [
   'Sentosa, sentosa island, 圣淘沙',
 
   // Terminals and crossings
-  'Changi Airport Terminal 1, t1, terminal 1, airport t1, airport terminal 1, changi t1, changi airport t1, changi terminal 1, 第一搭客大厦, 一号航站楼, 第一航站楼',
-  'Changi Airport Terminal 2, t2, terminal 2, airport t2, airport terminal 2, changi t2, changi airport t2, changi terminal 2, 第二搭客大厦, 二号航站楼, 第二航站楼',
-  'Changi Airport Terminal 3, t3, terminal 3, airport t3, airport terminal 3, changi t3, changi airport t3, changi terminal 3, 第三搭客大厦, 三号航站楼, 第三航站楼',
-  'Changi Airport Terminal 4, t4, terminal 4, airport t4, airport terminal 4, changi t4, changi airport t4, changi terminal 4, 第四搭客大厦, 四号航站楼, 第四航站楼',
+  ...['1', '2', '3', '4'].map(getTerminalAliases),
   'JB Sentral Bus Terminal, jb sentral, johor bahru checkpoint, jb, 新山, 新山中环',
   'Johor Bahru Checkpoint, jb customs, jb custom, jb ciq, 新山关卡',
   'Woodlands Checkpoint, woodlands custom, woodlands customs, woodlands ciq, causeway, 兀兰关卡, 兀兰海关, 兀兰关口, 长堤, 新柔长堤',
@@ -82,7 +92,8 @@ export const PLACE_ALIASES: string[] = [
   'Temasek Junior College, tjc, 淡马锡初级学院',
   'Victoria Junior College, vjc',
   'Anglo-Chinese School (Independent), acsi',
-  'Hwa Chong Institution, hci, 华中',
+  'Hwa Chong Institution, hwa chong, hci, 华侨中学, 华中',
+  'Raffles Institution, ri, rjc, 莱佛士书院',
   "Methodist Girls' School, mgs",
   "Raffles Girls' School (Secondary), rgs",
   "Singapore Chinese Girls' School, scgs",
@@ -122,7 +133,8 @@ export const PLACE_ALIASES: string[] = [
   'Peranakan Museum, 土生华人博物馆, 土生文化馆',
   'CHIJMES, 赞美广场',
   'Kong Meng San Phor Kark See Monastery, kong meng san, bright hill temple, 光明山普觉寺',
-  'Kwan Im Thong Hood Cho Temple, kwan im temple, waterloo temple, 四马路观音堂, 四马路观音庙',
+  'Kwan Im Thong Hood Cho Temple, kwan im temple, waterloo temple, 四马路, 四马路观音堂, 四马路观音庙',
+  'Mount Faber, mount faber park, 花柏山',
 
   // Malls
   'Tang Plaza, tangs, 诗家董',

@@ -1,6 +1,6 @@
-import { intentSchema, type Intent } from '../schemas/query.ts';
+import { intentSchema, type Intent } from '../../schemas/query.ts';
 import type { Feature } from './features.ts';
-import { INTENT_CUES, type Condition } from './vocabulary/intentCues.ts';
+import { INTENT_CUES, type Condition } from '../vocabulary/intentCues.ts';
 
 export interface Classification {
   intent: Intent;

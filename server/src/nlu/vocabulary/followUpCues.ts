@@ -1,0 +1,49 @@
+import type { Intent } from '../../schemas/query.ts';
+import type { Concept } from './concepts.ts';
+
+/** Concepts that neither continue the previous question nor start a new one. */
+// prettier-ignore
+export const NEUTRAL_CONCEPTS: Concept[] = [
+  'filler', 'article', 'self', 'at', 'near', 'from', 'there', 'negation', 'find', 'check', 'which',
+  'when', 'how', 'travel', 'clockPrefix', 'deadlineSuffix', 'fromNow', 'departs', 'closing',
+  'expletive',
+];
+
+/** Concepts that ask any question again, possibly for another time. */
+export const REPEATING_CONCEPTS: Concept[] = [
+  'followUp',
+  'refresh',
+  'now',
+  'day',
+  'dayPart',
+  'clock',
+];
+
+const SCHEDULE: Concept[] = ['first', 'last', 'hours'];
+
+// prettier-ignore
+const STOP: Concept[] = [
+  ...SCHEDULE, 'service', 'servicePrefix', 'serviceSuffix', 'allServices', 'bus', 'vehicle', 'stop',
+  'next', 'arrival', 'howLong', 'busDetail', 'crowd', 'stepFree', 'berth', 'passesBy', 'opposite',
+  'otherSide', 'reverse', 'exitName', 'towards', 'after',
+];
+
+// prettier-ignore
+const TRIP: Concept[] = [
+  'to', 'bus', 'train', 'walk', 'drive', 'car', 'ruledOut', 'preference', 'stepFree', 'transfer',
+  'howLong', 'howToGo', 'price', 'reverse', 'arriveVerb',
+];
+
+/** For each intent, the concepts that change a slot of the previous question. */
+export const AMENDING_CONCEPTS: Partial<Record<Intent, Concept[]>> = {
+  busArrival: STOP,
+  busFirstLast: STOP,
+  route: TRIP,
+  fare: TRIP,
+  drive: TRIP,
+  campusShuttle: [...SCHEDULE, 'campusRoute', 'colour', 'next', 'arrival', 'howLong'],
+  trainFirstLast: [...SCHEDULE, 'train', 'railLine', 'to', 'towards'],
+  stationCrowd: ['railLine', 'platform'],
+  weather: ['weather', 'climateWord'],
+  places: ['category'],
+};
