@@ -3,7 +3,7 @@ import type { Localized } from '../answer.ts';
 const ENGLISH_REPLIES = {
   greeting: 'Ding ding, hello! Where are we heading today?',
   thanks: 'Anytime! Have a smooth ride.',
-  help: 'I know buses, trains, routes, fares, parking, weather and what’s nearby. Try “30 dakota”, “bedok to bugis” or “circle line ok?”.',
+  help: 'I’m Ding! I know buses, trains, routes, fares, parking, weather and what’s nearby. Try “30 dakota”, “bedok to bugis” or “circle line ok?”.',
   rude: 'Sorry that it’s been a bumpy ride. Tell me your bus or where you’re going, and I’ll do my best.',
   outOfScope:
     'Sorry, I can’t answer that one: I only know about getting around Singapore. Try “30 dakota”, “bedok to bugis” or “will it rain?”.',
@@ -13,7 +13,7 @@ const ENGLISH_REPLIES = {
     `Which stop are you taking bus ${serviceNo} from?`,
   whichPlace: 'I know a few places by that name. Which one do you mean?',
   unknownName: (name: string): string =>
-    `I don’t know where “${name}” is yet. Save it as a place and I’ll take you there.`,
+    `I don’t know where “${name}” is yet. Save it as a place and I’ll plan the trip.`,
   towards: (destinations: string): string => `To ${destinations}`,
   endsHere: 'Ends here',
   nearStation: (stationName: string): string => `Near ${stationName} station`,
@@ -24,7 +24,7 @@ export const CONVERSATION_REPLIES: Localized<typeof ENGLISH_REPLIES> = {
   zh: {
     greeting: '叮叮，你好！今天要去哪里？',
     thanks: '不客气，一路顺风！',
-    help: '巴士、地铁、路线、车资、停车位、天气和附近好去处都可以问我。试试“30号 达科达”、“勿洛到武吉士”或“环线正常吗”。',
+    help: '我是叮叮！巴士、地铁、路线、车资、停车位、天气和附近好去处都可以问我。试试“30号 达科达”、“勿洛到武吉士”或“环线正常吗”。',
     rude: '不好意思，让你不开心了。告诉我你要搭几号巴士或要去哪里，我会尽力帮忙。',
     outOfScope:
       '不好意思，这个我答不上来，我只懂新加坡的出行问题。试试“30号 达科达”、“勿洛到武吉士”或“会下雨吗”。',

@@ -1,9 +1,11 @@
+import type { Gazetteer } from '../../nlu/gazetteer/gazetteer.ts';
 import type { GazetteerEntry } from '../../nlu/gazetteer/types.ts';
 import type { SavedPlaceReference } from '../../schemas/ask.ts';
 import type { Coordinates } from '../../schemas/common.ts';
 import type { Intent, ParsedQuery } from '../../schemas/query.ts';
 import type { BusNetwork } from '../bus/busNetwork.ts';
 import type { BusStop } from '../bus/types.ts';
+import type { Places } from '../places/loadPlaces.ts';
 import type { StopFinder } from './stopFinder.ts';
 
 export const MAX_CHOICE_COUNT = 5;
@@ -15,6 +17,8 @@ export interface UserContext {
 
 export interface ResolutionContext extends UserContext {
   busNetwork: BusNetwork;
+  gazetteer: Gazetteer;
+  places: Pick<Places, 'nearby'>;
   stopFinder: StopFinder;
 }
 

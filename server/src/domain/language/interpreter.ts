@@ -4,9 +4,11 @@ import { buildLexicon } from '../../nlu/matching/lexicon.ts';
 import { PhraseIndex } from '../../nlu/matching/phraseIndex.ts';
 import { parseQuestion, type Question } from '../../nlu/parseQuestion.ts';
 import { fillSlots } from '../../nlu/slots/fillSlots.ts';
+import { restoreScript } from '../../nlu/text/normalize.ts';
 import { checkpointIdSchema } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { BusNetwork } from '../bus/busNetwork.ts';
+import type { Places } from '../places/loadPlaces.ts';
 import { DISH_PHRASES, SHOP_PHRASES } from '../places/searchVocabulary.ts';
 import { getBaseQuery } from './followUp.ts';
 import {
@@ -25,6 +27,7 @@ import { StopFinder } from './stopFinder.ts';
 interface InterpreterDependencies {
   gazetteer: Gazetteer;
   busNetwork: BusNetwork;
+  places: Pick<Places, 'nearby'>;
   clock: Clock;
 }
 
@@ -76,6 +79,7 @@ function resolveSubject(
 export function createInterpreter({
   gazetteer,
   busNetwork,
+  places,
   clock,
 }: InterpreterDependencies): Interpreter {
   const phraseIndex = new PhraseIndex(buildLexicon([...DISH_PHRASES, ...SHOP_PHRASES]), gazetteer);
@@ -85,9 +89,14 @@ export function createInterpreter({
     parse,
     interpret(text, { previousQuery, location, savedPlaces }) {
       const question = parse(text);
-      const context = { location, savedPlaces, busNetwork, stopFinder };
+      const context = { location, savedPlaces, busNetwork, gazetteer, places, stopFinder };
       const baseQuery = getBaseQuery(question, previousQuery, context);
-      return resolveSubject(fillSlots(baseQuery, question, clock.now()), question, context);
+      const query = fillSlots(baseQuery, question, clock.now());
+      const interpretation = resolveSubject(query, question, context);
+      // The app saves the name and looks for it in the same text.
+      return interpretation.kind === 'unknownName'
+        ? { ...interpretation, name: restoreScript(interpretation.name, text) }
+        : interpretation;
     },
   };
 }

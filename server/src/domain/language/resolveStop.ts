@@ -1,5 +1,6 @@
 import { getDistanceMeters } from '../../lib/geo.ts';
 import { isLocated, type Mention } from '../../nlu/entities/mentions.ts';
+import { isBlock } from '../../nlu/entities/placeMatches.ts';
 import { hasConcept } from '../../nlu/matching/span.ts';
 import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
 import type { Coordinates } from '../../schemas/common.ts';
@@ -82,7 +83,7 @@ export function resolveStop(
   context: ResolutionContext,
 ): Interpretation {
   if (hasFeature(question, 'stopCode')) return { kind: 'resolved', query };
-  const { busNetwork, location } = context;
+  const { busNetwork, gazetteer, location } = context;
   const serviceNo = query.serviceNo && busNetwork.findServiceNo(query.serviceNo);
   const listCalls = (stop: BusStop): readonly BusCall[] =>
     busNetwork.listCalls(stop.code, serviceNo ?? '');
@@ -95,7 +96,11 @@ export function resolveStop(
   );
   let stops: BusStop[];
   if (mentions.length > 0) {
-    stops = listDescribedStops(mentions, question, isServed, context);
+    const servedMentions = narrow(
+      mentions,
+      ({ parts, matches }) => parts.some(isBlock) || gazetteer.isServed(serviceNo ?? '', matches),
+    );
+    stops = listDescribedStops(serviceNo ? servedMentions : mentions, question, isServed, context);
     // When the service does not call there, the answer says so and lists the services that do.
     if (stops.length === 0) stops = listDescribedStops(mentions, question, () => true, context);
   } else {

@@ -1,9 +1,22 @@
 import { toUserLocation } from '../../lib/userLocation.ts';
 import { isLocated, type Mention } from '../../nlu/entities/mentions.ts';
+import { toAddressMatch } from '../../nlu/entities/placeMatches.ts';
 import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
-import type { Interpretation, UserContext } from './interpretation.ts';
+import type { Interpretation, ResolutionContext } from './interpretation.ts';
 import { resolveLocations } from './resolveLocations.ts';
+
+const BRANCH_RADIUS_METERS = 2000;
+
+/** Moves a mention such as "ikea alexandra" from the area to the shop in it. */
+function locateBranch(mention: Mention, { places }: ResolutionContext): Mention {
+  const searchTerm = mention.parts.find(({ slots }) => slots?.searchTerm)?.slots?.searchTerm;
+  const area = mention.parts.find((part) => part.places)?.places?.[0]?.entry;
+  if (!searchTerm || !area || area !== mention.matches[0]?.entry) return mention;
+  const [branch] = places.nearby.listByTerm(area, searchTerm);
+  const isInArea = branch && branch.distanceM <= BRANCH_RADIUS_METERS;
+  return isInArea ? { ...mention, matches: [toAddressMatch(branch)] } : mention;
+}
 
 /** Separates the place names of a mention: "bugis suntec" can be one place or two. */
 export function splitMention(mention: Mention): Mention[] {
@@ -50,10 +63,11 @@ function assignEndpoints(
 export function resolveTrip(
   query: ParsedQuery,
   question: Question,
-  context: UserContext,
+  context: ResolutionContext,
 ): Interpretation {
   const isOriginAwaited = query.to !== undefined && query.from === undefined;
-  const [origin, destination] = assignEndpoints(listEndpointMentions(question), isOriginAwaited);
+  const mentions = listEndpointMentions(question).map((mention) => locateBranch(mention, context));
+  const [origin, destination] = assignEndpoints(mentions, isOriginAwaited);
   const from = query.from ?? (context.location && toUserLocation(context.location));
   return resolveLocations(
     { ...query, from },

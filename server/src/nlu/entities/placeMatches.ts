@@ -1,4 +1,5 @@
 import { getDistanceMeters } from '../../lib/geo.ts';
+import type { NamedLocation } from '../../schemas/common.ts';
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
 import type { GazetteerEntry, PlaceMatch } from '../gazetteer/types.ts';
 import { hasConcept, type Span } from '../matching/span.ts';
@@ -39,10 +40,13 @@ export function listPartMatches(parts: readonly Span[]): readonly PlaceMatch[] {
   return stationMatches.length > 0 ? stationMatches : matches;
 }
 
+export function toAddressMatch(address: NamedLocation): PlaceMatch {
+  return { entry: { ...address, kind: 'address', altNames: [], prominence: 0 }, weight: 1 };
+}
+
 function listAddressMatches(parts: readonly Span[], gazetteer: Gazetteer): PlaceMatch[] {
   const address = gazetteer.findAddress(joinTokens(parts).text);
-  if (!address) return [];
-  return [{ entry: { ...address, kind: 'address', altNames: [], prominence: 0 }, weight: 1 }];
+  return address ? [toAddressMatch(address)] : [];
 }
 
 /**

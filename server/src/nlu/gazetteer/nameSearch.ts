@@ -81,7 +81,9 @@ export function isMistypedName(query: NameKeys, name: NameKeys): boolean {
 function findBonus(query: NameKeys, name: IndexedName, hasEveryWord: boolean): number | undefined {
   if (query.key === name.key) return WHOLE_NAME_BONUS;
   const isNameStart = name.key.startsWith(query.key);
-  if (!isNameStart && isMistypedName(query, name)) return MISTYPED_NAME_BONUS;
+  // A Chinese name with another last character is a name and a word that follows it: 金文泰直.
+  const mayBeMistyped = isChinese(query.key) ? query.key.at(-1) === name.key.at(-1) : !isNameStart;
+  if (mayBeMistyped && isMistypedName(query, name)) return MISTYPED_NAME_BONUS;
   // Each Chinese character is a word, so the characters must also be consecutive.
   if (!hasEveryWord || (isChinese(query.key) && !name.key.includes(query.key))) return undefined;
   const coverage = Math.min(query.key.length / name.key.length, 1);

@@ -71,7 +71,7 @@ function isPlausibleCorrection(reading: Reading, phrase: Phrase, index: PhraseIn
   if (word === `${key}s`) return true;
   if (hasConcept(phrase, 'commonWordPlace')) return false;
   const isRealWord = (typed: string): boolean =>
-    isEnglishWord(typed) || (placeWeight === undefined && index.hasWord(typed));
+    isEnglishWord(typed) || (!phrase.places && phrase.words.length === 1 && index.hasWord(typed));
   if (correctedWords.some(isRealWord)) {
     return tokens.length > correctedWords.length && key.length >= MIN_KEY_LENGTH_FOR_REAL_WORD;
   }

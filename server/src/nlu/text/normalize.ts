@@ -3,7 +3,7 @@ import { ABBREVIATIONS } from '../vocabulary/abbreviations.ts';
 import { mergeNumberWords } from './numbers.ts';
 import { isChinese, type Token } from './token.ts';
 
-export const toSimplified = Converter({ from: 'tw', to: 'cn' }) as (text: string) => string;
+const toSimplified = Converter({ from: 'tw', to: 'cn' }) as (text: string) => string;
 
 const CANONICAL_SPELLINGS = new Map(
   Object.entries(ABBREVIATIONS).flatMap(([canonical, words]) =>
@@ -39,6 +39,12 @@ function foldCharacters(text: string): string {
     .replace(/['’‘`\p{Mark}]/gu, '')
     .replace(SPACED_DIGITS_PATTERN, (digits) => digits.replaceAll(' ', ''));
   return isChinese(folded) ? toSimplified(folded) : folded;
+}
+
+/** Returns the Simplified Chinese `phrase` in the script in which `text` has it. */
+export function restoreScript(phrase: string, text: string): string {
+  const offset = toSimplified(text).indexOf(phrase);
+  return offset < 0 ? phrase : text.slice(offset, offset + phrase.length);
 }
 
 export function createToken(typedText: string, startsClause = false): Token {

@@ -91,7 +91,7 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
     [90, 'noOwnVehicle', [...GOING, 'howToGo'], '!price', '!service'],
     [90, ['drive', 'taxi'], GOING, ['bus', 'mrt', 'publicTransport'], '!price', '!ruledOut', '!last', '!service'],
     [86, 'howToGo', GOING, '!exit'],
-    [84, 'trip', 'twoPlaces', ['how', 'which'], 'ruledOut'],
+    [84, 'trip', 'twoPlaces', ['how', 'which', 'self', 'travel'], 'ruledOut', '!between'],
     [84, 'trip', 'twoPlaces', 'alternative'],
     [82, 'trip', 'twoPlaces', ['how', 'travel'], '!exit', '!offTopic'],
     [80, 'howToGo', 'anyPlace', '!near', '!offTopic'],
@@ -139,6 +139,7 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
     [85, 'parking', '!markedService', '!offTopic'],
     [85, 'parking', LOCATED, '!markedService'],
     [85, 'parkVerb', ['lots', 'car', 'drive'], '!howToGo', '!destination'],
+    [85, 'parkVerb', ['car', 'drive', 'vehicle'], 'where', '!service'],
     [81, 'car', ['rack', 'leaveVerb'], ['where', ...NEARBY], '!trip'],
     [79, 'lots', ['anyPlace', 'car', 'drive', 'here', ...NEARBY], '!service', '!crowd', '!offTopic', '!category', '!trip'],
     [74, ['car', 'vehicle'], 'rack', '!service'],
@@ -156,7 +157,7 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
     [43, 'train', '!unknown', '!followUp', '!travel', '!clockPrefix'],
     [38, 'mrt', ['day', 'now', 'dayPart', 'how', 'refresh']],
     [27, 'mrt'],
-    [20, 'disruption'],
+    [20, 'disruption', '!category'],
   ],
   trainFirstLast: [
     [85, 'train', 'first', '!bus', '!howToGo', '!price', '!offTopic', '!trip'],
@@ -208,6 +209,8 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
   checkpoint: [
     [88, BORDER, ['traffic', 'crowd'], '!service', '!taxi'],
     [88, ['checkpoint', 'checkpointName'], 'crossing', '!service', '!bus', '!howToGo'],
+    [88, 'bothBorderTowns', BORDER],
+    [83, 'checkpointName', 'malaysia', '!origin', '!bus', '!service', '!howToGo', '!price', '!drive'],
     [80, 'bothBorderTowns', '!trip', '!bus', '!train', '!price', '!howLong'],
     [77, 'borderTown', ['traffic', 'crossing'], '!service', '!trip', '!stationName'],
     [76, ['checkpointName', 'checkpoint'], '!service', '!bus', '!trip', '!destination', '!offTopic'],
@@ -253,7 +256,7 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
     [2, 'assistant'],
   ],
   thanks: [
-    [52, 'thanks', '!anyPlace', '!service'],
+    [58, 'thanks', '!anyPlace', '!service'],
     [36, 'thanks', '!service'],
     [16, 'closing'],
   ],

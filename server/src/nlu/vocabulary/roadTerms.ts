@@ -33,7 +33,7 @@ export const ROAD_TERMS = {
     存放`,
   checkpoint: `checkpoint, checkpoints, custom, customs, immigration, border, ciq, kastam,
     crossing, crossings, land crossing, land crossings, imigresen, 关卡, 海关, 关口, 过关, 通关,
-    口岸, 边境, 检查站, 出境, 入境, 清关, 出关, 入关, 过境, 边检, 移民厅, 新马`,
+    口岸, 边境, 检查站, 出境, 入境, 清关, 出关, 入关, 过境, 边检, 新马`,
   crossing: `cross, crossing, cross over, clear, clearing, clearance, enter, entering, bridge,
     过关, 通关, 清关, 出关, 入关, 过境, 过桥`,
   malaysia: `malaysia, msia, johor, johore, mysia, gelang patah, 马来西亚, 大马, 马国, 柔佛, 新柔,
