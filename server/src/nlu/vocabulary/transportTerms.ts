@@ -8,6 +8,9 @@ const HOW_ZH = `怎么, 怎样, 怎么样, 如何, 怎, 咋, 点样`;
 export const HOW_TO_REACH = `${combinePhrases(HOW, 'go, get to, reach')},
   ${combinePhrases(HOW_ZH, '去, 到, 回, 前往')}`;
 
+const HOW_TO_TRAVEL = `${combinePhrases(HOW, 'get there, travel, commute, come, take, head')},
+  ${combinePhrases(HOW_ZH, '走, 搭, 坐, 乘, 转, 过去')}`;
+
 /** Phrases about buses, trains and trips. A phrase may be listed under several concepts. */
 export const TRANSPORT_TERMS = {
   bus: `bus, buses, busses, feeder, bus service, all buses, other buses, all the buses, every bus,
@@ -83,16 +86,14 @@ export const TRANSPORT_TERMS = {
     still available, still open, still catch, still take, still a, still any, no more, too late,
     还有, 还有没有, 还在跑, 还在走, 还开, 还能搭, 还可以搭, 还搭得到, 赶得上, 没有车, 没车`,
   publicTransport: `public transport, public transit, public transportation, 公共交通`,
-  howToGo: `${HOW_TO_REACH}, ${combinePhrases(HOW, 'get there, travel, commute, come, take, head,
-    make my way')}, ${combinePhrases(HOW_ZH, how do i get, how can i get, how do we get,
-    how do you get, how would i get, go how, go there how, go by what, directions, direction,
-    route, routes, path, way, ways, navigate, navigation, journey, itinerary, plan a trip,
-    plan my trip, plan trip, trip planner, take me, bring me, get me, guide me, lead me, point me,
-    direct me, take what, take wat, take which, sit what, what to take, what do i take,
-    what should i take, what can i take, public transport, public transit, public transportation,
-    other ways, another way, another route, other route, other routes, '走, 搭, 坐, 乘, 转,
-    过去')}, 路线, 路程, 走法, 搭什么, 坐什么, 乘什么, 搭啥, 坐啥, 导航, 指路, 带我, 公共交通,
-    交通方式, 行程, 规划, 其他路线, 别的路线`,
+  howToGo: `${HOW_TO_REACH}, ${HOW_TO_TRAVEL}, how do i get, how can i get, how do we get,
+    how do you get, how would i get, go how, go there how, go by what, directions, direction, route,
+    routes, path, way, ways, navigate, navigation, journey, itinerary, plan a trip, plan my trip,
+    plan trip, trip planner, take me, bring me, get me, guide me, lead me, point me, direct me,
+    take what, take wat, take which, sit what, what to take, what do i take, what should i take,
+    what can i take, public transport, public transit, public transportation, commute, other ways,
+    another way, another route, other route, other routes, 路线, 路程, 走法, 搭什么, 坐什么, 乘什么,
+    搭啥, 坐啥, 导航, 指路, 带我, 公共交通, 交通方式, 行程, 规划, 其他路线, 别的路线`,
   travel: `take, taking, ride, catch, travel, travelling, traveling, transport, lost, direct,
     takes, took, riding, hop on, sit, board, 搭, 坐, 乘, 搭乘, 乘坐, 搭车, 坐车, 乘车, 迷路, 走,
     转搭, 改搭, 搭到, 坐到`,
