@@ -1,6 +1,6 @@
 type Destination = [name: string, nameZh: string, lat: number, lng: number];
 
-/** Names as people type them. Model-labelled from memory, without reading the imported data. */
+/** Model-labelled names, as people type them. The aliases and well-known places are tuned on them. */
 // prettier-ignore
 export const WELL_KNOWN_DESTINATIONS: Record<string, Destination[]> = {
   malls: [

@@ -10,6 +10,9 @@ import { PLACE_REPLIES } from './placeReplies.ts';
 /** A shorter distance is within the error of the two positions. */
 const MIN_STATED_DISTANCE_METERS = 15;
 
+/** Most names are in English, and Chinese text sets a Latin word off with spaces. */
+const SCRIPT_BOUNDARY = /(?<=\p{Script=Han})(?=[a-z])|(?<=[a-z])(?=\p{Script=Han})/giu;
+
 /** Returns undefined for the user's own position, which a reply calls "you". */
 export function findOriginName(near: NamedLocation, lang: Lang): string | undefined {
   return isUserLocation(near) ? undefined : getLocalName(near, lang);
@@ -33,7 +36,7 @@ export function buildPlacesAnswer(
   payload: PlacesPayload,
   { lang, now }: AnswerContext,
 ): Answer {
-  const text = joinSentences(sentences, lang);
+  const text = joinSentences(sentences, lang).replaceAll(SCRIPT_BOUNDARY, ' ');
   if (payload.places.length === 0) return { text, cards: [] };
   return {
     text,

@@ -59,15 +59,19 @@ export class BuildingIndex {
     return building && toGeocodeResult(building.address, building.name);
   }
 
-  /** Lists the buildings whose name `text` starts, continues or mistypes, shortest name first. */
+  /** Lists the names that complete `text` or, failing that, differ by a typo, shortest first. */
   search(text: string): GeocodeResult[] {
     const query = getNameKeys(text);
     if (query.key.length < MIN_PREFIX_LENGTH) return [];
-    return [...this.buildingsByKey.values()]
-      .filter(
-        (building) =>
-          building.spacedWords.includes(query.spacedWords) || isMistypedName(query, building),
-      )
+    const buildings = [...this.buildingsByKey.values()];
+    const completions = buildings.filter(({ spacedWords }) =>
+      spacedWords.includes(query.spacedWords),
+    );
+    const matches =
+      completions.length > 0
+        ? completions
+        : buildings.filter((building) => isMistypedName(query, building));
+    return matches
       .sort((left, right) => left.name.length - right.name.length)
       .map(({ address, name }) => toGeocodeResult(address, name));
   }

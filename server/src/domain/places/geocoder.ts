@@ -32,7 +32,7 @@ function isSamePlace(left: GeocodeResult, right: GeocodeResult): boolean {
   );
 }
 
-function listDistinct(candidates: GeocodeResult[]): GeocodeResult[] {
+function listDistinct(candidates: Iterable<GeocodeResult>): GeocodeResult[] {
   const results: GeocodeResult[] = [];
   for (const candidate of candidates) {
     if (!results.some((result) => isSamePlace(result, candidate))) results.push(candidate);
@@ -55,28 +55,30 @@ export class Geocoder {
 
   /** People add the town to a name, so text that matches nothing is tried without an end word. */
   search(text: string): GeocodeResult[] {
-    const candidates = this.listCandidates(text);
+    const results = listDistinct(this.generateCandidates(text));
     const words = text.split(/\s+/);
-    if (candidates.length > 0 || words.length < MIN_SHORTENED_WORD_COUNT)
-      return listDistinct(candidates);
-    const shortenedTexts = [words.slice(0, -1).join(' '), words.slice(1).join(' ')];
-    return listDistinct(
-      shortenedTexts.flatMap((shortenedText) => this.listCandidates(shortenedText)),
-    );
+    if (results.length > 0 || words.length < MIN_SHORTENED_WORD_COUNT) return results;
+    return listDistinct([
+      ...this.generateCandidates(words.slice(0, -1).join(' ')),
+      ...this.generateCandidates(words.slice(1).join(' ')),
+    ]);
   }
 
-  /** Whole names are first. Stops are last, because most borrow the name of a place beside them. */
-  private listCandidates(text: string): GeocodeResult[] {
+  /**
+   * Yields in rank order, so that a full result list skips the later searches. Stops are last,
+   * because most borrow the name of a place beside them.
+   */
+  private *generateCandidates(text: string): Generator<GeocodeResult> {
     const wholeNames = this.gazetteer.namesByKey.get(buildKey(tokenize(text))) ?? [];
+    yield* wholeNames.filter(({ entry }) => !isStop(entry)).map(({ entry }) => toResult(entry));
+    const building = this.buildings.find(text);
+    if (building) yield building;
+    yield* this.addresses.search(text);
+
     const entries = this.gazetteer.search(text, { prefix: true });
-    return [
-      wholeNames.filter(({ entry }) => !isStop(entry)).map(({ entry }) => toResult(entry)),
-      this.buildings.find(text) ?? [],
-      this.addresses.search(text),
-      entries.filter((entry) => !isStop(entry)).map(toResult),
-      this.buildings.search(text),
-      entries.filter(isStop).map(toResult),
-    ].flat();
+    yield* entries.filter((entry) => !isStop(entry)).map(toResult);
+    yield* this.buildings.search(text);
+    yield* entries.filter(isStop).map(toResult);
   }
 }
 

@@ -24,6 +24,7 @@ export type RoadMatch = (typeof ROAD_MATCHES)[number];
 function isMistypedWord(word: string, roadWord: string): boolean {
   return (
     roadWord.length >= MIN_MISTYPED_WORD_LENGTH &&
+    Math.abs(word.length - roadWord.length) <= 1 &&
     !startsWithDigit(word) &&
     countTypos(word, roadWord) === 1
   );
