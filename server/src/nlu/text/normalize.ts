@@ -3,7 +3,7 @@ import { ABBREVIATIONS } from '../vocabulary/abbreviations.ts';
 import { mergeNumberWords } from './numbers.ts';
 import { isChinese, type Token } from './token.ts';
 
-const toSimplified = Converter({ from: 'tw', to: 'cn' }) as (text: string) => string;
+export const toSimplified = Converter({ from: 'tw', to: 'cn' }) as (text: string) => string;
 
 const CANONICAL_SPELLINGS = new Map(
   Object.entries(ABBREVIATIONS).flatMap(([canonical, words]) =>
