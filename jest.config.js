@@ -20,6 +20,7 @@ module.exports = {
       roots: ['<rootDir>/e2e'],
       testMatch: ['**/*.test.ts'],
       transform: { '\\.ts$': ['babel-jest', { presets: ['expo/internal/babel-preset'] }] },
+      setupFiles: ['<rootDir>/e2e/harness/defineDisposeSymbol.ts'],
       globalSetup: '<rootDir>/e2e/harness/globalSetup.ts',
       globalTeardown: '<rootDir>/e2e/harness/globalTeardown.ts',
     },

@@ -12,7 +12,7 @@ export async function bundleMapPage(): Promise<void> {
       main: './main.ts',
       worker: 'maplibre-gl/dist/maplibre-gl-csp-worker.js',
     },
-    loader: { '.html': 'copy', '.svg': 'dataurl', '.woff': 'file', '.woff2': 'file' },
+    loader: { '.html': 'copy', '.svg': 'dataurl', '.woff2': 'file' },
     outdir: MAP_PAGE_DIRECTORY,
     bundle: true,
     minify: true,
