@@ -19,11 +19,12 @@ interface RefreshedCard<Card> {
 /**
  * Returns `initialCard` until asking `selectedQuery` again yields a card of the same type.
  * It asks on focus, on `refresh` and every `intervalMs`, and adds nothing to the chat.
+ * With `intervalMs='manual'` it asks on `refresh` only.
  */
 export function useRefreshedCard<Card extends AnswerCard>(
   initialCard: Card,
   selectedQuery: ParsedQuery | undefined,
-  intervalMs: number | false = false,
+  intervalMs: number | false | 'manual' = false,
 ): RefreshedCard<Card> {
   const { transport } = useAdapters();
   const lang = useLanguage();
@@ -33,7 +34,8 @@ export function useRefreshedCard<Card extends AnswerCard>(
     queryFn: selectedQuery
       ? () => fetchCard<Card>(transport, initialCard.type, maskQuery(selectedQuery, places), lang)
       : skipToken,
-    ...usePollingOptions(intervalMs),
+    enabled: intervalMs !== 'manual',
+    ...usePollingOptions(intervalMs !== 'manual' && intervalMs),
   });
 
   async function refresh(): Promise<void> {
