@@ -11,7 +11,7 @@ const ENTRANCE_OFFSET_DEGREES = 0.0003;
 /** A fixed time keeps the archive's bytes, and so the import checksum, the same on every start. */
 const ARCHIVE_TIME = '2027-01-01T00:00:00';
 
-function formatGtfsTime(seconds: number): string {
+export function formatGtfsTime(seconds: number): string {
   const parts = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60];
   return parts.map((part) => String(part).padStart(2, '0')).join(':');
 }
