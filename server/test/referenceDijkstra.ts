@@ -11,14 +11,15 @@ import type {
 
 // The oracle for the planner. It shares only the traffic clock with it, and favors clarity over speed.
 
-function listTrainArrivals(pattern: ScheduledPattern, position: number, time: number) {
+/** Returns a function from a position to the arrival time there, or `undefined` after the last trip. */
+function boardTrain(pattern: ScheduledPattern, position: number, time: number) {
   const trip = pattern.departureTimes[position].findIndex((departure) => departure >= time);
-  return trip === -1 ? [] : pattern.arrivalTimes.map((arrivalTimes) => arrivalTimes[trip]);
+  return trip === -1 ? undefined : (index) => pattern.arrivalTimes[index][trip];
 }
 
-function listBusArrivals(pattern: FrequencyPattern, position: number, time: number) {
+function boardBus(pattern: FrequencyPattern, position: number, time: number) {
   const { runTicks, firstTimes, lastTimes, lastTrips, periods } = pattern;
-  if (time > lastTimes[position]) return [];
+  if (time > lastTimes[position]) return undefined;
   const offset = Math.floor(runTicks[position] / DAYTIME_TICKS_PER_SECOND);
   const departures = periods
     .filter(({ endTime }) => time < endTime + offset)
@@ -30,62 +31,65 @@ function listBusArrivals(pattern: FrequencyPattern, position: number, time: numb
       ? firstTimes[position]
       : Math.floor(Math.min(lastTimes[position], ...departures));
   const trip = toTicks(departure) - runTicks[position];
-  return Array.from(runTicks, (ticks, index) =>
-    trip <= lastTrips[index] ? Math.max(fromTicks(trip + ticks), firstTimes[index]) : Infinity,
-  );
+  return (index) =>
+    trip <= lastTrips[index]
+      ? Math.max(fromTicks(trip + runTicks[index]), firstTimes[index])
+      : Infinity;
 }
 
 /** Returns a time-dependent Dijkstra search over the states (stop, ride count, has walked). */
 export function createReferenceSearch({ patterns, transfers }: Timetable<Pattern>) {
-  const footpaths = transfers.byStop;
-  const callsByStop = footpaths.map(() => []);
+  const callsByStop = transfers.byStop.map(() => []);
   for (const pattern of patterns) {
     pattern.stops.forEach((stop, position) => callsByStop[stop].push({ pattern, position }));
   }
 
   return function findEarliestArrival(request: Endpoints & SearchOptions): number | undefined {
+    const { access, egress, departureTime, maxRideCount } = request;
     const queue = new FlatQueue();
-    const addState = (state) => Number.isFinite(state.time) && queue.push(state, state.time);
-    for (const { stop, seconds } of request.access) {
-      addState({ stop, rideCount: 0, hasWalked: true, time: request.departureTime + seconds });
+    // A state is dominated by one at the same stop that is no later and has no more rides.
+    const bestTimesByRideCount = Array.from({ length: maxRideCount + 1 }, () =>
+      new Float64Array(2 * callsByStop.length).fill(Infinity),
+    );
+    function addState(stop, rideCount, hasWalked, time) {
+      const key = 2 * stop + Number(hasWalked);
+      if (time >= bestTimesByRideCount[rideCount][key]) return;
+      for (const bestTimes of bestTimesByRideCount.slice(rideCount)) {
+        bestTimes[key] = Math.min(bestTimes[key], time);
+      }
+      queue.push({ key, stop, rideCount, hasWalked, time }, time);
     }
 
-    // A state is dominated by an earlier one at the same stop with no more rides.
-    const minRideCounts = footpaths.map(() => [Infinity, Infinity]);
-    while (queue.length > 0) {
-      const { stop, rideCount, hasWalked, time, isDestination } = queue.pop();
-      if (isDestination) return time;
-      if (rideCount >= minRideCounts[stop][Number(hasWalked)]) continue;
-      minRideCounts[stop][Number(hasWalked)] = rideCount;
-
-      if (!hasWalked) {
-        for (const footpath of footpaths[stop]) {
-          addState({
-            stop: footpath.stop,
-            rideCount,
-            hasWalked: true,
-            time: time + footpath.seconds,
-          });
-        }
-        for (const footpath of request.egress) {
-          if (footpath.stop === stop)
-            addState({ isDestination: true, time: time + footpath.seconds });
-        }
-      }
-      if (!hasWalked || rideCount === request.maxRideCount) continue;
+    function addRides({ stop, rideCount, time }) {
       for (const { pattern, position } of callsByStop[stop]) {
-        const listArrivals = pattern.mode === 'mrt' ? listTrainArrivals : listBusArrivals;
-        listArrivals(pattern, position, time).forEach((arrivalTime, index) => {
-          if (index <= position) return;
-          addState({
-            stop: pattern.stops[index],
-            rideCount: rideCount + 1,
-            hasWalked: false,
-            time: arrivalTime,
-          });
-        });
+        const getArrivalTime = (pattern.mode === 'mrt' ? boardTrain : boardBus)(
+          pattern,
+          position,
+          time,
+        );
+        if (!getArrivalTime) continue;
+        for (let index = position + 1; index < pattern.stops.length; index += 1) {
+          addState(pattern.stops[index], rideCount + 1, false, getArrivalTime(index));
+        }
       }
     }
-    return undefined;
+
+    let arrivalTime = Infinity;
+    function addWalks({ stop, rideCount, time }) {
+      for (const walk of transfers.byStop[stop])
+        addState(walk.stop, rideCount, true, time + walk.seconds);
+      for (const walk of egress) {
+        if (walk.stop === stop) arrivalTime = Math.min(arrivalTime, time + walk.seconds);
+      }
+    }
+
+    for (const { stop, seconds } of access) addState(stop, 0, true, departureTime + seconds);
+    while (queue.peekValue() < arrivalTime) {
+      const state = queue.pop();
+      if (state.time > bestTimesByRideCount[state.rideCount][state.key]) continue;
+      if (!state.hasWalked) addWalks(state);
+      else if (state.rideCount < maxRideCount) addRides(state);
+    }
+    return arrivalTime === Infinity ? undefined : arrivalTime;
   };
 }

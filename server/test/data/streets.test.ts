@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
-import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { fetchCarParks } from '../../src/feeds/dataMall/carParks.ts';
 import { createPbfSource } from '../../src/importer/osm/osmSource.ts';
@@ -12,6 +11,7 @@ import { decodePolyline } from '../../src/lib/polyline.ts';
 import { toCoordinates } from '../../src/routing/streets/plane.ts';
 import { ISLAND_DATA_DIRECTORY, listSamplePaths, readReferenceJson } from '../islandFiles.ts';
 import { createReferenceSearch, getPathCost } from '../referenceStreetSearch.ts';
+import { sampleItems } from '../sampleItems.ts';
 import { startSharedTestServer, type TestServer } from '../testServer.ts';
 
 const SATURDAY_NOON = new Date('2027-01-09T12:00:00+08:00');
@@ -23,11 +23,6 @@ beforeAll(async () => {
 });
 
 afterAll(() => server.close());
-
-function sampleItems(items, count, seed) {
-  const indexes = fc.sample(fc.nat(items.length - 1), { numRuns: count, seed, unbiased: true });
-  return indexes.map((index) => items[index]);
-}
 
 function readLocations(fileName) {
   const rows = parse(readFileSync(join(ISLAND_DATA_DIRECTORY, fileName)), { columns: true });

@@ -1,3 +1,4 @@
+import { MINUTE_SECONDS } from '../../planner/types.ts';
 import type { RailLine } from '../../schemas/common.ts';
 import type { TripGroup } from '../rail/timetable.ts';
 
@@ -17,7 +18,7 @@ interface Trip extends Omit<TrainRun, 'tripCodes'> {
 }
 
 /** The longest stop between two trips that one train makes in succession. */
-const MAX_LAYOVER_SECONDS = 180;
+const MAX_LAYOVER_SECONDS = 15 * MINUTE_SECONDS;
 
 function listTrips(group: TripGroup): Trip[] {
   const { line, codes, arrivalOffsets, departureOffsets } = group;

@@ -1,0 +1,254 @@
+import { readFileSync } from 'node:fs';
+import { parse } from 'csv-parse/sync';
+import { describe, expect, it } from 'vitest';
+import { getStation } from '../../src/domain/rail/stations.ts';
+import { MINUTE_MS } from '../../src/lib/singaporeTime.ts';
+import { routeCardSchema } from '../../src/schemas/journey.ts';
+import { setUpColdFeedServer } from '../coldFeedServer.ts';
+import { expectValidRoute } from '../routeChecks.ts';
+import { startTestServer } from '../testServer.ts';
+
+const BEDOK_BLOCK = { name: 'Blk 201', lat: 1.326, lng: 103.9295 };
+const CHANGI_VILLAGE = { name: 'Changi Village', lat: 1.3893, lng: 103.9876 };
+
+const server = await setUpColdFeedServer();
+const { getIsoTime, services, simulator } = server;
+
+function getLocation(stationCode) {
+  const { name, nameZh, lat, lng } = getStation(stationCode);
+  return { name, nameZh, lat, lng };
+}
+
+const [BUGIS, BEDOK, DAKOTA, BISHAN] = ['EW12', 'EW5', 'CC8', 'NS17'].map(getLocation);
+
+function readAnswer({ text, cards, clarification }) {
+  const route = cards[0] && routeCardSchema.parse(cards[0]).payload;
+  if (route) expectValidRoute(route, services);
+  const option = route?.options[0];
+  const rides = option?.legs.filter(({ mode }) => mode !== 'walk');
+  return { text, clarification, route, option, rides };
+}
+
+async function ask(text, fields?) {
+  return readAnswer(await server.ask(text, fields));
+}
+
+async function askRoute(from, to, slots = {}) {
+  return readAnswer(await server.askQuery({ intent: 'route', from, to, ...slots }));
+}
+
+describe('a route question', () => {
+  it.each([
+    ['Bugis to Bedok', 'en', /^Take the East-West Line\. It's about \d+ min to Bedok and costs/],
+    ['武吉士到勿洛', 'zh', /^搭东西线。到勿洛大约 \d+ 分钟，车资/],
+  ])('answers "%s" with a direct train', async (question, lang, expectedText) => {
+    const { text, option } = await ask(question, { lang });
+
+    expect(text).toMatch(expectedText);
+    expect(option.legs).toMatchObject([
+      { line: 'EWL', stops: 7, heading: { terminus: { name: 'Pasir Ris' } } },
+    ]);
+  });
+
+  it('acceptance check 4: starts from a saved place at any sample address', async () => {
+    const csvText = readFileSync(new URL('../../dev/sample/files/addresses.csv', import.meta.url));
+    for (const row of parse(csvText, { columns: true })) {
+      const position = { lat: Number(row.lat), lng: Number(row.lng) };
+      const savedPlaces = [{ placeholder: '{0}', ...position }];
+
+      expect((await ask('{0} to changi', { savedPlaces })).route).toMatchObject({
+        from: { name: '{0}', ...position },
+        timing: 'now',
+      });
+    }
+  });
+
+  it.each([
+    ['north', 1.3025, /[AB]/],
+    ['south', 1.2985, /[CD]/],
+  ])('leaves by a %s exit for a destination on that side', async (name, lat, expectedExit) => {
+    const { option } = await askRoute(BEDOK, { name, lat, lng: BUGIS.lng });
+
+    expect(option.legs.at(-1).exitName).toMatch(expectedExit);
+  });
+
+  it('stays aboard a Circle Line train from one lap to the next', async () => {
+    const { rides } = await askRoute(getLocation('CC31'), DAKOTA, { mode: 'mrt' });
+
+    expect(rides).toMatchObject([{ line: 'CCL', fromCode: 'CC31', toCode: 'CC8' }]);
+  });
+
+  it('avoids a line on request', async () => {
+    const { route } = await askRoute(BUGIS, BEDOK, { avoidLine: 'EWL' });
+
+    expect(route.options.flatMap(({ legs }) => legs.map(({ line }) => line))).not.toContain('EWL');
+  });
+
+  it('suggests walking when that is best', async () => {
+    const { text, option } = await askRoute(BEDOK, BEDOK_BLOCK);
+
+    expect(text).toMatch(/^You can walk to Blk 201/);
+    expect(option.fareCents).toBe(0);
+  });
+
+  it('says so when the requested mode cannot make the journey', async () => {
+    const { text, rides } = await askRoute(BEDOK, CHANGI_VILLAGE, { mode: 'mrt' });
+
+    expect(text).toMatch(/^I can't find a way by MRT alone\./);
+    expect(rides.at(-1).line).toBe('2');
+  });
+
+  it('plans a kept query from a stop that was renamed, with the current name', async () => {
+    const { name, lat, lng } = services.busNetwork.findStop('84009');
+    const { rides } = await askRoute({ name: 'Bedok Temp Int', lat, lng }, DAKOTA, { mode: 'bus' });
+
+    expect(rides[0]).toMatchObject({ from: name, fromCode: '84009' });
+  });
+
+  it('asks for the location when there is no origin', async () => {
+    expect((await askRoute(undefined, BEDOK)).clarification).toEqual({ kind: 'location' });
+  });
+
+  it.each([
+    [undefined, /^Where would you like to go\?/],
+    [BEDOK, /already there/],
+    [{ name: 'London', lat: 51.5, lng: -0.1 }, /Singapore/],
+    [{ name: 'Pulau Semakau', lat: 1.2, lng: 103.77 }, /^I can't find a way from Bedok/],
+  ])('gives no card for to=%o', async (to, expectedText) => {
+    const { text, route } = await askRoute(BEDOK, to);
+
+    expect(text).toMatch(expectedText);
+    expect(route).toBeUndefined();
+  });
+});
+
+describe('the time of a route', () => {
+  it('arrives shortly before the requested time', async () => {
+    server.clock.setTime(getIsoTime('07:00'));
+    const { text, option } = await ask('reach raffles place by 9am from lakeside');
+
+    expect(text).toMatch(/^Leave by 08:\d\d today/);
+    expect(option.arrivalIso).toMatch(/T(08:5\d|09:00)/);
+  });
+
+  it('gives the earliest arrival when the requested one is too soon', async () => {
+    const slots = { time: getIsoTime('12:05'), timeMode: 'arriveBy' };
+
+    expect((await askRoute(BUGIS, BEDOK, slots)).text).toMatch(/^The earliest you can reach Bedok/);
+  });
+
+  it('gives a last train after which no train connects', async () => {
+    const { route, rides } = await ask('last train from bugis to punggol');
+    expect(route.timing).toBe('last');
+
+    server.clock.setTime(rides[0].departureIso);
+    server.clock.advance(MINUTE_MS);
+    expect((await ask('last train from bugis to punggol')).text).toMatch(
+      /^(No more trains|Nothing runs)/,
+    );
+  });
+
+  it('gives the first journey of the morning when nothing runs', async () => {
+    server.clock.setTime(getIsoTime('02:30', 1));
+
+    expect((await askRoute(BUGIS, BEDOK)).text).toMatch(
+      /^Nothing runs to Bedok at that time\. The first connection is .* at 0[56]:\d\d today\.$/,
+    );
+  });
+});
+
+describe('a fare question', () => {
+  it('gives the train fare between two stations', async () => {
+    const { text, option } = await ask('fare tampines to bugis');
+
+    expect(text).toMatch(/^Tampines to Bugis costs about \$2\.\d\d with an adult card\./);
+    expect(option.legs).toMatchObject([{ mode: 'mrt' }]);
+  });
+
+  it('gives the train fare when only buses are still running', async () => {
+    server.clock.setTime(getIsoTime('23:59'));
+    const { route, rides } = await askRoute(BEDOK, BUGIS, { intent: 'fare' });
+
+    expect(route.timing).toBe('nextMorning');
+    expect(rides).toMatchObject([{ line: 'EWL' }]);
+  });
+
+  it('explains the pre-peak discount', async () => {
+    server.clock.setTime(getIsoTime('07:00'));
+    const { text, option } = await ask('fare tampines to bugis');
+
+    expect(option.prePeakDiscountCents).toBe(50);
+    expect(text).toContain('tapping in before 07:45');
+  });
+});
+
+// Each test reads its feed first, so that the result does not depend on the route's feed timeout.
+describe('live data in a route', () => {
+  async function reportDisruption(testServer = server) {
+    testServer.simulator.state.alertScenario = 'disrupted';
+    await testServer.askQuery({ intent: 'trainStatus' });
+  }
+
+  it('avoids a disrupted segment and says why', async () => {
+    await reportDisruption();
+    const { text, route } = await askRoute(DAKOTA, BISHAN);
+    const passedStops = route.options
+      .flatMap(({ legs }) => legs)
+      .flatMap((leg) => leg.intermediateStops ?? []);
+
+    expect(text).toMatch(
+      /^The Circle Line is disrupted between Paya Lebar and Serangoon\. This route avoids/,
+    );
+    expect(passedStops.map(({ name }) => name)).not.toContain('Tai Seng');
+  });
+
+  it.each([
+    ['on another line', BUGIS, BEDOK, 0],
+    ['on the next day', DAKOTA, BISHAN, 1],
+  ])('ignores a disruption for a journey %s', async (_, from, to, dayOffset) => {
+    await reportDisruption();
+    const { route } = await askRoute(from, to, { time: getIsoTime('12:30', dayOffset) });
+
+    expect(route.disruption).toBeUndefined();
+  });
+
+  it('gives the estimate of a first bus that the rider can reach', async () => {
+    const { rides } = await askRoute(CHANGI_VILLAGE, BEDOK);
+    await services.busArrivals.getArrivals(rides[0].fromCode);
+    const [walk, bus] = (await askRoute(CHANGI_VILLAGE, BEDOK)).option.legs;
+
+    expect(bus.nextBus.serviceNo).toBe('2');
+    expect(Date.parse(bus.nextBus.etaIso)).toBeGreaterThanOrEqual(Date.parse(walk.arrivalIso));
+  });
+
+  it('gives the scheduled headway when the feeds are down', async () => {
+    simulator.state.fault = 'down';
+    const [bus] = (await askRoute(CHANGI_VILLAGE, BEDOK)).rides;
+
+    expect(bus.nextBus).toBeUndefined();
+    expect(bus.headwayMin).toBe(11);
+  });
+
+  it('answers with the last known disruption before a hanging feed times out', async () => {
+    const ownServer = await startTestServer();
+    const query = { intent: 'route', from: DAKOTA, to: BISHAN };
+    await reportDisruption(ownServer);
+    await ownServer.askQuery(query);
+    ownServer.clock.advance(10 * MINUTE_MS);
+    ownServer.simulator.state.fault = 'hang';
+
+    expect((await ownServer.askQuery(query)).cards[0].payload.disruption.line).toBe('CCL');
+    expect(ownServer.logLines.join()).not.toContain('Feed request failed');
+  });
+
+  it.each([
+    ['mentions rain at the origin', BEDOK_BLOCK, BUGIS, true],
+    ['mentions rain at the destination', BUGIS, BEDOK_BLOCK, true],
+    ['omits rain from a journey without walking', BUGIS, BEDOK, false],
+  ])('%s', async (_, from, to, isExpected) => {
+    server.clock.setTime(getIsoTime('15:00'));
+    await server.askQuery({ intent: 'weather' });
+
+    expect((await askRoute(from, to)).text.includes('Rain is forecast in Bedok')).toBe(isExpected);
+  });
+});
