@@ -50,7 +50,6 @@ export function isMisspelling(typedKey: string, { key, place }: Phrase): boolean
   return (
     Math.min(key.length, place.name.length) >= MIN_FUZZY_NAME_LENGTH &&
     Math.abs(typedKey.length - key.length) <= 1 &&
-    typedKey[0] === key[0] &&
     // Another number is another place, and an added last letter makes another word: "officer".
     !/\d/.test(key) &&
     ![key, getPhraseKey(place.name)].some((prefix) => typedKey.startsWith(prefix)) &&

@@ -77,8 +77,11 @@ export function replaceSavedNames(text: string, places: SavedPlace[]): string {
   let result = '';
   let copiedLength = 0;
 
-  for (const [index, { startOffset }] of tokens.entries()) {
-    const match = startOffset >= copiedLength && findMatch(tokens, listCandidates(phrases, index));
+  for (const [index, { key, startOffset }] of tokens.entries()) {
+    if (startOffset < copiedLength) continue;
+    // A typo rarely changes the first letter, while another word often differs only there.
+    const similarPhrases = phrases.filter((phrase) => phrase.key[0] === key[0]);
+    const match = findMatch(tokens, listCandidates(similarPhrases, index));
     if (!match) continue;
     result += text.slice(copiedLength, startOffset) + getReplacement(tokens, match);
     copiedLength = tokens[match.endIndex - 1]?.endOffset ?? text.length;

@@ -39,5 +39,6 @@ export const LEADING_WORDS = [
 
 /** The words that continue a common noun into another name or a search: "home team", 家乐福. */
 export const CONTINUATIONS = splitList(`team, of, for the, depot, fix, decor, furniture, supplies,
-  appliances, cooked, nursing, permit, pass, holiday, holidays, hours, connector, rd, road, st,
+  appliances, cooked, made, based, taste, cafe, bar, bistro, kitchen, eatery, space, tower, nursing,
+  permit, pass, holiday, holidays, hours, connector, rd, road, st,
   street, ave, avenue, lane, blvd, near me, 乐福, 具, 私, 俬, 居, 电, 庭, 园, 乡, 常, 人, 族, 假期`);
