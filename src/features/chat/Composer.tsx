@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
 import { Column, IconButton, Row, Text } from '../../components/ui';
+import { useDraft } from '../../hooks/useMessages';
 import {
   createStylesHook,
   MIN_TOUCH_SIZE,
@@ -27,7 +28,8 @@ export function Composer({ disabled, onSend }: ComposerProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
-  const [draft, setDraft] = useState('');
+  const [draft, setDraft] = useDraft();
+  const [initialDraft] = useState(draft);
   const question = draft.trim();
   const isTooLong = question.length > MAX_QUESTION_LENGTH;
   const isSendable = !disabled && question !== '' && !isTooLong;
@@ -52,6 +54,7 @@ export function Composer({ disabled, onSend }: ComposerProps): ReactElement {
             ref={inputRef}
             testID="question-input"
             aria-label={t('questionLabel')}
+            defaultValue={initialDraft}
             placeholder={t('questionPlaceholder')}
             placeholderTextColor={colors.textSecondary}
             autoCapitalize="none"
