@@ -41,7 +41,9 @@ export function findPreviousQuery(
   places: SavedPlace[],
   nowMs: number,
 ): ParsedQuery | undefined {
-  const { query, createdAt = '' } = messages.findLast((message) => message.query) ?? {};
+  // A failure ends the conversation, so a query that the server rejects is not sent indefinitely.
+  const lastReply = messages.findLast((message) => message.query ?? message.failedQuestion);
+  const { query, createdAt = '' } = lastReply ?? {};
   if (!query || nowMs - Date.parse(createdAt) > CONVERSATION_TIMEOUT_MS) return undefined;
   const isOutdated =
     places.some(({ updatedAt }) => updatedAt > createdAt) || hasDeletedPlace(query, places);
