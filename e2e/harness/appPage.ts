@@ -42,3 +42,11 @@ export async function askQuestion(page: Page, text: string): Promise<void> {
   await page.getByText(text, { exact: true }).last().waitFor();
   await page.getByTestId('typing-indicator').waitFor({ state: 'detached' });
 }
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
