@@ -18,6 +18,7 @@ function getBounds({ points, polylines }: MapScene['camera']): LngLatBounds {
 /** Keeps the scene in view until the user moves the map, and resumes when the camera key changes. */
 export class Camera {
   private key: number | undefined;
+  private bounds = new LngLatBounds();
   private insets: MapScene['insets'] = { top: 0, bottom: 0 };
   private state: 'unfitted' | 'fitted' | 'panned' = 'unfitted';
   private isFirstFit = true;
@@ -32,6 +33,10 @@ export class Camera {
     map.on('moveend', () => {
       if (this.state === 'panned') onPan(this.getVisibleBounds().getCenter());
     });
+    // A page that reloads behind another tab can have no size until it is shown.
+    map.on('resize', () => {
+      if (this.state !== 'panned') this.fitContent();
+    });
   }
 
   followScene({ camera, insets }: MapScene): void {
@@ -39,11 +44,15 @@ export class Camera {
     if (camera.key !== this.key || (isResized && this.state === 'fitted')) this.state = 'unfitted';
     this.key = camera.key;
     this.insets = insets;
+    this.bounds = getBounds(camera);
 
-    const bounds = getBounds(camera);
-    if (this.state === 'panned' || bounds.isEmpty()) return;
-    if (this.state === 'fitted' && this.isFramed(bounds)) return;
-    this.map.fitBounds(bounds, { ...this.getFitOptions(), animate: !this.isFirstFit });
+    if (this.state === 'unfitted' || (this.state === 'fitted' && !this.isFramed()))
+      this.fitContent();
+  }
+
+  private fitContent(): void {
+    if (this.bounds.isEmpty()) return;
+    this.map.fitBounds(this.bounds, { ...this.getFitOptions(), animate: !this.isFirstFit });
     this.state = 'fitted';
     this.isFirstFit = false;
   }
@@ -63,11 +72,12 @@ export class Camera {
     );
   }
 
-  private isFramed(bounds: LngLatBounds): boolean {
+  private isFramed(): boolean {
+    const { bounds } = this;
+    if (bounds.isEmpty() || this.map.isMoving()) return false;
     const visibleBounds = this.getVisibleBounds();
     const fitZoom = this.map.cameraForBounds(bounds, this.getFitOptions())?.zoom ?? 0;
     return (
-      !this.map.isMoving() &&
       visibleBounds.contains(bounds.getSouthWest()) &&
       visibleBounds.contains(bounds.getNorthEast()) &&
       fitZoom - this.map.getZoom() < ZOOM_TOLERANCE

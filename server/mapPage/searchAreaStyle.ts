@@ -1,21 +1,18 @@
 import type { Position } from 'geojson';
-import { toCoordinates, toPoint } from '../src/routing/streets/plane.ts';
 import type { Coordinates } from '../src/schemas/common.ts';
 import type { MapScene } from '../src/schemas/mapProtocol.ts';
 import type { StylePart } from './basemapStyle.ts';
 import { PALETTES } from './palettes.ts';
 
 const SEGMENT_COUNT = 96;
+/** Near the equator, this holds for longitude as well as latitude. */
+const METERS_PER_DEGREE = 111_195;
 
-function listCirclePositions(center: Coordinates, radiusMeters: number): Position[] {
-  const { x, y } = toPoint(center);
+function listCirclePositions({ lat, lng }: Coordinates, radiusMeters: number): Position[] {
+  const radiusDegrees = radiusMeters / METERS_PER_DEGREE;
   return Array.from({ length: SEGMENT_COUNT + 1 }, (_, index) => {
     const angle = (2 * Math.PI * index) / SEGMENT_COUNT;
-    const { lat, lng } = toCoordinates({
-      x: x + radiusMeters * Math.cos(angle),
-      y: y + radiusMeters * Math.sin(angle),
-    });
-    return [lng, lat];
+    return [lng + radiusDegrees * Math.cos(angle), lat + radiusDegrees * Math.sin(angle)];
   });
 }
 
