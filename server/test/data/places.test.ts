@@ -27,7 +27,7 @@ describe.each([
   it.each([
     ['the geocoder', (name) => geocoder.search(name)[0]],
     ['a question', (name) => interpreter.interpret(questionPrefix + name, {}).query.to],
-  ])('resolve within 600 m through %s in 98%% of cases', (resolver, findLocation) => {
+  ])('resolve within 600 m through %s in 98 percent of cases', (resolver, findLocation) => {
     const missedNames = destinations
       .filter((destination) => !isWithin(findLocation(destination.name), destination, 600))
       .map(({ name }) => name);
@@ -51,7 +51,7 @@ describe('geocoding of every 50th row of addresses.csv', async () => {
   it.each([
     ['postal code', (row) => row.postal_code],
     ['block and road', (row) => `${row.block} ${row.road}`.toLowerCase()],
-  ])('puts 99%% within 200 m by %s', (label, formatQuery) => {
+  ])('puts 99 percent within 200 m by %s', (label, formatQuery) => {
     const correctRows = rows.filter((row) =>
       isWithin(geocoder.search(formatQuery(row))[0], row, 200),
     );
@@ -62,7 +62,7 @@ describe('geocoding of every 50th row of addresses.csv', async () => {
 });
 
 describe('nearby search', () => {
-  it.each(['chicken rice', '鸡饭'])('finds %s near 90%% of stations', (dish) => {
+  it.each(['chicken rice', '鸡饭'])('finds %s near 90 percent of stations', (dish) => {
     const servedStations = STATIONS.filter(
       (station) => places.nearby.listByTerm(station, dish).length > 0,
     );

@@ -56,18 +56,21 @@ describe('drives from random addresses to random shops at Saturday noon', () => 
     [10, 15, 37],
     [15, 25, 48],
     [25, Infinity, 53],
-  ])('of %d to %d km have a median speed within 5%% of %d km/h', (minKm, maxKm, expectedKmh) => {
-    const speedsKmh = drives
-      .filter(({ distanceM }) => distanceM >= minKm * 1000 && distanceM < maxKm * 1000)
-      .map(({ distanceM, driveMin }) => distanceM / 1000 / (driveMin / 60))
-      .sort((left, right) => left - right);
-    const medianKmh = speedsKmh[Math.floor(speedsKmh.length / 2)];
-    console.log(
-      `${minKm} to ${maxKm} km: ${medianKmh.toFixed(1)} km/h over ${speedsKmh.length} drives`,
-    );
+  ])(
+    'of %d to %d km have a median speed within 5 percent of %d km/h',
+    (minKm, maxKm, expectedKmh) => {
+      const speedsKmh = drives
+        .filter(({ distanceM }) => distanceM >= minKm * 1000 && distanceM < maxKm * 1000)
+        .map(({ distanceM, driveMin }) => distanceM / 1000 / (driveMin / 60))
+        .sort((left, right) => left - right);
+      const medianKmh = speedsKmh[Math.floor(speedsKmh.length / 2)];
+      console.log(
+        `${minKm} to ${maxKm} km: ${medianKmh.toFixed(1)} km/h over ${speedsKmh.length} drives`,
+      );
 
-    expect(Math.abs(medianKmh / expectedKmh - 1)).toBeLessThan(0.05);
-  });
+      expect(Math.abs(medianKmh / expectedKmh - 1)).toBeLessThan(0.05);
+    },
+  );
 });
 
 describe('a typed drive question', () => {

@@ -12,7 +12,7 @@ type CurvePoint = [input: number, output: number];
  */
 // prettier-ignore
 const DELAY_MINUTES_BY_KILOMETERS: Curve = [
-  [0, 0.5], [2, 3.2], [4.5, 4.8], [8, 5.6], [12.5, 4.4], [20, 2.2], [30, 2.2],
+  [0, 0.5], [2, 3.6], [4.5, 5.5], [8, 6.4], [12.5, 4.7], [19, 1.5], [30, 2.2],
 ];
 
 /** Drive time as a multiple of the time at Saturday noon, by hour of the day. */
