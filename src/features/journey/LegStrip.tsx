@@ -7,16 +7,7 @@ import { Icon, Row, Text } from '../../components/ui';
 import { useLanguage } from '../../i18n';
 import type { RouteLeg } from '../../lib/apiSchema.generated';
 import { formatDuration } from '../../lib/format';
-import { isPlatformChange } from './legs';
-
-const MAX_SERVICE_COUNT = 3;
-
-/** Returns "10 / 16 / 33", or "10 / 16 +4" for a longer list. */
-function abbreviateServices(serviceNos: string[]): string {
-  if (serviceNos.length <= MAX_SERVICE_COUNT) return serviceNos.join(' / ');
-  const shownServiceNos = serviceNos.slice(0, MAX_SERVICE_COUNT - 1);
-  return `${shownServiceNos.join(' / ')} +${serviceNos.length - shownServiceNos.length}`;
-}
+import { formatRideLine, isPlatformChange } from './legs';
 
 /** A journey on one line: walk 4 › EWL › 36. */
 export function LegStrip({ legs }: { legs: RouteLeg[] }): ReactElement {
@@ -43,7 +34,7 @@ function LegBadge({ leg }: { leg: RouteLeg }): ReactElement {
     const serviceNos = leg.services.map(({ serviceNo }) => serviceNo);
     return (
       <View accessible aria-label={t('bus', { serviceNos: serviceNos.join(t('or')) })}>
-        <ServiceBadge serviceNo={abbreviateServices(serviceNos)} />
+        <ServiceBadge serviceNo={formatRideLine(leg)} />
       </View>
     );
   }

@@ -2,6 +2,17 @@ import type { BusEstimate, BusLeg, RouteLeg, RouteOption } from '../../lib/apiSc
 
 export type RideLeg = Exclude<RouteLeg, { mode: 'walk' }>;
 
+const MAX_SERVICE_COUNT = 3;
+
+/** Returns "EWL", "10 / 16 / 33", or "10 / 16 +4" for more services. */
+export function formatRideLine(leg: RideLeg): string {
+  if (leg.mode === 'mrt') return leg.line;
+  const serviceNos = leg.services.map(({ serviceNo }) => serviceNo);
+  if (serviceNos.length <= MAX_SERVICE_COUNT) return serviceNos.join(' / ');
+  const shownServiceNos = serviceNos.slice(0, MAX_SERVICE_COUNT - 1);
+  return `${shownServiceNos.join(' / ')} +${serviceNos.length - shownServiceNos.length}`;
+}
+
 export function listRides({ legs }: RouteOption): RideLeg[] {
   return legs.filter((leg) => leg.mode !== 'walk');
 }
