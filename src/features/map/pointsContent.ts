@@ -3,9 +3,9 @@ import type { PointsFocus } from '../../lib/mapFocus';
 import type { Colors } from '../../theme';
 import type { MapContent } from './mapContent';
 
-/** Returns the number of a point. The destination of a drive has none. */
-export function findPointBadge({ kind }: PointsFocus, index: number): string | undefined {
-  if (kind === 'points') return String(index + 1);
+/** Returns the text inside a point's pin. The destination of a drive has none. */
+export function findPointBadge({ kind, points }: PointsFocus, index: number): string | undefined {
+  if (kind === 'points') return points[index]?.badge ?? String(index + 1);
   return index > 0 ? String(index) : undefined;
 }
 
