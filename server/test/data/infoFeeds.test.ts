@@ -9,6 +9,8 @@ import { readRealTimeFeed } from '../../src/feeds/dataGovSg/realTimeFeed.ts';
 import { TWENTY_FOUR_HOUR_FORECAST_FEED } from '../../src/feeds/dataGovSg/twentyFourHourForecast.ts';
 import { TWO_HOUR_FORECAST_FEED } from '../../src/feeds/dataGovSg/twoHourForecast.ts';
 import { readBicycleParkingFeed } from '../../src/feeds/dataMall/bicycleParking.ts';
+import { readLiftMaintenanceFeed } from '../../src/feeds/dataMall/liftMaintenance.ts';
+import { readCrowdFeed } from '../../src/feeds/dataMall/stationCrowd.ts';
 import { readVacantTaxiFeed } from '../../src/feeds/dataMall/taxiAvailability.ts';
 import { readCameraImageFeed, readCameraLinkFeed } from '../../src/feeds/dataMall/trafficImages.ts';
 import { readTrafficIncidentFeed } from '../../src/feeds/dataMall/trafficIncidents.ts';
@@ -88,6 +90,8 @@ describe('recorded DataMall responses', () => {
     ['EstTravelTimes', 'est-travel-times', readTravelTimeFeed],
     ['TrafficIncidents', 'traffic-incidents', readTrafficIncidentFeed],
     ['Traffic-Imagesv2', 'traffic-images', readCameraLinkFeed],
+    ['v2/FacilitiesMaintenance', 'facilities-maintenance', readLiftMaintenanceFeed],
+    ['PCDRealTime', 'pcd-realtime-ewl.json', (feeds) => readCrowdFeed(feeds, 'measurement', 'EWL')],
     ['Taxi-Availability', 'taxi-availability', readVacantTaxiFeed],
     [
       'v3/BicycleParking',
@@ -100,6 +104,14 @@ describe('recorded DataMall responses', () => {
 
       expect(value).toHaveLength(body.value.length);
     });
+  });
+
+  it.each(listSamplePaths('pcd-forecast'))('%s has 48 slots for each station', async (path) => {
+    const { body, value } = await replaySample(path, '/datamall/PCDForecast', (feeds) =>
+      readCrowdFeed(feeds, 'forecast', 'EWL'),
+    );
+
+    expect(value).toHaveLength(48 * body.value[0].Stations.length);
   });
 
   it.each(listSamplePaths('camera-'))('%s is accepted as a camera image', async (path) => {

@@ -5,7 +5,7 @@ import { runWithPool } from '../../src/db/pool.ts';
 import { listLandmarks } from '../../src/domain/places/placeRepository.ts';
 import { FareDistances } from '../../src/domain/rail/fareDistances.ts';
 import { FareService } from '../../src/domain/rail/fareService.ts';
-import { LINE_IDS } from '../../src/domain/rail/lines.ts';
+import { getLineOfCode, LINE_IDS } from '../../src/domain/rail/lines.ts';
 import { listStationDirections } from '../../src/domain/rail/stationDirections.ts';
 import { STATIONS } from '../../src/domain/rail/stations.ts';
 import { Timetable } from '../../src/domain/rail/timetable.ts';
@@ -14,6 +14,8 @@ import { readSchedules } from '../../src/importer/rail/gtfsSchedules.ts';
 import { readGtfsStops } from '../../src/importer/rail/gtfsStops.ts';
 import { readTripGroups } from '../../src/importer/rail/gtfsTrips.ts';
 import { readStationExits } from '../../src/importer/rail/stationExits.ts';
+import { groupBy } from '../../src/lib/collections.ts';
+import { MINUTES_PER_DAY, SERVICE_DAY_START_MINUTE } from '../../src/lib/singaporeTime.ts';
 import { getReferencePath, ISLAND_DATA_DIRECTORY, readReferenceText } from '../islandFiles.ts';
 import { createTemporaryDirectory } from '../temporaryFiles.ts';
 import { FRIDAY_NOON, silentLogger } from '../testDoubles.ts';
@@ -75,6 +77,7 @@ describe('the timetable', () => {
     ['Friday', '2027-01-08', '_WD'],
     ['Saturday', '2027-01-09', '_WE'],
     ['holiday on a Monday', '2027-02-08', '_PH'],
+    ['holiday on a Saturday', '2027-05-01', '_PH'],
     ['holiday on a Friday', '2027-03-26', '_PH'],
   ])('runs one schedule on each line on a %s', (_description, date, idPart) => {
     const { tripGroups } = server.services.rail.timetable.getDayTimetable(date);
@@ -84,31 +87,6 @@ describe('the timetable', () => {
       const scheduleIds = new Set(lineGroups.map(({ scheduleId }) => scheduleId));
       expect([...scheduleIds], line).toEqual([expect.stringContaining(idPart)]);
     }
-  });
-
-  it("agrees with most stations' latest posted weekday departure", () => {
-    const postedRows = readEvaluationRows('posted-first-last-trains.csv').filter(
-      ({ kind, day, time }) => kind === 'last' && day === 'Mon - Fri' && /^\d{4}/.test(time),
-    );
-    const day = server.services.rail.timetable.getDayTimetable('2027-01-08');
-    const toServiceMinute = ({ time }) =>
-      (((Number(time.slice(0, 2)) + 20) % 24) + 4) * 60 + Number(time.slice(2, 4));
-
-    const outliers = STATIONS.map((station) => {
-      const posted = postedRows
-        .filter((row) => findStationByName(row.station) === station)
-        .map(toServiceMinute);
-      const scheduled = listStationDirections(day, station).map(
-        ({ lastMinute, laterTrains }) => laterTrains.at(-1)?.minute ?? lastMinute,
-      );
-      return [station.code, Math.max(...scheduled) - Math.max(...posted)];
-    }).filter(([, differenceMinutes]) => Math.abs(differenceMinutes) > 5);
-
-    const agreeingCount = STATIONS.length - outliers.length;
-    console.log(
-      `${agreeingCount} of ${STATIONS.length} within 5 minutes. Others: ${outliers.join(' ')}`,
-    );
-    expect(agreeingCount).toBeGreaterThanOrEqual(150);
   });
 
   it("loads from LTA's original archive, and keeps its trains after it expires", async () => {
@@ -122,6 +100,62 @@ describe('the timetable', () => {
     const lines = timetable.getDayTimetable('2027-01-08').tripGroups.map(({ line }) => line);
     expect(new Set(lines)).toEqual(new Set(LINE_IDS));
     expect(timetable.isExpired('2027-01-08')).toBe(true);
+  });
+});
+
+describe.each([
+  ['Mon - Fri', '2027-01-08'],
+  ['Sat', '2027-01-09'],
+  ['Sun / PH', '2027-02-08'],
+])('the posted last trains for %s', (postedDay, date) => {
+  const postedRows = readEvaluationRows('posted-first-last-trains.csv').filter(
+    ({ kind, day, time }) => kind === 'last' && day === postedDay && /^\d{4}/.test(time),
+  );
+  const rowsByStation = groupBy(postedRows, (row) => findStationByName(row.station));
+
+  function listDirections(station) {
+    return listStationDirections(server.services.rail.timetable.getDayTimetable(date), station);
+  }
+
+  function parseServiceMinute({ time }) {
+    const minute = Number(time.slice(0, 2)) * 60 + Number(time.slice(2, 4));
+    return minute < SERVICE_DAY_START_MINUTE ? minute + MINUTES_PER_DAY : minute;
+  }
+
+  function reportAgreement(label, differencesMinutes) {
+    const agreeingCount = differencesMinutes.filter((minutes) => Math.abs(minutes) <= 5).length;
+    console.log(`${agreeingCount} of ${differencesMinutes.length} ${label} within 5 minutes`);
+    return agreeingCount / differencesMinutes.length;
+  }
+
+  it("agree with most stations' latest departure", () => {
+    const differencesMinutes = STATIONS.map((station) => {
+      const posted = (rowsByStation.get(station) ?? []).map(parseServiceMinute);
+      const scheduled = listDirections(station).map(
+        ({ lastMinute, laterTrains }) => laterTrains.at(-1)?.minute ?? lastMinute,
+      );
+      return Math.max(...scheduled) - Math.max(...posted);
+    });
+
+    expect(reportAgreement('stations', differencesMinutes)).toBeGreaterThan(0.8);
+  });
+
+  // The posted directions of the Circle Line and the LRT loops do not name the timetable's termini.
+  it('agree with the last full train in each direction of a line without a loop', () => {
+    const differencesMinutes = STATIONS.flatMap((station) =>
+      listDirections(station)
+        .filter(({ code }) => !/CCL|LRT/.test(getLineOfCode(code)))
+        .flatMap(({ heading, lastMinute }) => {
+          const row = rowsByStation
+            .get(station)
+            ?.find(
+              ({ towards, time }) => towards === heading.terminus.name && /^\d{4}$/.test(time),
+            );
+          return row ? lastMinute - parseServiceMinute(row) : [];
+        }),
+    );
+
+    expect(reportAgreement('directions', differencesMinutes)).toBeGreaterThan(0.99);
   });
 });
 
