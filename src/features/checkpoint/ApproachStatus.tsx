@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, Icon, Row, Text, type IconName } from '../../components/ui';
 import type { ApproachTraffic, CheckpointConditions } from '../../lib/apiSchema.generated';
-import { joinDetails } from '../../lib/format';
 import type { ColorName } from '../../theme';
 
 const TRAFFIC_STYLES: Record<ApproachTraffic, { icon: IconName; color: ColorName }> = {
@@ -27,11 +26,13 @@ export function ApproachStatus({ checkpoint }: { checkpoint: CheckpointCondition
           {t(`traffic.${traffic}`)}
         </Text>
         <Text variant="label" color="textSecondary">
-          {joinDetails(
-            t('approach', { expressway, name: t(`names.${id}`) }),
-            incidentCount > 0 && t('incidentCount', { count: incidentCount }),
-          )}
+          {t('approach', { expressway, name: t(`names.${id}`) })}
         </Text>
+        {incidentCount > 0 && (
+          <Text variant="label" color="caution">
+            {t('incidentCount', { count: incidentCount })}
+          </Text>
+        )}
       </Column>
     </Row>
   );

@@ -22,6 +22,8 @@ export function DirectionRow({ direction, timeField }: DirectionRowProps): React
   const { t } = useTranslation('rail');
   const styles = useStyles();
   const getHeadingLabel = useHeadingLabel();
+  const getLocalName = useLocalName();
+  const { heading } = direction;
   const hasLeft = timeField === 'lastTrain' && direction.hasLastTrainLeft;
   const color = hasLeft ? 'textSecondary' : 'text';
 
@@ -30,8 +32,13 @@ export function DirectionRow({ direction, timeField }: DirectionRowProps): React
       <LineBadge line={direction.line} />
       <Column fill>
         <Text variant={timeField ? 'label' : 'body'} weight="medium" color={color}>
-          {getHeadingLabel(direction.heading)}
+          {getHeadingLabel({ ...heading, via: null })}
         </Text>
+        {heading.via && (
+          <Text variant="label" color="textSecondary">
+            {t('via', { station: getLocalName(heading.via) })}
+          </Text>
+        )}
         {hasLeft && (
           <Text variant="caption" weight="medium" color="critical">
             {t('alreadyLeft')}

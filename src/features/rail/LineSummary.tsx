@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Column, Row, Text } from '../../components/ui';
 import { useLocalName } from '../../hooks/useLocalName';
 import type { LineStatus } from '../../lib/apiSchema.generated';
-import { joinDetails } from '../../lib/format';
 import { formatClockTime } from '../../lib/singaporeTime';
 
 /** What a line's state means for a journey: where, how long, and what runs instead. */
@@ -15,11 +14,13 @@ export function LineSummary({ lineStatus }: { lineStatus: LineStatus }): ReactEl
     lineStatus;
   const [from, ...laterNames] = affectedStations.map(getLocalName);
   const to = laterNames.at(-1);
-  const details = joinDetails(
+  const details = [
     towards && t('towards', { station: getLocalName(towards) }),
     delayMin !== null && t('delay', { minutes: delayMin }),
     opensAtIso && t('opensAt', { time: formatClockTime(opensAtIso) }),
-  );
+  ]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <>

@@ -36,7 +36,8 @@ export function StationCardView({ card, onPress }: CardProps<'station'>): ReactE
   const { t } = useTranslation('rail');
   const getLocalName = useLocalName();
   const { topic, times, platforms } = card.payload;
-  const dayLabel = SECTIONS_BY_TOPIC[topic] === 'times' && t(`dayTypes.${times.dayType}`);
+  const section = SECTIONS_BY_TOPIC[topic];
+  const dayLabel = section === 'times' && t(`dayTypes.${times.dayType}`);
 
   return (
     <AnswerFrame
@@ -52,7 +53,7 @@ export function StationCardView({ card, onPress }: CardProps<'station'>): ReactE
         </Text>
       </Row>
       <TopicSummary station={card.payload} />
-      <LineIncidents station={card.payload} />
+      {section !== 'exits' && <LineIncidents station={card.payload} />}
     </AnswerFrame>
   );
 }

@@ -53,7 +53,7 @@ export function sortBySeverity(lines: readonly LineStatus[]): LineStatus[] {
   );
 }
 
-/** Only a live feed can vouch for a normal line. */
+/** A line is shown as normal only while `feedStatus` is live. */
 export function useStateAppearance(state: LineState, feedStatus: FeedStatus): StateAppearance {
   const { t } = useTranslation('rail');
   if (state === 'normal' && feedStatus !== 'live') {

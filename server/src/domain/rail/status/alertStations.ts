@@ -3,7 +3,7 @@ import type { RailLine } from '../../../schemas/common.ts';
 import type { Station } from '../stations.ts';
 import { findTrackPath, listLineTracks } from '../tracks.ts';
 
-/** Alerts are typed in a hurry: "Bungkok", "Dhoby Gaut". */
+/** Alerts contain misspelled names: "Bungkok", "Dhoby Gaut". */
 const MAX_TYPO_COUNT = 1;
 const MAX_NAME_WORD_COUNT = 4;
 
