@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { systemClock, type Clock } from '../../lib/clock.ts';
+import { systemClock } from '../../lib/clock.ts';
 import { SECOND_MS } from '../../lib/singaporeTime.ts';
 import { RequestWindow } from '../requestWindow.ts';
 import { fetchText, parseBody, parseJsonResponse, UpstreamError } from '../upstream.ts';
@@ -20,7 +20,7 @@ export class DataGovSgClient {
   constructor(
     private readonly baseUrl: string,
     private readonly apiKey?: string,
-    clock: Clock = systemClock,
+    clock = systemClock,
   ) {
     this.realTimeWindow = new RequestWindow(
       MAX_REAL_TIME_REQUEST_COUNT,

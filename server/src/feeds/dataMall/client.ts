@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { systemClock, type Clock } from '../../lib/clock.ts';
+import { systemClock } from '../../lib/clock.ts';
 import { HOUR_MS } from '../../lib/singaporeTime.ts';
 import { RequestWindow } from '../requestWindow.ts';
 import { fetchText, parseBody, parseJsonResponse, UpstreamError } from '../upstream.ts';
@@ -23,7 +23,7 @@ export class DataMallClient {
   constructor(
     private readonly baseUrl: string,
     private readonly accountKey: string,
-    clock: Clock = systemClock,
+    clock = systemClock,
   ) {
     this.secondaryWindow = new RequestWindow(MAX_SECONDARY_REQUESTS_PER_HOUR, HOUR_MS, clock);
   }

@@ -36,11 +36,10 @@ function createReferenceSchema<Row extends { id: string }>(
   rows: readonly Row[],
 ): z.ZodType<Row, string> {
   const rowsById = new Map(rows.map((row) => [row.id, row]));
-  return z.string().transform((id, context) => {
-    const row = rowsById.get(id);
-    if (!row) context.addIssue(`unknown id ${id}`);
-    return row ?? z.NEVER;
-  });
+  return z
+    .string()
+    .refine((id) => rowsById.has(id), 'expected a known id')
+    .transform((id) => rowsById.get(id)!);
 }
 
 /** Leaves out calls at stations that the station table lacks, and trips with nothing left. */

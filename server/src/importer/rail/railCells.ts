@@ -1,12 +1,11 @@
 import { z } from 'zod';
-import { findStation } from '../../domain/rail/stations.ts';
+import { findStation, getStation } from '../../domain/rail/stations.ts';
 
 /** Accepts any code of a station, and yields the one that identifies it. */
-export const stationCodeCellSchema = z.string().transform((code, context) => {
-  const station = findStation(code);
-  if (!station) context.addIssue('expected a known station code');
-  return station?.code ?? z.NEVER;
-});
+export const stationCodeCellSchema = z
+  .string()
+  .refine(findStation, 'expected a known station code')
+  .transform((code) => getStation(code).code);
 
 /** An empty cell yields null. */
 export function allowEmptyCell<Value>(

@@ -97,8 +97,11 @@ describe('an invalid GTFS archive', () => {
       'stop_times.txt, row 2: arrival_time: expected a time',
       { stopTimes: ['T1,6am,6:00:00,P1,1'] },
     ],
-    ['stop_times.txt, row 2: stop_id: unknown id P9', { stopTimes: ['T1,6:00:00,6:00:00,P9,1'] }],
-    ['trips.txt, row 2: service_id: unknown id S9', { trips: ['T1,S9'] }],
+    [
+      'stop_times.txt, row 2: stop_id: expected a known id',
+      { stopTimes: ['T1,6:00:00,6:00:00,P9,1'] },
+    ],
+    ['trips.txt, row 2: service_id: expected a known id', { trips: ['T1,S9'] }],
     ['cannot read trips.txt: Invalid Record Length', { trips: ['T1'] }],
     ['train-gtfs.zip: stop_times.txt is missing or empty', { stopTimes: [] }],
   ])('is reported as "%s"', async (expectedMessage, rows) => {
