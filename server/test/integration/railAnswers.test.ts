@@ -123,6 +123,12 @@ describe('first and last trains', () => {
     expect(text).toMatch(/Still to come: 00:\d\d clockwise via Promenade and 00:\d\d to Tai Seng/);
   });
 
+  it('defaults to the last trains late at night', async () => {
+    setTime('23:10');
+
+    expect((await askTrains(undefined)).payload.topic).toBe('lastTrain');
+  });
+
   it('gives the next first train once the last has gone', async () => {
     setTime('02:00', 1);
 

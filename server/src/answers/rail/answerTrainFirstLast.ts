@@ -1,3 +1,4 @@
+import { isLastTrainPeriod } from '../../domain/rail/lineHours.ts';
 import { findNearestStation, getStation } from '../../domain/rail/stations.ts';
 import {
   hasTrainLeft,
@@ -57,8 +58,10 @@ async function findConnection(
 }
 
 export function answerTrainFirstLast(query: ParsedQuery, context: AnswerContext): Promise<Answer> {
-  const { services, lang } = context;
-  const { firstOrLast, line, to } = query;
+  const { services, now, lang } = context;
+  const { line, to, time } = query;
+  // Late at night, "still got train?" is about the last one.
+  const firstOrLast = query.firstOrLast ?? (!time && isLastTrainPeriod(now) ? 'last' : undefined);
   const topic = firstOrLast ? (`${firstOrLast}Train` as const) : 'trainTimes';
   const towards = to && findNearestStation(to, DESTINATION_RADIUS_METERS);
 

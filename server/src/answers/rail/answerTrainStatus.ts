@@ -1,11 +1,7 @@
+import { isLastTrainPeriod } from '../../domain/rail/lineHours.ts';
 import { LINE_IDS } from '../../domain/rail/lines.ts';
 import { findStation } from '../../domain/rail/stations.ts';
-import {
-  formatIsoTime,
-  getCalendarDate,
-  getMinuteOfDate,
-  getServiceDate,
-} from '../../lib/singaporeTime.ts';
+import { formatIsoTime, getCalendarDate } from '../../lib/singaporeTime.ts';
 import type { Lang, RailLine } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { LineStatus, TrainStatusCard } from '../../schemas/trainStatus.ts';
@@ -14,9 +10,6 @@ import { formatRelativeDay, formatTimeOfDay, getLocalName, joinSentences } from 
 import { describeStaleness } from '../staleNotice.ts';
 import { formatLineNames } from './railPhrases.ts';
 import { STATUS_REPLIES } from './statusReplies.ts';
-
-/** A line stays open until its last train arrives, long after the last one leaves some stations. */
-const LAST_TRAINS_START_MINUTE = 23 * 60;
 
 function listAskedLines({ line, station }: ParsedQuery): readonly RailLine[] {
   if (line) return [line];
@@ -79,8 +72,7 @@ function describeStatus(card: TrainStatusCard, context: AnswerContext): string {
     return joinSentences([...incidents, freeBuses, describeStaleness(card, context)], lang);
   }
   if (feedStatus === 'live') {
-    const isLate = getMinuteOfDate(getServiceDate(now), now) >= LAST_TRAINS_START_MINUTE;
-    const detail = freeBuses || (isLate && replies.lastTrainsSoon);
+    const detail = freeBuses || (isLastTrainPeriod(now) && replies.lastTrainsSoon);
     return joinSentences([describeNormalService(lines, lang), detail], lang);
   }
 

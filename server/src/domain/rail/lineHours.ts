@@ -1,8 +1,15 @@
-import { addDays, getServiceDate, getTimeAtMinute, type IsoDate } from '../../lib/singaporeTime.ts';
+import {
+  addDays,
+  getMinuteOfDate,
+  getServiceDate,
+  getTimeAtMinute,
+  type IsoDate,
+} from '../../lib/singaporeTime.ts';
 import type { RailLine } from '../../schemas/common.ts';
 import { getDepartureSpan, type Timetable } from './timetable.ts';
 
 const OPENING_SEARCH_DAY_COUNT = 7;
+const LAST_TRAINS_START_MINUTE = 23 * 60;
 
 interface LineHours {
   opening: Date;
@@ -32,6 +39,11 @@ function findLineHours(
 export function isLineOpen(timetable: Timetable, line: RailLine, time: Date): boolean {
   const hours = findLineHours(timetable, line, getServiceDate(time));
   return hours !== undefined && hours.opening <= time && time <= hours.closing;
+}
+
+/** True from when the last trains start to leave, although every line is still open, until 04:00. */
+export function isLastTrainPeriod(time: Date): boolean {
+  return getMinuteOfDate(getServiceDate(time), time) >= LAST_TRAINS_START_MINUTE;
 }
 
 export function findNextOpening(

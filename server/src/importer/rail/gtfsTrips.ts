@@ -38,8 +38,8 @@ function createReferenceSchema<Row extends { id: string }>(
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   return z
     .string()
-    .refine((id) => rowsById.has(id), 'expected a known id')
-    .transform((id) => rowsById.get(id)!);
+    .transform((id) => rowsById.get(id))
+    .pipe(z.custom<Row>(Boolean, 'expected a known id'));
 }
 
 /** Leaves out calls at stations that the station table lacks, and trips with nothing left. */
