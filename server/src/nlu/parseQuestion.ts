@@ -1,4 +1,4 @@
-import { markLabels } from './entities/labels.ts';
+import { markLabels, markRelatives } from './entities/labels.ts';
 import { listMentions, type Mention } from './entities/mentions.ts';
 import { markNegations } from './entities/negations.ts';
 import { markNumberedRoads } from './entities/roads.ts';
@@ -27,7 +27,7 @@ export interface Question extends Classification {
 }
 
 export function parseQuestion(text: string, { gazetteer, phraseIndex }: ParserIndexes): Question {
-  const phrases = markNegations(matchPhrases(tokenize(text), phraseIndex));
+  const phrases = markRelatives(markNegations(matchPhrases(tokenize(text), phraseIndex)));
   // Each stage claims the numbers that it recognizes, so the bus service is chosen last.
   const addressedSpans = markNumberedRoads(markLabels(phrases, gazetteer), gazetteer);
   const { spans: timedSpans, time } = extractTime(addressedSpans);

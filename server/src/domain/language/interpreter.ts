@@ -4,7 +4,7 @@ import { buildLexicon } from '../../nlu/matching/lexicon.ts';
 import { PhraseIndex } from '../../nlu/matching/phraseIndex.ts';
 import { parseQuestion, type Question } from '../../nlu/parseQuestion.ts';
 import { fillSlots } from '../../nlu/slots/fillSlots.ts';
-import { restoreScript } from '../../nlu/text/normalize.ts';
+import { restoreSpelling } from '../../nlu/text/normalize.ts';
 import { checkpointIdSchema } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { BusNetwork } from '../bus/busNetwork.ts';
@@ -95,7 +95,7 @@ export function createInterpreter({
       const interpretation = resolveSubject(query, question, context);
       // The app saves the name and looks for it in the same text.
       return interpretation.kind === 'unknownName'
-        ? { ...interpretation, name: restoreScript(interpretation.name, text) }
+        ? { ...interpretation, name: restoreSpelling(interpretation.name, text) }
         : interpretation;
     },
   };

@@ -85,12 +85,10 @@ export class StopFinder {
     const name = normalizeText(place?.name ?? '');
     const searchWithin =
       (radiusMeters: number, test: StopTest = () => true): StopSearch =>
-      () => {
-        const filter: StopTest = (stop) => isEligible(stop) && test(stop);
-        const neighbors =
-          place && this.network.stopIndex.listNearest(place, { radiusMeters, filter });
-        return neighbors?.map(({ item }) => item) ?? [];
-      };
+      () =>
+        (place ? this.network.stopIndex.listNearest(place, { radiusMeters }) : [])
+          .map(({ item }) => item)
+          .filter((stop) => isEligible(stop) && test(stop));
     const hasName: StopTest = (stop) =>
       this.hasWords(stop, name) || names.some(({ text }) => this.hasWords(stop, text));
     const isAtStation: StopTest = (stop) => this.hasWords(stop, `${name} station`);

@@ -38,7 +38,8 @@ function findSpokenMinute(
 function isBareClock(spans: Span[], index: number, hour: number, minute?: string): boolean {
   const [previous, next] = [spans[index - 1], spans[index + 1]];
   if (hasConcept(next, 'unit') && spans[index]?.text.length !== 4) return false;
-  if (hasConcept(next, 'serviceSuffix')) return false;
+  const isVehicle = hasConcept(next, 'serviceSuffix', 'arrival') && !hasConcept(next, 'to');
+  if (isVehicle && !next?.startsClause) return false;
   const isInTrip = spans.some((span) => hasConcept(span, 'to'));
   const followsDay = hasConcept(previous, 'day', 'dayPart') && isInTrip;
   if (!followsDay && !hasConcept(previous, 'clockPrefix')) return false;

@@ -1,4 +1,3 @@
-import { getDistanceMeters } from '../../lib/geo.ts';
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
 import type { PlaceMatch } from '../gazetteer/types.ts';
 import { hasConcept, type Span } from '../matching/span.ts';
@@ -6,6 +5,7 @@ import { joinTokens } from '../text/token.ts';
 import type { Concept } from '../vocabulary/concepts.ts';
 import { isBlock, listCompoundMatches, listPartMatches } from './placeMatches.ts';
 import { findRole, type Role } from './roles.ts';
+import { listRuns, type Run } from './runs.ts';
 
 /** One location that a question refers to. */
 export interface Mention {
@@ -19,50 +19,10 @@ export interface Mention {
   matches: readonly PlaceMatch[];
 }
 
-/** Adjacent names this close describe one place: "lucky plaza orchard". */
-const SAME_PLACE_METERS = 2000;
+/** Bounds the number of searches for text that is a long list of names. */
+const MAX_MENTION_COUNT = 5;
 
 const POSTAL_CODE_PATTERN = /^\d{6}$/;
-
-// prettier-ignore
-const NAME_CONCEPTS: Concept[] = [
-  'place', 'commonWordPlace', 'personalName', 'unknown', 'number', 'category',
-];
-
-interface Run {
-  start: number;
-  parts: Span[];
-}
-
-function describesSamePlace(first: Span, second: Span): boolean {
-  if (isBlock(first) !== isBlock(second)) return true;
-  const [firstEntry, secondEntry] = [first, second].map(({ places }) => places?.[0]?.entry);
-  if (!firstEntry || !secondEntry || firstEntry.kind === secondEntry.kind) return false;
-  return getDistanceMeters(firstEntry, secondEntry) <= SAME_PLACE_METERS;
-}
-
-function continuesRun({ parts }: Run, span: Span): boolean {
-  if (!hasConcept(parts[0], ...NAME_CONCEPTS)) return false;
-  const place = parts.findLast((part) => hasConcept(part, 'place'));
-  if (place && hasConcept(span, 'place', 'commonWordPlace')) {
-    return describesSamePlace(place, span) && (!span.startsClause || isBlock(place));
-  }
-  return !span.startsClause && hasConcept(span, ...NAME_CONCEPTS, 'station', 'interchange');
-}
-
-/** Lists the runs of consecutive spans that can be one name. */
-function listRuns(spans: readonly Span[]): Run[] {
-  const runs: Run[] = [];
-  for (const [index, span] of spans.entries()) {
-    const run = runs.at(-1);
-    if (run && run.start + run.parts.length === index && continuesRun(run, span)) {
-      run.parts.push(span);
-    } else if (hasConcept(span, ...NAME_CONCEPTS, 'placeholder', 'here')) {
-      runs.push({ start: index, parts: [span] });
-    }
-  }
-  return runs;
-}
 
 /** "Home" and "I'm at the office" need no other word to be an endpoint. */
 function isBarePersonalName(spans: readonly Span[], [name]: Span[]): boolean {
@@ -76,7 +36,7 @@ function isEndpoint(spans: readonly Span[], { start, parts }: Run, role?: Role):
     hasConcept(span, 'place', 'commonWordPlace', 'placeholder', 'personalName', 'here', 'station');
   const end = start + parts.length;
   const isName = parts.some(
-    (part) => isLocation(part) || hasConcept(part, 'unknownName', 'number'),
+    (part) => isLocation(part) || hasConcept(part, 'unknownName', 'number', 'nameSuffix'),
   );
   if (isName && hasConcept(spans[end], 'to') && spans.slice(end + 1, end + 3).some(isLocation)) {
     return true;
@@ -87,6 +47,12 @@ function isEndpoint(spans: readonly Span[], { start, parts }: Run, role?: Role):
   // An ordinary word after "to" is usually a verb.
   const beforeMarker = spans[start - 2];
   return isName || isLocation(beforeMarker) || hasConcept(beforeMarker, 'to', 'howToGo');
+}
+
+/** Whether a word such as "zoo" is a place although nothing around it says so. */
+function lacksPlace(spans: readonly Span[]): boolean {
+  const placeCount = spans.filter((span) => hasConcept(span, 'place')).length;
+  return placeCount < 2 && !spans.some((span) => hasConcept(span, 'unknown'));
 }
 
 function findMention(spans: readonly Span[], run: Run, gazetteer: Gazetteer): Mention | undefined {
@@ -104,8 +70,8 @@ function findMention(spans: readonly Span[], run: Run, gazetteer: Gazetteer): Me
     : listCompoundMatches(parts, gazetteer, isRouteEnd ? 'endpoint' : role);
   if (compoundMatches.length > 0) return { ...mention, kind: 'place', matches: compoundMatches };
 
-  const isAllUnderstood = !spans.some((span) => hasConcept(span, 'unknown'));
-  if (hasPart('place') || (hasPart('commonWordPlace') && (role || isRouteEnd || isAllUnderstood))) {
+  const isExpected = role !== undefined || isRouteEnd || lacksPlace(spans);
+  if (hasPart('place') || (hasPart('commonWordPlace') && isExpected)) {
     return { ...mention, kind: 'place', matches: listPartMatches(parts) };
   }
   const isUnknown =
@@ -151,6 +117,10 @@ export function listFreeSpans(spans: readonly Span[], mentions: readonly Mention
 }
 
 export function listMentions(spans: readonly Span[], gazetteer: Gazetteer): Mention[] {
-  const mentions = listRuns(spans).flatMap((run) => findMention(spans, run, gazetteer) ?? []);
+  const mentions: Mention[] = [];
+  for (const run of listRuns(spans)) {
+    const mention = mentions.length < MAX_MENTION_COUNT && findMention(spans, run, gazetteer);
+    if (mention) mentions.push(mention);
+  }
   return mergeLocatedNames(mentions, spans, gazetteer);
 }

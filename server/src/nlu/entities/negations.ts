@@ -13,7 +13,9 @@ function isRuledOut(spans: readonly Span[], index: number): boolean {
     .findLast((span) => !hasConcept(span, ...LINKING_CONCEPTS));
   const next = spans.slice(index + 1).find((span) => !hasConcept(span, 'filler'));
   const isNegated = hasConcept(previous, 'negation') && !spans[index]?.startsClause;
-  return isNegated || hasConcept(next, 'disruption', 'unavailable');
+  // "Drive down" and "walk down" are no disruptions.
+  const isVerb = hasConcept(spans[index], 'drive', 'walk');
+  return isNegated || (!isVerb && hasConcept(next, 'disruption', 'unavailable'));
 }
 
 /** Adds `ruledOut` to each way of travelling that the user excludes: "no bus", "EWL is down". */

@@ -1,13 +1,16 @@
 import { getDistanceMeters } from '../../lib/geo.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
-import type { GazetteerEntry, PlaceMatch } from '../gazetteer/types.ts';
+import { WELL_KNOWN_WEIGHT, type GazetteerEntry, type PlaceMatch } from '../gazetteer/types.ts';
 import { hasConcept, type Span } from '../matching/span.ts';
+import { normalizeText } from '../text/normalize.ts';
 import { joinTokens } from '../text/token.ts';
 import type { Role } from './roles.ts';
 
 /** How far a place can be from the town or road that qualifies it: "ikea tampines". */
 const QUALIFIER_RADIUS_METERS = 3000;
+
+const MIN_PREFIX_LENGTH = 4;
 
 /** From the least precise kind to the most. Every other kind is a single site. */
 const AREA_KINDS: GazetteerEntry['kind'][] = ['town', 'station', 'road'];
@@ -49,6 +52,17 @@ function listAddressMatches(parts: readonly Span[], gazetteer: Gazetteer): Place
   return address ? [toAddressMatch(address)] : [];
 }
 
+/** A lone word can be the start of a well-known name or a typo for one, but of no obscure name. */
+function listSearchMatches(parts: readonly Span[], gazetteer: Gazetteer): PlaceMatch[] {
+  const { text } = joinTokens(parts);
+  const isLoneWord = parts.length === 1 && hasConcept(parts[0], 'unknownName');
+  const isLikely = ({ name, prominence }: GazetteerEntry): boolean =>
+    prominence >= WELL_KNOWN_WEIGHT || normalizeText(name).split(' ').includes(text);
+  return gazetteer
+    .listMatches(text, { prefix: isLoneWord && text.length >= MIN_PREFIX_LENGTH })
+    .filter(({ entry }) => !isLoneWord || isLikely(entry));
+}
+
 /**
  * Looks up the whole text of several spans, or of words that are no known name: an address, a
  * building or part of a name. The less the position suggests a place, the less is tried.
@@ -73,9 +87,7 @@ export function listCompoundMatches(
   if (!mayBeName && !(isEndpoint && hasConcept(allParts[0], 'searchTerm'))) return [];
 
   const qualifier = allParts.find((part) => hasConcept(part, 'place') && !isBlock(part));
-  const searchMatches = gazetteer
-    .search(joinTokens(allParts).text)
-    .map((entry, index) => ({ entry, weight: 1 - index / 100 }));
+  const searchMatches = listSearchMatches(allParts, gazetteer);
   const matches =
     searchMatches.length > 0 ? searchMatches : listAddressMatches(allParts, gazetteer);
   return matches.filter((match) => isNear(match, qualifier));

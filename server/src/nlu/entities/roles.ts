@@ -20,21 +20,25 @@ function asksForNearest(spansBefore: readonly Span[]): boolean {
   return start >= 0 && spansBefore.slice(start).every(isFacilityName);
 }
 
-/** Reads the words around the spans from `start` up to `end`. */
-export function findRole(spans: readonly Span[], start: number, end: number): Role | undefined {
-  const next = spans[end]?.startsClause ? undefined : spans[end];
-  if (hasConcept(next, 'departs')) return 'from';
-
+function findRoleBefore(spans: readonly Span[], start: number): Role | undefined {
   const spansBefore = spans.slice(0, start);
   const markerIndex = spans[start]?.startsClause
     ? -1
     : spansBefore.findLastIndex((span) => !hasConcept(span, 'article', 'stop', 'opposite'));
   const marker = spans[markerIndex];
   if (hasConcept(marker, 'from')) return 'from';
-  // In "A怎么去B" the phrase belongs to B.
-  if (hasConcept(next, 'arrives') && (spans[end + 1]?.startsClause ?? true)) return 'to';
   if (hasConcept(marker, 'to')) return asksForNearest(spans.slice(0, markerIndex)) ? 'at' : 'to';
   if (hasConcept(marker, 'towards')) return 'towards';
   if (!hasConcept(marker, 'at', 'near')) return undefined;
   return marker?.startsClause ? 'at' : getRoleOfAt(spans.slice(0, markerIndex));
+}
+
+/** Reads the words around the spans from `start` up to `end`. */
+export function findRole(spans: readonly Span[], start: number, end: number): Role | undefined {
+  const role = findRoleBefore(spans, start);
+  const next = spans[end]?.startsClause ? undefined : spans[end];
+  if (role === 'from' || hasConcept(next, 'departs')) return 'from';
+  // In "A怎么去B" the phrase belongs to B.
+  const endsClause = spans[end + 1]?.startsClause ?? true;
+  return hasConcept(next, 'arrives') && endsClause ? 'to' : role;
 }

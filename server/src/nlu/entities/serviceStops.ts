@@ -1,15 +1,13 @@
+import { uniqueBy } from '../../lib/collections.ts';
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
 import { isMistypedName } from '../gazetteer/nameSearch.ts';
-import type { IndexedName } from '../gazetteer/types.ts';
+import { WELL_KNOWN_WEIGHT, type IndexedName } from '../gazetteer/types.ts';
 import { hasConcept, mergeSpans, type Span, type SpanRange } from '../matching/span.ts';
 import { buildKey, buildTypedKey } from '../text/token.ts';
 import { findServiceNo } from './services.ts';
 
 const MAX_SPANS_PER_NAME = 7;
 const MIN_PARTIAL_NAME_LENGTH = 4;
-
-/** A name this heavy, typed correctly, is no typo for a stop. */
-const WELL_KNOWN_WEIGHT = 0.5;
 
 function listWholeNames(spans: Span[], stopNames: IndexedName[]): IndexedName[] {
   const query = { key: buildKey(spans), typedKey: buildTypedKey(spans) };
@@ -26,12 +24,13 @@ function listNameRanges(spans: Span[], serviceIndex: number): SpanRange[] {
   const lastWordIndex = spans.findLastIndex(
     (span) => !hasConcept(span, 'filler', 'when', 'howLong', 'arrival', 'thanks', 'now'),
   );
-  return [
+  const ranges = [
     { start: afterMarker, end: spans.length },
     { start: afterService, end: spans.length },
     { start: afterMarker, end: lastWordIndex + 1 },
     { start: 0, end: serviceIndex },
   ].filter(({ start, end }) => end > start && end - start <= MAX_SPANS_PER_NAME);
+  return uniqueBy(ranges, ({ start, end }) => `${start} ${end}`);
 }
 
 function markWholeName(spans: Span[], serviceIndex: number, stopNames: IndexedName[]): Span[] {

@@ -7,17 +7,13 @@ import { splitPhrases } from '../vocabulary/phrases.ts';
 import { PLACE_ALIASES } from '../vocabulary/placeAliases.ts';
 import { createName, listLandmarkNames, listNames } from './names.ts';
 import { NameSearch } from './nameSearch.ts';
-import type { GazetteerEntry, IndexedName, PlaceMatch } from './types.ts';
-
-/** Above any prominence, so that an alias has one meaning: "changi" is the airport. */
-const ALIAS_WEIGHT = 1.2;
+import { MAX_WEIGHT, type GazetteerEntry, type IndexedName, type PlaceMatch } from './types.ts';
 
 const WEIGHT_LOSS_PER_METER = 0.1 / 20_000;
 const SERVED_PLACE_METERS = 500;
 const MAX_RESULT_COUNT = 10;
 
 interface SearchOptions {
-  near?: Coordinates;
   /** The last word may be incomplete. */
   prefix?: boolean;
 }
@@ -50,7 +46,7 @@ function listAliases(names: readonly IndexedName[]): IndexedName[] {
   const namesByKey = groupByKey(names);
   return PLACE_ALIASES.map(splitPhrases).flatMap((texts) => {
     const [known] = texts.flatMap((text) => namesByKey.get(buildKey(tokenize(text))) ?? []);
-    return known ? texts.map((text) => createName(text, known.entry, ALIAS_WEIGHT)) : [];
+    return known ? texts.map((text) => createName(text, known.entry, MAX_WEIGHT)) : [];
   });
 }
 
@@ -94,9 +90,12 @@ export class Gazetteer {
   }
 
   /** Lists the best places for a whole, partial or mistyped name, best first. */
-  search(text: string, { near, prefix = false }: SearchOptions = {}): GazetteerEntry[] {
-    return rankMatches(this.nameSearch.listMatches(tokenize(text), prefix), near)
-      .slice(0, MAX_RESULT_COUNT)
-      .map(({ entry }) => entry);
+  listMatches(text: string, { prefix = false }: SearchOptions = {}): PlaceMatch[] {
+    const matches = this.nameSearch.listMatches(tokenize(text), prefix);
+    return rankMatches(matches).slice(0, MAX_RESULT_COUNT);
+  }
+
+  search(text: string, options?: SearchOptions): GazetteerEntry[] {
+    return this.listMatches(text, options).map(({ entry }) => entry);
   }
 }

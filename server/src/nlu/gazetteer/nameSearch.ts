@@ -1,4 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
+import { getSyllable } from '../text/homophones.ts';
 import { countTypos, listSimilarWords } from '../text/spelling.ts';
 import { buildKey, buildTypedKey, isChinese, startsWithDigit, type Token } from '../text/token.ts';
 import type { IndexedName, PlaceMatch } from './types.ts';
@@ -16,14 +17,18 @@ const COVERAGE_BONUS = 0.2;
 
 /** An inverted index from each word to the names that contain it. */
 export class NameSearch {
-  private readonly namesByWord = new SearchableMap<IndexedName[]>();
+  private readonly namesByWord: SearchableMap<IndexedName[]>;
 
   constructor(names: readonly IndexedName[]) {
+    const namesByWord = new Map<string, IndexedName[]>();
     for (const name of names) {
       for (const word of name.words.join(' ').split(' ')) {
-        this.namesByWord.fetch(word, () => []).push(name);
+        const wordNames = namesByWord.get(word) ?? [];
+        wordNames.push(name);
+        namesByWord.set(word, wordNames);
       }
     }
+    this.namesByWord = SearchableMap.from(namesByWord) as SearchableMap<IndexedName[]>;
   }
 
   /** Lists the names that have every word of `tokens`, or that differ from them by one typo. */
@@ -41,6 +46,8 @@ export class NameSearch {
     const matches: PlaceMatch[] = [];
     for (const [name, wordCount] of wordCounts) {
       if (wordCount < words.length - MAX_DAMAGED_WORD_COUNT) continue;
+      // While the user types, "tampines h" is no typo for "Tampines".
+      if (isPrefix && wordCount < words.length && name.key === query.key.slice(0, -1)) continue;
       const bonus = findBonus(query, name, wordCount === words.length);
       if (bonus !== undefined) matches.push({ entry: name.entry, weight: name.weight + bonus });
     }
@@ -67,23 +74,30 @@ function getDigits(key: string): string {
   return key.replace(/\D/g, '');
 }
 
-/** Whether `query` is `name` with at most one typo. Different numbers are never a typo. */
-export function isMistypedName(query: NameKeys, name: NameKeys): boolean {
-  return (['key', 'typedKey'] as const).some(
-    (field) =>
-      name[field].length >= MIN_FUZZY_WORD_LENGTH &&
-      Math.abs(query[field].length - name[field].length) <= 1 &&
-      countTypos(query[field], name[field]) <= 1 &&
-      getDigits(query[field]) === getDigits(name[field]),
+function getSyllables(key: string): string {
+  return Array.from(key).filter(isChinese).map(getSyllable).join();
+}
+
+/** A typo changes no number and no Chinese syllable. */
+function isMistypedKey(typed: string, expected: string): boolean {
+  return (
+    expected.length >= MIN_FUZZY_WORD_LENGTH &&
+    Math.abs(typed.length - expected.length) <= 1 &&
+    countTypos(typed, expected) <= 1 &&
+    getDigits(typed) === getDigits(expected) &&
+    getSyllables(typed) === getSyllables(expected)
   );
+}
+
+/** Whether `query` is `name` with at most one typo. */
+export function isMistypedName(query: NameKeys, name: NameKeys): boolean {
+  return isMistypedKey(query.key, name.key) || isMistypedKey(query.typedKey, name.typedKey);
 }
 
 function findBonus(query: NameKeys, name: IndexedName, hasEveryWord: boolean): number | undefined {
   if (query.key === name.key) return WHOLE_NAME_BONUS;
   const isNameStart = name.key.startsWith(query.key);
-  // A Chinese name with another last character is a name and a word that follows it: 金文泰直.
-  const mayBeMistyped = isChinese(query.key) ? query.key.at(-1) === name.key.at(-1) : !isNameStart;
-  if (mayBeMistyped && isMistypedName(query, name)) return MISTYPED_NAME_BONUS;
+  if (!isNameStart && isMistypedName(query, name)) return MISTYPED_NAME_BONUS;
   // Each Chinese character is a word, so the characters must also be consecutive.
   if (!hasEveryWord || (isChinese(query.key) && !name.key.includes(query.key))) return undefined;
   const coverage = Math.min(query.key.length / name.key.length, 1);

@@ -1,5 +1,11 @@
 import type { NamedLocation, RailLine } from '../../schemas/common.ts';
 
+/** Text is taken for a name of this weight even when it is mistyped or reads like other words. */
+export const WELL_KNOWN_WEIGHT = 0.5;
+
+/** The weight of an alias: above any prominence, so that "changi" has one meaning. */
+export const MAX_WEIGHT = 1.2;
+
 export interface GazetteerEntry extends NamedLocation {
   // prettier-ignore
   kind:

@@ -46,6 +46,10 @@ function listShortenedSpellings(word: string): string[] {
 function findRepair({ text: word, typedText }: Token, index: PhraseIndex): Repair {
   if (isChinese(typedText)) return { spellings: index.listHomophones(typedText) };
   if (word.length < MIN_LENGTH_FOR_ONE_EDIT || word.length > MAX_WORD_LENGTH) return {};
+  const singular = word.replace(/s$/, '');
+  if (singular.length >= MIN_LENGTH_FOR_ONE_EDIT && index.findPhrase(singular)) {
+    return { spellings: [singular] };
+  }
   const spellings = [...index.listSimilarWords(word, 1), ...listShortenedSpellings(word)];
   if (spellings.length > 0 || isEnglishWord(word)) return { spellings };
   const pieces = splitWord(word, index);

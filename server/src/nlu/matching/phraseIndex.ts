@@ -1,7 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { groupBy } from '../../lib/collections.ts';
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
-import type { IndexedName } from '../gazetteer/types.ts';
+import { WELL_KNOWN_WEIGHT, type IndexedName } from '../gazetteer/types.ts';
 import { getSyllable } from '../text/homophones.ts';
 import { tokenize } from '../text/normalize.ts';
 import { isEnglishWord, listSimilarWords } from '../text/spelling.ts';
@@ -10,9 +10,6 @@ import { splitPhrases } from '../vocabulary/phrases.ts';
 import { FACILITY_SUFFIXES } from '../vocabulary/nameWords.ts';
 import type { Phrase } from './lexicon.ts';
 import { hasConcept } from './span.ts';
-
-/** A lighter name that reads like ordinary words is more likely to be those words. */
-const WELL_KNOWN_WEIGHT = 0.5;
 
 const FACILITY_KEYS = splitPhrases(FACILITY_SUFFIXES).map((phrase) => buildKey(tokenize(phrase)));
 
@@ -75,13 +72,19 @@ export class PhraseIndex {
     this.sortedKeys = [...this.phrasesByKey.keys()].sort();
 
     const phrases = [...this.phrasesByKey.values()];
-    for (const word of new Set(phrases.flatMap(({ words }) => words))) {
-      if (!isChinese(word) && !startsWithDigit(word)) this.words.set(word, true);
+    const wellKnownNames = phrases
+      .flatMap(({ places }) => places?.[0] ?? [])
+      .filter(({ weight }) => weight >= WELL_KNOWN_WEIGHT);
+    // A key corrects a name that has both a typo and no spaces: "pasiris".
+    const spellings = new Set([
+      ...phrases.flatMap(({ words }) => words),
+      ...wellKnownNames.map(({ key }) => key),
+    ]);
+    for (const spelling of spellings) {
+      if (!isChinese(spelling) && !/\d/.test(spelling)) this.words.set(spelling, true);
     }
-    const wellKnownWords = phrases.flatMap(({ places, words }) =>
-      (places?.[0]?.weight ?? 0) >= WELL_KNOWN_WEIGHT ? words : [],
-    );
-    this.charactersBySyllable = groupBy(new Set(wellKnownWords.filter(isChinese)), getSyllable);
+    const characters = new Set(wellKnownNames.flatMap(({ words }) => words.filter(isChinese)));
+    this.charactersBySyllable = groupBy(characters, getSyllable);
   }
 
   findPhrase(key: string): Phrase | undefined {

@@ -28,8 +28,8 @@ const TOKEN_PATTERN = new RegExp(
   'gu',
 );
 
-/** Speech input can write a service number or a stop code digit by digit. */
-const SPACED_DIGITS_PATTERN = /\b\d(?: \d){2,4}\b/g;
+/** Speech input spells out codes and initials: "1 9 0", "a m k". "R u a" is three words. */
+const SPELLED_OUT_PATTERN = /\b\d(?: \d){2,4}\b|\b(?![aiury] [aiury] )[a-z](?:[ .][a-z]\b){2,}/g;
 
 /** Removes differences of case, width, accent, apostrophe and Chinese script. */
 function foldCharacters(text: string): string {
@@ -37,14 +37,15 @@ function foldCharacters(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/['’‘`\p{Mark}]/gu, '')
-    .replace(SPACED_DIGITS_PATTERN, (digits) => digits.replaceAll(' ', ''));
+    .replace(SPELLED_OUT_PATTERN, (characters) => characters.replace(/\W/g, ''));
   return isChinese(folded) ? toSimplified(folded) : folded;
 }
 
-/** Returns the Simplified Chinese `phrase` in the script in which `text` has it. */
-export function restoreScript(phrase: string, text: string): string {
-  const offset = toSimplified(text).indexOf(phrase);
-  return offset < 0 ? phrase : text.slice(offset, offset + phrase.length);
+/** Returns the tokenized `phrase` with the case, apostrophes and script that it has in `text`. */
+export function restoreSpelling(phrase: string, text: string): string {
+  const characters = Array.from(phrase.replaceAll(' ', ''), (character) => `[${character}]`);
+  const match = new RegExp(characters.join("['’ -]*"), 'iu').exec(toSimplified(text));
+  return match ? text.slice(match.index, match.index + match[0].length) : phrase;
 }
 
 export function createToken(typedText: string, startsClause = false): Token {

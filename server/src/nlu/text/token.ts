@@ -32,6 +32,7 @@ export function buildTypedKey(tokens: readonly Token[]): string {
 
 /** Combines consecutive tokens. `typedText` has no spaces between Chinese characters. */
 export function joinTokens(tokens: readonly Token[]): Token {
+  if (tokens.length === 1 && tokens[0]) return tokens[0];
   return {
     text: tokens.map(({ text }) => text).join(' '),
     typedText: tokens

@@ -44,7 +44,7 @@ export const ABBREVIATIONS: Record<string, string> = {
   'johor bahru': 'jb', 'jurong east': 'je', 'jurong west': 'jw', 'marina bay sands': 'mbs',
   punggol: 'pg pgl ponggol', sengkang: 'sk', serangoon: 'sgoon', singapore: 'spore',
   tampines: 'tamp tamps', 'toa payoh': 'tpy', woodlands: 'wlands wdl wdls woodland',
-  'yio chu kang': 'yck',
+  'yio chu kang': 'yck', clementi: 'clem', hougang: 'hg', sembawang: 'semb',
 
   // Symbols and ordinals
   and: '&', at: '@', to: '> →', first: '1st', second: '2nd', third: '3rd', fourth: '4th',

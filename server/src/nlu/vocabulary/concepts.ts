@@ -23,7 +23,7 @@ export const CONCEPT_TERMS = {
 type ValueConcept =
   | 'railLine' | 'checkpointName' | 'campusName' | 'campusRoute' | 'properName'
   | 'first' | 'last' | 'opens' | 'closes' | 'preference' | 'berth' | 'lift' | 'stepFree'
-  | 'weather' | 'climateWord' | 'air' | 'airWord' | 'category' | 'searchTerm' | 'day' | 'dayPart'
+  | 'weather' | 'raining' | 'climateWord' | 'air' | 'airWord' | 'category' | 'searchTerm' | 'day' | 'dayPart'
   | 'duration' | 'minutePrefix' | 'minuteSuffix';
 
 /** The concepts that the parser assigns to spans. */

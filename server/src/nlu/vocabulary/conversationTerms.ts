@@ -13,6 +13,7 @@ export const CONVERSATION_TERMS = {
   /** Asks for a place however the rest is worded. */
   need: `hungry, starving, famished, thirsty, craving, pee, poo, toilet, makan, 饿, 肚子饿, 口渴, 尿急,
     厕所, 洗手间, 想吃, 想喝`,
+  mascotName: `ding, 叮叮`,
   assistant: `you, u, your, ur, youre, yourself, app, bot, chatbot, assistant, ding, sampai, this thing,
     你, 您, 你们, 叮叮, 到啦, 机器人, 助手, 软件, 应用`,
   ability: `can, able, do, does, know, answer, support, supported, handle, cover, offer, provide,

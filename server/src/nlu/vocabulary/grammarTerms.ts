@@ -14,13 +14,14 @@ export const GRAMMAR_TERMS = {
     just arrived, just got to, coming from, come from, based, pick up, get on, boarded,
     leaving from, form, fro, fom, src, 从, 由, 自, 起点, 出发地, 出发点, 住, 住在, 离开, 困在,
     卡在, 刚到, 刚下, 刚出, 刚离开`,
-  to: `to, too, til, till, into, go, goes, going, goin, gg, gng, goto, get to, getting to, reach,
+  to: `to, down to, over to,
+    too, til, till, into, go, goes, going, goin, gg, gng, goto, get to, getting to, reach,
     reaching, arrive, destination, dest, head, heading, headed, head for, leave for, leaving for,
     visit, visiting, back, end, ending, alight, drop, get off, be at, be in, get back, go back,
     going back, head back, return to, returning to, make it to, get down, alighting, end up,
     enroute to, otw to, on my way to, ${HOW_TO_REACH}, 到, 去, 至, 回, 回到, 回去, 去到, 前往,
     抵达, 到达, 目的地, 终点, 赶去, 赶到, 过去, 要到, 直达, 进, 返回, 赶往, 赶回, 去往, 送到,
-    进入, 搭到, 坐到, 开去, 驾去`,
+    进入, 搭到, 坐到, 开去, 驾去, 直通`,
   between: `between, 之间`,
   towards: `towards, toward, twds, bound for, in the direction of, direction of, twd,
     heading towards, 往, 开往, 朝, 向`,
@@ -59,8 +60,8 @@ export const GRAMMAR_TERMS = {
   /** A place that follows one of these is where the user has to be. */
   event: `meeting, meet, interview, appointment, appt, class, exam, concert, wedding, party,
     event, dinner, lunch, work, working, lecture, lesson, tuition, course, date, gathering, shift,
-    match, movie, flight, conference, exhibition, checkup, 约, 约了, 开会, 面试, 上课, 考试, 约会,
-    聚餐`,
+    match, movie, flight, conference, exhibition, checkup, meet me, 约, 约了, 开会, 面试, 上课,
+    考试, 约会, 聚餐, 约我, 约好`,
   followUp: `and, what about, how about, wat about, what abt, how abt, hbt, then, instead,
     what if, also, actually, i mean, i meant, make it, wad about, hw abt, wbt, same, same for, 呢,
     那, 那么, 改, 改成, 改为, 换成, 如果, 还有呢, 要是, 我是说`,
@@ -86,6 +87,11 @@ export const GRAMMAR_TERMS = {
   block: `block, 大牌, 座, 栋`,
   /** Follows the number or letter that it labels: 123座, B出口. */
   labelSuffix: `座, 栋, 出口, 出入口, 入口`,
+  relative: RELATIVES,
+  /** Ordinary words that often continue a place name: "NUS High". */
+  nameWord: `high, hot, new, old, north, south, east, west, central, concert, public, green`,
+  /** Ends a Chinese place name, known or not. */
+  nameSuffix: `馆, 中心, 大厦, 大楼, 广场, 码头, 街, 园, 寺, 局, 院, 岛, 坊`,
   /** Names that only the user can locate. */
   personalName: `home, house, my place, office, work, workplace, company, school, gym, church,
     hostel, dorm, hotel, camp, 家, 家里, 住家, 公司, 办公室, 学校, 宿舍, 酒店, 上班, 做工,

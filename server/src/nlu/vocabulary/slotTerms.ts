@@ -95,6 +95,7 @@ export const SLOT_TERMS: TermDefinition[] = [
     rainin, rainning, raincoat, poncho, drizzly, thundering, monsoon, flood, flooding, drenched,
     soaked, lok hor, loh hor, 雨, 下雨, 落雨, 大雨, 阵雨, 雷雨, 雷阵雨, 打雷, 闪电, 伞, 雨伞,
     带伞, 毛毛雨, 暴雨, 雨势, 降雨, 淋雨, 淋湿, 雨衣, 雷暴, 淹水`],
+  [['raining'], {}, `raining, pouring, drizzling, 下雨, 落雨, 大雨`],
   [['weather'], { topic: 'temperature' }, `temperature, how hot, how cold, humid, humidity,
     degrees, how warm, celsius, heatwave, uv, uv index, 气温, 温度, 几度, 多少度, 湿度, 摄氏,
     紫外线, 高温`],

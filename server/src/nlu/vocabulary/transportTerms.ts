@@ -110,7 +110,7 @@ export const TRANSPORT_TERMS = {
     charged, deducted, pricey, damage, ticket price, berapa, cheaper, set me back, 多少钱, 几多钱,
     几钱, 几块, 几块钱, 价钱, 价格, 费用, 收费, 贵, 花多少, 扣多少, 要多少, 车费, 车资, 票价,
     车钱, 路费, 交通费, 多少块, 几毛, 多钱, 几多, 多少新币, 什么价, 票钱, 花费, 要付, 付多少,
-    收多少, 地铁费, 巴士费, 扣几, 要多少钱, 花多少钱, 扣多少钱`,
+    收多少, 地铁费, 巴士费, 扣几, 要多少钱, 花多少钱, 扣多少钱, 给多少`,
   money: `cent, cents, dollar, dollars, bucks, money, fair, 钱, 块钱, 毛钱, 新元, 新币`,
   unavailable: `too ex, too expensive, so ex, so expensive, very ex, damn ex, in the workshop,
     at the workshop, in workshop, at workshop, in for servicing, 太贵, 很贵, 好贵, 送修, 送去修,
