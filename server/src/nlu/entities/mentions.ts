@@ -3,7 +3,7 @@ import type { PlaceMatch } from '../gazetteer/types.ts';
 import { hasConcept, type Span } from '../matching/span.ts';
 import { joinTokens } from '../text/token.ts';
 import type { Concept } from '../vocabulary/concepts.ts';
-import { isBlock, listCompoundMatches, listPartMatches } from './placeMatches.ts';
+import { isBlock, isPostalCode, listCompoundMatches, listPartMatches } from './placeMatches.ts';
 import { findRole, type Role } from './roles.ts';
 import { listRuns, type Run } from './runs.ts';
 
@@ -21,8 +21,6 @@ export interface Mention {
 
 /** Bounds the number of searches for text that is a long list of names. */
 const MAX_MENTION_COUNT = 5;
-
-const POSTAL_CODE_PATTERN = /^\d{6}$/;
 
 /** "Home" and "I'm at the office" need no other word to be an endpoint. */
 function isBarePersonalName(spans: readonly Span[], [name]: Span[]): boolean {
@@ -77,7 +75,7 @@ function findMention(spans: readonly Span[], run: Run, gazetteer: Gazetteer): Me
   const isUnknown =
     hasPart('personalName') ||
     (hasPart('unknown') && !hasPart('category')) ||
-    POSTAL_CODE_PATTERN.test(mention.text);
+    parts.some(isPostalCode);
   return isRouteEnd && isUnknown ? { ...mention, kind: 'unknownName' } : undefined;
 }
 

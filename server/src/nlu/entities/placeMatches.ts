@@ -19,6 +19,10 @@ export function isBlock({ text }: Span): boolean {
   return /\bblock \d/.test(text);
 }
 
+export function isPostalCode({ text }: Span): boolean {
+  return /^\d{6}$/.test(text);
+}
+
 function isNear({ entry }: PlaceMatch, qualifier: Span | undefined): boolean {
   const center = qualifier?.places?.[0]?.entry;
   return !center || getDistanceMeters(center, entry) <= QUALIFIER_RADIUS_METERS;
@@ -73,7 +77,8 @@ export function listCompoundMatches(
   position: Role | 'endpoint' | undefined,
 ): PlaceMatch[] {
   const addressParts = allParts.filter((part) => hasConcept(part, 'place', 'number'));
-  if (addressParts.some((part) => isBlock(part) || hasConcept(part, 'number'))) {
+  const hasHouseNumber = addressParts.some((part) => isBlock(part) || hasConcept(part, 'number'));
+  if ((hasHouseNumber && addressParts.length > 1) || addressParts.some(isPostalCode)) {
     const addressMatches = listAddressMatches(addressParts, gazetteer);
     if (addressMatches.length > 0) return addressMatches;
   }

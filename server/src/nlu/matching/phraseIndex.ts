@@ -72,8 +72,8 @@ export class PhraseIndex {
     this.sortedKeys = [...this.phrasesByKey.keys()].sort();
 
     const phrases = [...this.phrasesByKey.values()];
-    const wellKnownNames = phrases
-      .flatMap(({ places }) => places?.[0] ?? [])
+    const wellKnownNames = [...gazetteer.namesByKey.values()]
+      .flat()
       .filter(({ weight }) => weight >= WELL_KNOWN_WEIGHT);
     // A key corrects a name that has both a typo and no spaces: "pasiris".
     const spellings = new Set([
