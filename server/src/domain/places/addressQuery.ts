@@ -1,7 +1,6 @@
 import { normalizeText } from '../../nlu/text/normalize.ts';
 import { startsWithDigit } from '../../nlu/text/token.ts';
 
-const UNIT_NUMBER = /#\s*\w+\s*-\s*\w+/g;
 const POSTAL_CODE = /^\d{6}$/;
 const BLOCK_LABEL = /\bblock\b|大 牌|座/;
 const FILLER_WORDS =
@@ -34,7 +33,7 @@ function getNumberIndex(normalizedText: string): number {
 }
 
 export function parseAddressQuery(text: string): AddressQuery {
-  const normalizedText = normalizeText(text.replaceAll(UNIT_NUMBER, ' '));
+  const normalizedText = normalizeText(text);
   const words = listWords(normalizedText);
   const numberIndex = getNumberIndex(normalizedText);
   return {
