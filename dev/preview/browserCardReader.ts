@@ -12,28 +12,30 @@ const READING_VARIANTS: Record<string, Partial<CardReading>> = {
   expired: { balanceCents: 500, expiry: '2024-03-31', trips: [] },
 };
 
-function buildSampleReading(): CardReading {
-  const getPastTime = (hours: number): string =>
-    new Date(serverClock.now() - hours * 3_600_000).toISOString();
+function getPastTime(daysAgo: number, clockTime: string): string {
+  const date = new Date(serverClock.now() - daysAgo * 86_400_000).toISOString().slice(0, 10);
+  return `${date}T${clockTime}:00+08:00`;
+}
 
+function buildSampleReading(): CardReading {
   return {
     cardKind: 'ezlink',
     balanceCents: 2346,
     expiry: '2031-06-30',
-    readAt: getPastTime(0),
+    readAt: new Date(serverClock.now()).toISOString(),
     hasAllTrips: true,
     trips: [
-      { kind: 'bus', date: getPastTime(0.6), amountCents: -128, serviceNo: '30' },
+      { kind: 'bus', date: getPastTime(1, '18:52'), amountCents: -128, serviceNo: '30' },
       {
         kind: 'rail',
-        date: getPastTime(13.7),
+        date: getPastTime(1, '18:28'),
         amountCents: -202,
         stationCodes: { from: 'BFT', to: 'CGA' },
       },
-      { kind: 'topup', date: getPastTime(14.4), amountCents: 2000 },
-      { kind: 'other', date: getPastTime(19.9), amountCents: -450 },
-      { kind: 'other', date: getPastTime(40.2) },
-      { kind: 'bus', date: getPastTime(48.3), amountCents: 64, serviceNo: '196' },
+      { kind: 'topup', date: getPastTime(1, '17:46'), amountCents: 2000 },
+      { kind: 'other', date: getPastTime(2, '12:16'), amountCents: -450 },
+      { kind: 'other', date: getPastTime(2, '09:58') },
+      { kind: 'bus', date: getPastTime(2, '07:52'), amountCents: 64, serviceNo: '196' },
     ],
   };
 }

@@ -4,7 +4,7 @@ export const travelCard = defineStrings({
   en: {
     title: 'Card balance',
     openReader: 'Open the card reader',
-    supportedCards: 'EZ-Link, concession and NETS FlashPay',
+    supportedCards: 'EZ-Link, concession or FlashPay',
     sheetPrompt: 'Hold your card flat against the top of the phone.',
     status: {
       waiting: {
@@ -85,7 +85,7 @@ export const travelCard = defineStrings({
       },
       unrecognized: {
         title: '无法识别此卡，请拿稳后重试',
-        message: '请把卡从钱包或手机壳里取出，并远离其他卡。',
+        message: '请把卡从钱包取出，别和其他卡叠放。',
       },
       timeout: {
         title: '30 秒内没有感应到卡',

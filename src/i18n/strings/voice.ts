@@ -72,7 +72,7 @@ export const voice = defineStrings({
       },
       permissionDenied: {
         title: '麦克风权限未开启',
-        message: '请在手机设置中允许到啦使用麦克风。',
+        message: '请在手机设置中开启麦克风权限，再回来提问。',
       },
       modelMissing: {
         title: '请先下载{{language}}语音包',
@@ -88,11 +88,11 @@ export const voice = defineStrings({
       },
       interrupted: {
         title: '语音提问已中断',
-        message: '通话或其他应用可能正在使用麦克风。',
+        message: '麦克风可能正被通话或其他应用占用，请稍后再试。',
       },
       downloading: {
         title: '正在下载{{language}}语音包',
-        message: '可能需要几分钟，或要等连上 Wi-Fi。',
+        message: '需要几分钟，手机也可能会等连上 Wi-Fi 后才开始。',
       },
       downloaded: {
         title: '{{language}}语音包已就绪',
