@@ -9,7 +9,7 @@ import type { GtfsStop } from './gtfsStops.ts';
 
 interface StopTime {
   trip_id: string;
-  stop_id: GtfsStop;
+  stationCode: string;
   stop_sequence: number;
   arrival_time: number;
   departure_time: number;
@@ -31,21 +31,18 @@ const timeSchema = z
   .regex(/^\d\d?:[0-5]\d:[0-5]\d$/, 'expected a time as HH:MM:SS')
   .transform(parseServiceSeconds);
 
-/** Resolves a foreign key to the one of `rows` that has it as its id. */
-function createReferenceSchema<Row extends { id: string }>(
-  rows: readonly Row[],
-): z.ZodType<Row, string> {
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
+/** Replaces a foreign key with its entry in `valuesById`. */
+function createLookupSchema(valuesById: Map<string, string>): z.ZodType<string, string> {
   return z
     .string()
-    .transform((id) => rowsById.get(id))
-    .pipe(z.custom<Row>(Boolean, 'expected a known id'));
+    .transform((id) => valuesById.get(id))
+    .pipe(z.string('expected a known id'));
 }
 
 /** Leaves out calls at stations that the station table lacks, and trips with nothing left. */
 function buildTrip(scheduleId: string, stopTimes: readonly StopTime[]): Trip | undefined {
   const calls = stopTimes
-    .filter((call) => findStation(call.stop_id.stationCode))
+    .filter((call) => findStation(call.stationCode))
     .sort((a, b) => a.stop_sequence - b.stop_sequence);
   const [origin, ...laterCalls] = calls;
   if (!origin || laterCalls.length === 0) return undefined;
@@ -55,10 +52,7 @@ function buildTrip(scheduleId: string, stopTimes: readonly StopTime[]): Trip | u
     startSeconds,
     profile: {
       schedule_id: scheduleId,
-      station_codes: [
-        origin.stop_id.stationCode,
-        ...laterCalls.map((call) => call.stop_id.stationCode),
-      ],
+      station_codes: [origin.stationCode, ...laterCalls.map((call) => call.stationCode)],
       // The layover before the first departure varies, and would split otherwise equal trips.
       arrival_offsets: [0, ...laterCalls.map((call) => call.arrival_time - startSeconds)],
       departure_offsets: calls.map((call) => call.departure_time - startSeconds),
@@ -73,21 +67,26 @@ export async function readTripGroups(
 ): Promise<TripGroupRow[]> {
   const tripSchema = z.object({
     trip_id: z.string(),
-    service_id: createReferenceSchema(schedules),
+    service_id: z.enum(
+      schedules.map(({ id }) => id),
+      'expected a known id',
+    ),
   });
-  const stopTimeSchema = z.object({
-    trip_id: z.string(),
-    stop_id: createReferenceSchema(stops),
-    stop_sequence: z.coerce.number(),
-    arrival_time: timeSchema,
-    departure_time: timeSchema,
-  });
+  const stopTimeSchema = z
+    .object({
+      trip_id: z.string(),
+      stop_id: createLookupSchema(new Map(stops.map(({ id, stationCode }) => [id, stationCode]))),
+      stop_sequence: z.coerce.number(),
+      arrival_time: timeSchema,
+      departure_time: timeSchema,
+    })
+    .transform((row) => ({ ...row, stationCode: row.stop_id }));
   const tripRows = await readGtfsRows(dataDirectory, 'trips.txt', tripSchema);
   const stopTimes = await readGtfsRows(dataDirectory, 'stop_times.txt', stopTimeSchema);
 
   const stopTimesByTrip = groupBy(stopTimes, (stopTime) => stopTime.trip_id);
   const trips = tripRows.flatMap(
-    (row) => buildTrip(row.service_id.id, stopTimesByTrip.get(row.trip_id) ?? []) ?? [],
+    (row) => buildTrip(row.service_id, stopTimesByTrip.get(row.trip_id) ?? []) ?? [],
   );
   if (trips.length === 0) {
     throw new DataFileError(GTFS_FILE_NAME, 'no trip calls at two known station codes');
