@@ -17,6 +17,11 @@ import type { StackScreenProps } from '../lib/routes';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
+/** "B" and "12" are unchanged, and "Terminal 2" becomes "T2". */
+function getExitBadge(exitName: string): string {
+  return exitName.replace(/[^A-Z\d]/g, '').slice(0, 2);
+}
+
 export function StationScreen({
   navigation,
   route: { params },
@@ -32,7 +37,16 @@ export function StationScreen({
   const station = card.payload;
   const title = getLocalName(station);
   const exitPoints = station.exits.flatMap(({ name, coordinates, landmarks }): MapPoint[] =>
-    coordinates ? [{ ...coordinates, name: t('exit', { name }), detail: landmarks[0] }] : [],
+    coordinates
+      ? [
+          {
+            ...coordinates,
+            name: t('exit', { name }),
+            badge: getExitBadge(name),
+            detail: landmarks[0],
+          },
+        ]
+      : [],
   );
   const points =
     exitPoints.length > 0 ? exitPoints : [{ name: title, lat: station.lat, lng: station.lng }];
