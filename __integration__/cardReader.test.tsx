@@ -31,6 +31,10 @@ async function presentCard(hardware, script) {
   await settleUpdates();
 }
 
+function buildRequest(body) {
+  return { method: 'POST', path: '/ask', body: { lang: 'en', savedPlaces: [], ...body } };
+}
+
 function buildSuccess() {
   return { status: 'success', reading: buildReading() };
 }
@@ -66,13 +70,9 @@ describe('with the device adapter', () => {
     await pressButton('Keep in chat');
     await askQuestion('fare from bugis to bedok');
 
-    const request = { method: 'POST', path: '/ask' };
     expect(api.requests).toEqual([
-      { ...request, body: { text: 'ezlink balance', lang: 'en' } },
-      {
-        ...request,
-        body: { text: 'fare from bugis to bedok', lang: 'en', previousQuery: BALANCE_QUERY },
-      },
+      buildRequest({ text: 'ezlink balance' }),
+      buildRequest({ text: 'fare from bugis to bedok', previousQuery: BALANCE_QUERY }),
     ]);
     const storedText = await dumpStorage(storage);
     expect(storedText).toContain('balanceCents');
