@@ -2,6 +2,13 @@ import { setUpBrowser } from './harness/setUpBrowser';
 
 const openApp = setUpBrowser();
 
+/** Runs in the page. */
+function isKeptCardInView() {
+  const list = document.querySelector('[data-testid=message-list]');
+  const card = list.querySelector('[data-testid=card-cardReading]');
+  return card.getBoundingClientRect().bottom <= list.getBoundingClientRect().bottom;
+}
+
 it('answers a spoken question', async () => {
   const page = await openApp();
 
@@ -23,5 +30,6 @@ it.each([
     await page.getByRole('button', { name: keepLabel }).click();
 
     expect(await page.getByTestId('card-cardReading').textContent()).toContain(cardName);
+    await page.waitForFunction(isKeptCardInView, undefined, { polling: 500 });
   },
 );

@@ -37,16 +37,19 @@ export function CardReaderScreen({
     AccessibilityInfo.announceForAccessibility(summary);
   }, [summary]);
 
+  /** The message has no `query`, which is the only part of an answer that a follow-up sends. */
   function keepReading(payload: CardReading): void {
     setKeptReading(payload);
-    // The message has no `query`, which is the only part of an answer that a follow-up sends.
-    appendMessage({
-      role: 'bot',
-      text: summary,
-      lang: language,
-      cards: [{ type: 'cardReading', payload, sourceTime: payload.readAt, isEstimate: false }],
-    });
     navigation.goBack();
+    // The chat can measure a new message, and scroll to it, only once it is visible again.
+    requestAnimationFrame(() =>
+      appendMessage({
+        role: 'bot',
+        text: summary,
+        lang: language,
+        cards: [{ type: 'cardReading', payload, sourceTime: payload.readAt, isEstimate: false }],
+      }),
+    );
   }
 
   const actions = state.status !== 'waiting' && state.status !== 'unsupported' && (
