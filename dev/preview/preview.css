@@ -8,3 +8,9 @@ input,
 [style*='background-color: rgb(0, 150, 136)'] {
   background-color: white !important;
 }
+
+/* A covered stack screen keeps its layout, as on a phone. Otherwise its list rows measure 0. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
