@@ -28,7 +28,6 @@ import type { MessageParams, TabScreenProps } from '../lib/routes';
 import { createStylesHook, spacing } from '../theme';
 
 // A short window drops the optional parts, so that the conversation keeps its height.
-const MASCOT_MIN_HEIGHT = 800;
 const CHIPS_MIN_HEIGHT = 640;
 const AD_MIN_HEIGHT = 540;
 const BOARD_HEIGHT = 76;
@@ -69,7 +68,7 @@ export function ChatScreen({ navigation }: TabScreenProps<'Chat'>): ReactElement
       <ChatHeader>{showsBoard && <CommuteBoard bookmarks={bookmarks} />}</ChatHeader>
       <ChatBanners showsAd={!isKeyboardVisible && availableHeight >= AD_MIN_HEIGHT} />
       {messages.length === 0 ? (
-        <Welcome showsMascot={availableHeight >= MASCOT_MIN_HEIGHT}>
+        <Welcome availableHeight={availableHeight}>
           <SuggestionChips layout="wrap" disabled={!isOnline} onSelect={sendText} />
         </Welcome>
       ) : (

@@ -7,19 +7,25 @@ import { spacing } from '../../theme';
 import { MascotCard } from '../mascot/MascotCard';
 
 interface WelcomeProps {
-  showsMascot: boolean;
+  availableHeight: number;
   /** The suggestions. */
   children: ReactNode;
 }
 
+/** A larger illustration would push the suggestions out of view. */
+const MASCOT_SIZES = [
+  { minHeight: 840, size: 128 },
+  { minHeight: 660, size: 64 },
+];
+
 /** The empty state of the chat. */
-export function Welcome({ showsMascot, children }: WelcomeProps): ReactElement {
+export function Welcome({ availableHeight, children }: WelcomeProps): ReactElement {
   const { t } = useTranslation('chat');
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <MascotCard
-        mascotSize={showsMascot ? 128 : undefined}
+        mascotSize={MASCOT_SIZES.find(({ minHeight }) => availableHeight >= minHeight)?.size}
         title={t('introductionTitle')}
         message={t('introduction')}
       />

@@ -21,7 +21,7 @@ export const chat = defineStrings({
     questionTooLong: 'Keep your question within {{maxLength}} characters.',
     send: 'Send',
     typing: 'Ding is checking',
-    offline: "You're offline. You can still read earlier answers.",
+    offline: "You're offline. Showing earlier answers.",
     savePlace: 'Save “{{name}}”',
     savePlaceDetail: 'Only on this phone',
     unreadableMessage: "This answer can't be shown. Please ask again.",

@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_COUNT, type ChatMessage } from '../../lib/chatMessage';
 
-/** Ten answers of the largest kind stay far below Android's limit of 2 MB per value. */
+/** At about 25 KB for the largest answer, a page stays far below Android's limit of 2 MB per value. */
 const PAGE_MESSAGE_COUNT = 20;
 
 export interface MessagePage {
