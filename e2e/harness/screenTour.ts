@@ -78,7 +78,8 @@ async function visitMenus(page: Page, language: Language, visit: ScreenVisitor):
   await visit('about');
   await pressButton(page, t('common:back'));
 
-  await askQuestion(page, 'ezlink balance');
+  await pressButton(page, t('menu'));
+  await pressButton(page, new RegExp(t('readCard')));
   await visit('card reader');
   await page.getByRole('button', { name: t('travelCard:keep') }).waitFor();
   await visit('card reading');
