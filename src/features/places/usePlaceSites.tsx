@@ -20,7 +20,10 @@ export function usePlaceSites(places: NearbyPlace[]): (NearbySite & NearbyPlace)
     return {
       ...place,
       id: stopCode ?? `${name}/${lat}/${lng}`,
-      detail: joinDetails(stopCode, isAddressApproximate ? t('near', { name: address }) : address),
+      detail: joinDetails(
+        stopCode,
+        address && isAddressApproximate ? t('near', { name: address }) : address,
+      ),
       badges: renderBadges(place),
     };
   });

@@ -42,12 +42,12 @@ const en = {
   suggestion: (name: string, howFar: string): string => `Try ${name}, ${howFar}.`,
   moreChoices: (count: number): string => `I found ${count} more nearby.`,
   toiletsInside: 'Malls and hawker centres have public toilets.',
-  hawkerFallback: (dish: string, origin = 'you'): string =>
-    `I couldn't find “${dish}” near ${origin}, but a hawker centre may have it.`,
-  termNotFound: (term: string, origin = 'you'): string =>
-    `I couldn't find “${term}” near ${origin}.`,
-  categoryNotFound: (noun: string, origin = 'you'): string =>
-    `I don't know of any ${noun} near ${origin}.`,
+  hawkerFallback: (dish: string, origin?: string): string =>
+    `I couldn't find “${dish}” near ${origin ?? 'you'}, but a hawker centre may have it.`,
+  termNotFound: (term: string, origin?: string): string =>
+    `I couldn't find “${term}” near ${origin ?? 'you'}.`,
+  categoryNotFound: (noun: string, origin?: string): string =>
+    `I don't know of any ${noun} near ${origin ?? 'you'}.`,
   tryAnotherSearch: 'Try another name or another area.',
   services: (serviceList: string): string => `You can take ${serviceList} there.`,
   serviceCount: (count: number): string => `${count} services stop there.`,

@@ -1,7 +1,7 @@
 import type { Place, PlaceKind } from '../../domain/places/types.ts';
 import { groupBy, uniqueBy } from '../../lib/collections.ts';
 import { getDistanceMeters } from '../../lib/geo.ts';
-import { listNameWords } from './names.ts';
+import { getNameKey, listNameWords } from './names.ts';
 
 /** Sources put one shop anywhere within its building. */
 const SAME_SHOP_RADIUS_METERS = 100;

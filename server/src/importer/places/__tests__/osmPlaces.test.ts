@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildOsmFeature, buildPlace, getPosition } from '../../../../test/builders/places.ts';
+import { buildOsmFeature, getPosition } from '../../../../test/builders/places.ts';
 import { readOsmFeatures } from '../osmFeatures.ts';
 import { listOsmPlaces } from '../osmPlaces.ts';
 
