@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { askQuestion, openCard, pressButton } from '../test/actions';
 import { buildDrive, buildDriveAnswer } from '../test/builders/driving';
+import { buildRouteAnswer } from '../test/builders/journey';
 import { buildNearbyPlace, buildPlacesAnswer } from '../test/builders/places';
 import { getLastScene, openMap, renderAppWithMap, sendPageEvent } from '../test/mapActions';
 
@@ -57,6 +58,16 @@ describe('"Show on map"', () => {
         { kind: 'place', label: 'VivoCity P2', badge: '1' },
       ],
     });
+  });
+
+  it('moves the camera to a tapped leg, and back to the route at a second tap', async () => {
+    await showOnMap(buildRouteAnswer());
+
+    await pressButton(/To Paya Lebar/);
+    expect(getLastScene().camera.polylines).toHaveLength(1);
+
+    await pressButton(/To Paya Lebar/);
+    expect(getLastScene().camera.polylines).toHaveLength(3);
   });
 
   it('returns to the nearby stops when the panel is closed', async () => {

@@ -6,9 +6,11 @@ import { Icon, Row, Text } from '../../components/ui';
 import { useLocalName } from '../../hooks/useLocalName';
 import { useLanguage } from '../../i18n';
 import type { RouteOption } from '../../lib/apiSchema.generated';
-import { formatDuration, formatFare, joinDetails } from '../../lib/format';
+import { formatDuration, joinDetails } from '../../lib/format';
 import { formatClockTime } from '../../lib/singaporeTime';
 import { useColors } from '../../theme';
+import { formatRideLine, isPlatformChange } from '../journey/legs';
+import { useOptionText } from '../journey/useRouteText';
 import { useMapContent, type MapCanvas } from './mapContent';
 import { MapPanel } from './MapPanel';
 import { CarouselTile, PanelCarousel } from './PanelCarousel';
@@ -22,21 +24,24 @@ interface RoutePanelProps {
 
 /** A journey's legs. A tap on one zooms in on it, and a second tap shows the whole journey. */
 export function RoutePanel({ canvas, option, onClose }: RoutePanelProps): ReactElement {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'journey']);
   const language = useLanguage();
   const colors = useColors();
   const getLocalName = useLocalName();
+  const { fare } = useOptionText(option);
   const { selectedIndex = -1, fitContent } = canvas.camera;
-  const legs = option.legs.map((leg) => ({
-    ...leg,
-    from: getLocalName({ name: leg.from, nameZh: leg.fromZh }),
-    to: getLocalName({ name: leg.to, nameZh: leg.toZh }),
-  }));
+  const legs = option.legs
+    .filter((leg) => !isPlatformChange(leg))
+    .map((leg) => ({
+      ...leg,
+      from: getLocalName({ name: leg.from, nameZh: leg.fromZh }),
+      to: getLocalName({ name: leg.to, nameZh: leg.toZh }),
+    }));
   const selectedLeg = legs[selectedIndex];
 
   useMapContent(canvas, {
-    paths: listRoutePaths(legs, colors, ({ line, from }, isTransfer) =>
-      t(isTransfer ? 'transfer' : 'boarding', { line, name: from }),
+    paths: listRoutePaths(legs, colors, (leg, isTransfer) =>
+      t(isTransfer ? 'transfer' : 'boarding', { line: formatRideLine(leg), name: leg.from }),
     ),
     camera: { polylines: (selectedLeg ? [selectedLeg] : legs).map(({ polyline }) => polyline) },
   });
@@ -45,8 +50,8 @@ export function RoutePanel({ canvas, option, onClose }: RoutePanelProps): ReactE
     <MapPanel
       title={formatDuration(option.totalMin, language)}
       subtitle={joinDetails(
-        t('arrivalTime', { time: formatClockTime(option.arrivalIso) }),
-        option.fareCents > 0 && formatFare(option.fareCents),
+        t('journey:arriveAt', { time: formatClockTime(option.arrivalIso) }),
+        fare,
       )}
       onClose={onClose}
     >
@@ -59,12 +64,12 @@ export function RoutePanel({ canvas, option, onClose }: RoutePanelProps): ReactE
           >
             <Row gap="sm">
               {leg.mode === 'walk' && <Icon name="walk" size={22} />}
-              {leg.mode === 'bus' && <ServiceBadge serviceNo={leg.line} />}
+              {leg.mode === 'bus' && <ServiceBadge serviceNo={formatRideLine(leg)} />}
               {leg.mode === 'mrt' && <LineBadge line={leg.line} />}
               <Text weight="medium">{formatDuration(leg.minutes, language)}</Text>
             </Row>
             <Text variant="label" color="textSecondary" numberOfLines={1}>
-              {leg.from === leg.to ? t('platformChange') : t('legEnd', { name: leg.to })}
+              {t('journey:to', { name: leg.to })}
             </Text>
           </CarouselTile>
         ))}

@@ -1,7 +1,7 @@
 import type { MapPath, PinAppearance, RouteLeg } from '../../lib/apiSchema.generated';
 import { lineColors, type Colors } from '../../theme';
+import type { RideLeg } from '../journey/legs';
 
-type RideLeg = Exclude<RouteLeg, { mode: 'walk' }>;
 type FormatBoarding = (leg: RideLeg, isTransfer: boolean) => string;
 
 const PATH_KINDS = { walk: 'walk', bus: 'road', mrt: 'rail' } as const;
