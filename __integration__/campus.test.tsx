@@ -31,6 +31,12 @@ describe('the campus toggle', () => {
     expect(screen.getByText(/estimated from the schedule at 15 km\/h/)).toBeVisible();
   });
 
+  it('leaves out a route that has no service today', async () => {
+    await openCampusMap();
+
+    expect(getLastScene().paths).toHaveLength(2);
+  });
+
   it('shows a tapped route alone, with its headway', async () => {
     await openCampusMap();
 

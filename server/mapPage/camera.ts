@@ -6,8 +6,9 @@ import type { MapScene } from '../src/schemas/mapProtocol.ts';
 const MAX_FIT_ZOOM = 16;
 /** The camera stays still until the content would fit at this many more zoom levels. */
 const ZOOM_TOLERANCE = 1;
-/** Room for the pins and labels at the edge of the content. Pins extend upwards. */
-const MARGINS_PX = { top: 64, bottom: 56, left: 48, right: 48 };
+/** The margins leave room for the pins and labels at the edge of the content. */
+const SIDE_MARGIN_PX = 48;
+const VERTICAL_MARGIN_FRACTION = 0.18;
 
 function getBounds({ points, polylines }: MapScene['camera']): LngLatBounds {
   const bounds = new LngLatBounds();
@@ -58,9 +59,16 @@ export class Camera {
   }
 
   private getFitOptions(): FitBoundsOptions {
-    const top = this.insets.top + MARGINS_PX.top;
-    const bottom = this.insets.bottom + MARGINS_PX.bottom;
-    return { padding: { ...MARGINS_PX, top, bottom }, maxZoom: MAX_FIT_ZOOM, linear: true };
+    const { top, bottom } = this.insets;
+    const visibleHeight = this.map.getContainer().clientHeight - top - bottom;
+    const margin = Math.max(visibleHeight, 0) * VERTICAL_MARGIN_FRACTION;
+    const padding = {
+      top: top + margin,
+      bottom: bottom + margin,
+      left: SIDE_MARGIN_PX,
+      right: SIDE_MARGIN_PX,
+    };
+    return { padding, maxZoom: MAX_FIT_ZOOM, linear: true };
   }
 
   /** Returns the area that the app's controls leave uncovered. */

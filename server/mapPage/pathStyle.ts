@@ -5,20 +5,15 @@ import { createLineSource } from './geoJson.ts';
 import { getIconId } from './icons.ts';
 import { getLineColor, PALETTES, WHITE } from './palettes.ts';
 
-/** Paths share a few lanes, because a wide offset distorts the line at a sharp turn. */
-const LANE_COUNT = 4;
+/** Consecutive shuttle routes mostly run in opposite directions, so they can share a lane. */
+const PATHS_PER_LANE = 2;
+/** The width of all lanes at zoom 14. A wider offset distorts the line at a sharp turn. */
+const TOTAL_LANE_WIDTH_PX = 7;
+const MAX_LANE_WIDTH_PX = 3;
 
-/** Converts a number of lanes to pixels. Lanes widen with the zoom. */
-function getLaneWidthPx(laneCount: number | ExpressionSpecification): ExpressionSpecification {
-  return [
-    'interpolate',
-    ['linear'],
-    ['zoom'],
-    13.5,
-    ['*', laneCount, 1.5],
-    16,
-    ['*', laneCount, 4],
-  ];
+/** Returns a width that is `widthPx` up to zoom 14, and twice that from zoom 16. */
+function widenWithZoom(widthPx: number | ExpressionSpecification): ExpressionSpecification {
+  return ['interpolate', ['linear'], ['zoom'], 14, widthPx, 16, ['*', widthPx, 2]];
 }
 
 function createLineLayer(
@@ -38,19 +33,20 @@ function createLineLayer(
 
 export function createPathStyle({ paths, colorScheme }: MapScene): StylePart {
   const color = getLineColor(colorScheme);
-  const pathsPerLane = Math.ceil(paths.length / LANE_COUNT);
+  const laneCount = Math.ceil(paths.length / PATHS_PER_LANE);
+  const laneWidthPx = Math.min(TOTAL_LANE_WIDTH_PX / laneCount, MAX_LANE_WIDTH_PX);
   const lanePaths = paths.map((path, index) => ({
     ...path,
-    lane: Math.floor(index / pathsPerLane),
+    lane: Math.floor(index / PATHS_PER_LANE),
   }));
   return {
     sources: { paths: createLineSource(lanePaths) },
     layers: [
       createLineLayer('parallel-paths', ['parallel'], {
         'line-color': color,
-        'line-width': getLaneWidthPx(1),
+        'line-width': widenWithZoom(laneWidthPx),
         // A negative offset is to the left, where traffic runs.
-        'line-offset': getLaneWidthPx(['-', -0.5, ['get', 'lane']]),
+        'line-offset': widenWithZoom(['*', ['+', ['get', 'lane'], 0.5], -laneWidthPx]),
       }),
       createLineLayer('walks', ['walk'], {
         'line-color': color,

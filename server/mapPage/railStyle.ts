@@ -31,7 +31,9 @@ export function createRailStyle({ tracks, stations }: BasemapResponse, scene: Ma
         paint: {
           'line-color': getLineColor(scene.colorScheme),
           'line-width': ['interpolate', ['linear'], ['zoom'], 9, 2.25, 15, 4],
-          'line-opacity': opacity,
+          'line-opacity': isDimmed
+            ? opacity
+            : ['interpolate', ['linear'], ['zoom'], 12, 1, 14, 0.55],
         },
       },
       {

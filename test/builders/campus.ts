@@ -42,16 +42,20 @@ export function buildShuttleCard(overrides: Partial<ShuttleArrival> = {}): Shutt
   };
 }
 
-/** Builds an NUS network with routes D1 and D2, one stop and a vehicle on each route. */
+/** Builds an NUS network with one stop, a vehicle on each of D1 and D2, and no service on K. */
 export function buildCampusResponse(): CampusResponse {
   const routeIds = ['D1', 'D2'];
+  const services = [
+    ...routeIds.map((routeId) => buildShuttleService({ routeId })),
+    buildShuttleService({ routeId: 'K', status: 'notOperating', firstBus: null }),
+  ];
   const position = { lat: 1.3039, lng: 103.7746 };
   return {
     campuses: [
       {
         campus: 'nus',
-        routes: routeIds.map((routeId) => ({
-          ...buildShuttleService({ routeId }),
+        routes: services.map((service) => ({
+          ...service,
           polyline: 'kt}FgnkxRnPrD',
           stopIds: ['nus-utown'],
         })),

@@ -11,7 +11,7 @@ import { MIN_TOUCH_SIZE, useColors } from '../../theme';
 import { ShuttleBadge } from '../campus/ShuttleBadge';
 import { ShuttleSchedule } from '../campus/ShuttleSchedule';
 import { useShuttleName } from '../campus/useShuttleName';
-import { buildCampusContent } from './campusContent';
+import { buildCampusContent, listShownRoutes } from './campusContent';
 import { useMapContent, type MapCanvas } from './mapContent';
 import { MapPanel } from './MapPanel';
 import { PanelCarousel } from './PanelCarousel';
@@ -38,6 +38,7 @@ export function CampusPanel({
   const query = useCampusNetworks();
   const network = query.data?.campuses.find((candidate) => candidate.campus === campus);
   const selectedRoute = network?.routes.find((route) => route.routeId === routeId);
+  const shownRoutes = network ? listShownRoutes(network, selectedRoute) : [];
 
   const describeVehicle = (route: CampusRoute): string =>
     t('vehicle', { name: getShuttleName(route) });
@@ -71,7 +72,7 @@ export function CampusPanel({
                 onPress={() => onRouteChange(route === selectedRoute ? undefined : route.routeId)}
                 style={styles.toggle}
               >
-                <ShuttleBadge service={route} isMuted={selectedRoute && route !== selectedRoute} />
+                <ShuttleBadge service={route} isMuted={!shownRoutes.includes(route)} />
               </Touchable>
             ))}
           </PanelCarousel>

@@ -13,11 +13,21 @@ interface CampusContentOptions {
   describeVehicle: (route: CampusRoute) => string;
 }
 
+/** Returns the selected route, or else those that have service today. */
+export function listShownRoutes(
+  network: CampusNetwork,
+  selectedRoute?: CampusRoute,
+): CampusRoute[] {
+  return selectedRoute
+    ? [selectedRoute]
+    : network.routes.filter(({ firstBus }) => firstBus !== null);
+}
+
 export function buildCampusContent(
   network: CampusNetwork,
   { selectedRoute, colors, describeVehicle }: CampusContentOptions,
 ): MapContent {
-  const routes = selectedRoute ? [selectedRoute] : network.routes;
+  const routes = listShownRoutes(network, selectedRoute);
   const stopStyle = { kind: 'waypoint', color: selectedRoute?.color ?? colors.header } as const;
   const pins = network.stops
     .filter(({ id }) => routes.some(({ stopIds }) => stopIds.includes(id)))
