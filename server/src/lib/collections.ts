@@ -17,3 +17,9 @@ export function groupBy<Item, Key>(
 export function uniqueBy<Item>(items: Iterable<Item>, getKey: (item: Item) => unknown): Item[] {
   return Array.from(groupBy(items, getKey).values(), ([first]) => first);
 }
+
+/** Keeps the items that pass `test`, or all of them when none does. */
+export function filterOrKeepAll<Item>(items: Item[], test: (item: Item) => boolean): Item[] {
+  const passingItems = items.filter(test);
+  return passingItems.length > 0 ? passingItems : items;
+}

@@ -11,7 +11,7 @@ import { collectFeatures, type Feature } from './intents/features.ts';
 import { matchPhrases } from './matching/matchPhrases.ts';
 import type { PhraseIndex } from './matching/phraseIndex.ts';
 import type { Span } from './matching/span.ts';
-import { tokenize } from './text/normalize.ts';
+import { splitWords } from './text/normalize.ts';
 
 export interface ParserIndexes {
   gazetteer: Gazetteer;
@@ -27,7 +27,7 @@ export interface Question extends Classification {
 }
 
 export function parseQuestion(text: string, { gazetteer, phraseIndex }: ParserIndexes): Question {
-  const phrases = markRelatives(markNegations(matchPhrases(tokenize(text), phraseIndex)));
+  const phrases = markRelatives(markNegations(matchPhrases(splitWords(text), phraseIndex)));
   // Each stage claims the numbers that it recognizes, so the bus service is chosen last.
   const addressedSpans = markNumberedRoads(markLabels(phrases, gazetteer), gazetteer);
   const { spans: timedSpans, time } = extractTime(addressedSpans);

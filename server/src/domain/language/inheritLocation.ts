@@ -1,3 +1,4 @@
+import { hasFollowUpMarker } from '../../nlu/intents/fragments.ts';
 import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
@@ -32,12 +33,13 @@ export function inheritLocation(
     return hasFeature(question, 'destination') ? { intent, from: place } : { intent, to: place };
   }
   if (mentions.length > 0 || hasFeature(question, 'nearMe')) return { intent };
-  if (subject === 'station') {
+  const refersBack =
+    hasFeature(question, 'there') ||
+    hasFollowUpMarker(question) ||
+    (previous.intent === 'drive' && intent === 'carPark' && !hasFeature(question, 'near'));
+  if (subject === 'station' && (refersBack || previous.station || previous.to)) {
     const boardingPoint = intent === 'stationExits' ? undefined : previous.from;
     return { intent, station: findStationSlot(boardingPoint ?? place) };
   }
-  const refersBack =
-    hasFeature(question, 'there', 'followUp') ||
-    (previous.intent === 'drive' && intent === 'carPark');
   return subject === 'area' && refersBack ? { intent, near: place } : { intent };
 }

@@ -1,6 +1,7 @@
+import { filterOrKeepAll } from '../../lib/collections.ts';
 import { getDistanceMeters } from '../../lib/geo.ts';
 import { isLocated, type Mention } from '../../nlu/entities/mentions.ts';
-import { isBlock } from '../../nlu/entities/placeMatches.ts';
+import { getPrecision, isBlock } from '../../nlu/entities/placeMatches.ts';
 import { hasConcept } from '../../nlu/matching/span.ts';
 import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
 import type { Coordinates } from '../../schemas/common.ts';
@@ -10,7 +11,7 @@ import { findOppositeStop } from '../bus/oppositeStop.ts';
 import type { BusCall, BusStop } from '../bus/types.ts';
 import { MAX_CHOICE_COUNT, type Interpretation, type ResolutionContext } from './interpretation.ts';
 import { findLocation } from './resolveLocations.ts';
-import { narrow, type StopTest } from './stopFinder.ts';
+import type { StopTest } from './stopFinder.ts';
 
 /** A bus goes to a place when it later calls this close to it. */
 const DESTINATION_METERS = 600;
@@ -39,7 +40,10 @@ function listDescribedStops(
   context: ResolutionContext,
 ): BusStop[] {
   const { stopFinder, busNetwork } = context;
-  const [mention] = mentions;
+  // In "t2 bus 27 changi airport", the larger place only qualifies the smaller.
+  const [mention] = mentions.toSorted(
+    (left, right) => getPrecision(right.matches) - getPrecision(left.matches),
+  );
   const description = {
     names: mentions.flatMap(({ parts }) =>
       parts.filter((part) => hasConcept(part, 'place', 'commonWordPlace')),
@@ -90,13 +94,13 @@ export function resolveStop(
   const isServed: StopTest = (stop) => !serviceNo || listCalls(stop).length > 0;
 
   const located = question.mentions.filter(isLocated);
-  const mentions = narrow(
+  const mentions = filterOrKeepAll(
     located.filter(({ role }) => role !== 'towards'),
     ({ role }) => role !== 'to',
   );
   let stops: BusStop[];
   if (mentions.length > 0) {
-    const servedMentions = narrow(
+    const servedMentions = filterOrKeepAll(
       mentions,
       ({ parts, matches }) => parts.some(isBlock) || gazetteer.isServed(serviceNo ?? '', matches),
     );
@@ -106,13 +110,15 @@ export function resolveStop(
   } else {
     const stop = findImpliedStop(query, isServed, context);
     if (!stop) return { kind: 'resolved', query };
-    stops = narrow(listSidesOfRoad(stop, question, context), isServed);
+    stops = filterOrKeepAll(listSidesOfRoad(stop, question, context), isServed);
   }
 
   const direction = located.find((mention) => !mentions.includes(mention));
   const destination = direction && findLocation(direction, context);
   if (destination) {
-    stops = narrow(stops, (stop) => listCalls(stop).some((call) => goesTo(call, destination)));
+    stops = filterOrKeepAll(stops, (stop) =>
+      listCalls(stop).some((call) => goesTo(call, destination)),
+    );
   }
 
   const getSortKey = (stop: BusStop): number => {

@@ -1,3 +1,4 @@
+import { filterOrKeepAll } from '../../lib/collections.ts';
 import { toUserLocation } from '../../lib/userLocation.ts';
 import { isLocated, type Mention } from '../../nlu/entities/mentions.ts';
 import { toAddressMatch } from '../../nlu/entities/placeMatches.ts';
@@ -52,7 +53,11 @@ function assignEndpoints(
   const origin =
     mentions.findLast(({ role }) => role === 'from') ??
     mentions.find(({ kind, role }) => kind === 'userLocation' && role !== 'to');
-  const others = mentions.filter((mention) => mention !== origin);
+  // "Between Kovan and Westgate, leaving from Kovan" names the origin twice.
+  const others = filterOrKeepAll(
+    mentions.filter((mention) => mention !== origin),
+    ({ text }) => text !== origin?.text,
+  );
   const destination =
     others.findLast(({ role }) => role === 'to') ?? others.find(({ role }) => role === 'towards');
   if (origin) return [origin, destination ?? others[0]];

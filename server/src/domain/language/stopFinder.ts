@@ -1,3 +1,4 @@
+import { filterOrKeepAll } from '../../lib/collections.ts';
 import { getDistanceMeters } from '../../lib/geo.ts';
 import { isBlock } from '../../nlu/entities/placeMatches.ts';
 import type { GazetteerEntry } from '../../nlu/gazetteer/types.ts';
@@ -32,12 +33,6 @@ interface StopDescription {
   qualifiers: string[];
 }
 
-/** Keeps the items that pass `test`, or all of them when none does. */
-export function narrow<Item>(items: Item[], test: (item: Item) => boolean): Item[] {
-  const passingItems = items.filter(test);
-  return passingItems.length > 0 ? passingItems : items;
-}
-
 function runUntilFound(searches: (StopSearch | false)[]): BusStop[] {
   for (const search of searches) {
     const stops = search ? search() : [];
@@ -61,14 +56,15 @@ export class StopFinder {
   listStops(description: StopDescription, isEligible: StopTest): BusStop[] {
     let stops = runUntilFound(this.listSearches(description, isEligible));
     for (const name of description.names) {
-      stops = narrow(stops, (stop) => this.roadNames.get(stop.roadName) === name.text);
+      stops = filterOrKeepAll(stops, (stop) => this.roadNames.get(stop.roadName) === name.text);
     }
     return this.applyQualifiers(stops, description.qualifiers);
   }
 
   applyQualifiers(stops: BusStop[], qualifiers: string[]): BusStop[] {
     return qualifiers.reduce(
-      (remaining, qualifier) => narrow(remaining, (stop) => this.hasWords(stop, qualifier)),
+      (remaining, qualifier) =>
+        filterOrKeepAll(remaining, (stop) => this.hasWords(stop, qualifier)),
       stops,
     );
   }
@@ -101,6 +97,8 @@ export class StopFinder {
     const asksForTerminus = !isStopName && qualifiers.includes('interchange');
     return [
       asksForTerminus && searchWithin(HUB_METERS, (stop) => this.isTerminus(stop)),
+      asksForTerminus &&
+        searchWithin(2 * AREA_METERS, (stop) => hasName(stop) && this.isTerminus(stop)),
       isStation && qualifiers.includes('station') && searchWithin(HUB_METERS, isAtStation),
       () => this.listNamedStops(names, isEligible, (span) => this.listExactStops(span)),
       isStopName &&
@@ -140,7 +138,7 @@ export class StopFinder {
     isEligible: StopTest,
     listCandidates: (name: Span) => BusStop[],
   ): BusStop[] {
-    const searches = narrow(names, isBlock).map((name) => () => {
+    const searches = filterOrKeepAll(names, isBlock).map((name) => () => {
       const areas = names.filter((other) => other !== name && !isBlock(other));
       return [...new Set(listCandidates(name))].filter(
         (stop) => isEligible(stop) && areas.every((area) => this.isInArea(stop, area)),

@@ -28,17 +28,20 @@ function isNear({ entry }: PlaceMatch, qualifier: Span | undefined): boolean {
   return !center || getDistanceMeters(center, entry) <= QUALIFIER_RADIUS_METERS;
 }
 
-function getPrecision(span: Span): number {
-  const areaIndex = AREA_KINDS.findIndex((kind) => kind === span.places?.[0]?.entry.kind);
-  if (areaIndex >= 0) return areaIndex;
-  return AREA_KINDS.length + (isBlock(span) ? 1 : 0);
+export function getPrecision(matches: readonly PlaceMatch[] = []): number {
+  const areaIndex = AREA_KINDS.findIndex((kind) => kind === matches[0]?.entry.kind);
+  return areaIndex < 0 ? AREA_KINDS.length : areaIndex;
+}
+
+function getPartPrecision(part: Span): number {
+  return getPrecision(part.places) + (isBlock(part) ? 1 : 0);
 }
 
 /** Lists the places of the most precise part that lie in the area that the other parts name. */
 export function listPartMatches(parts: readonly Span[]): readonly PlaceMatch[] {
   const placeParts = parts
     .filter(({ places }) => places)
-    .sort((left, right) => getPrecision(left) - getPrecision(right));
+    .sort((left, right) => getPartPrecision(left) - getPartPrecision(right));
   const [area, site] = [placeParts[0], placeParts.at(-1)];
   const siteMatches = site === area ? [] : site?.places?.filter((match) => isNear(match, area));
   const matches = siteMatches?.length ? siteMatches : (area?.places ?? []);

@@ -2,6 +2,8 @@ import { hasConcept, mergeSpans, type Span, type SpanRange } from '../matching/s
 import type { Slots } from '../vocabulary/concepts.ts';
 import { findClock, findDelay, type Clock } from './clocks.ts';
 
+const DATE_NUMBER_PATTERN = /^\d\d?(?:st|nd|rd|th)?$/;
+
 /** What a question says about time. It has no fields when the question says nothing. */
 export interface TimeExpression {
   /** In English, for chrono. */
@@ -21,8 +23,8 @@ function markCalendarDate(spans: Span[]): Span[] {
       return merge(index - 1, index + 1, `next ${span.dayPhrase}`);
     }
     if (!hasConcept(span, 'month', 'monthSuffix')) continue;
-    const [previous, next] = [spans[index - 1], spans[index + 1]].map((neighbor) =>
-      hasConcept(neighbor, 'number') ? neighbor?.text : undefined,
+    const [previous, next] = [spans[index - 1], spans[index + 1]].map(
+      (neighbor) => DATE_NUMBER_PATTERN.exec(neighbor?.text ?? '')?.[0],
     );
     if (hasConcept(span, 'monthSuffix')) {
       return previous && next ? merge(index - 1, index + 2, `${previous}/${next}`) : spans;

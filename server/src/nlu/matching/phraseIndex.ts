@@ -6,12 +6,19 @@ import { getSyllable } from '../text/homophones.ts';
 import { tokenize } from '../text/normalize.ts';
 import { isEnglishWord, listSimilarWords } from '../text/spelling.ts';
 import { buildKey, isChinese, startsWithDigit } from '../text/token.ts';
+import type { Concept } from '../vocabulary/concepts.ts';
 import { splitPhrases } from '../vocabulary/phrases.ts';
 import { FACILITY_SUFFIXES } from '../vocabulary/nameWords.ts';
 import type { Phrase } from './lexicon.ts';
 import { hasConcept } from './span.ts';
 
 const FACILITY_KEYS = splitPhrases(FACILITY_SUFFIXES).map((phrase) => buildKey(tokenize(phrase)));
+
+/** The concepts whose phrases are often typed as one word: "carpark", "redline". */
+// prettier-ignore
+const COMPOUND_CONCEPTS: Concept[] = [
+  'parking', 'railLine', 'transitCard', 'busStop', 'taxi', 'category', 'air',
+];
 
 type Lexicon = ReadonlyMap<string, Phrase>;
 
@@ -43,6 +50,7 @@ function hidesTerms(
 function isCommonWord({ entry, words, weight }: IndexedName): boolean {
   const text = words.filter((word) => word !== 'the').join('');
   if (isChinese(text)) return text.length <= 2 && weight < WELL_KNOWN_WEIGHT;
+  if (words.some(startsWithDigit)) return false;
   if (entry.kind === 'station' && text === entry.name.toLowerCase()) return false;
   return isEnglishWord(text) || text.length <= (weight < WELL_KNOWN_WEIGHT ? 3 : 2);
 }
@@ -75,10 +83,11 @@ export class PhraseIndex {
     const wellKnownNames = [...gazetteer.namesByKey.values()]
       .flat()
       .filter(({ weight }) => weight >= WELL_KNOWN_WEIGHT);
-    // A key corrects a name that has both a typo and no spaces: "pasiris".
+    // A key corrects a phrase that has both a typo and no spaces: "pasiris".
     const spellings = new Set([
       ...phrases.flatMap(({ words }) => words),
       ...wellKnownNames.map(({ key }) => key),
+      ...[...lexicon].flatMap(([key, term]) => (hasConcept(term, ...COMPOUND_CONCEPTS) ? key : [])),
     ]);
     for (const spelling of spellings) {
       if (!isChinese(spelling) && !/\d/.test(spelling)) this.words.set(spelling, true);

@@ -34,9 +34,11 @@ function isPlausibleTypo(
   index: PhraseIndex,
 ): boolean {
   if (correctedWords[0] === `${key}s`) return true;
-  if (hasConcept(phrase, 'commonWordPlace', 'offTopic', 'overseas')) return false;
+  if (hasConcept(phrase, 'offTopic', 'overseas')) return false;
   const [place] = phrase.places ?? [];
-  const isObscure = place !== undefined && place.weight < WELL_KNOWN_WEIGHT;
+  const isObscure =
+    hasConcept(phrase, 'commonWordPlace') ||
+    (place !== undefined && place.weight < WELL_KNOWN_WEIGHT);
   if (isObscure && correctedWords.length > 1) return false;
   // A real word is taken for a typo only inside a long phrase: "circle lime".
   const hasRealWord = correctedWords.some(

@@ -11,6 +11,9 @@ import { createSpan, type Span } from './span.ts';
 /** The segmentation with the lowest total cost wins, so a long phrase beats its parts. */
 const COSTS = { phrase: 1, obscurePlace: 0.2, correction: 0.3, unknownToken: 1.6 };
 
+/** Below a station's weight, so that "dver" is Dover and not "over". */
+const CORRECTED_TERM_WEIGHT = 1;
+
 const MAX_CORRECTION_COUNT = 2;
 
 /** The other spellings that each possibly mistyped word can have. */
@@ -20,6 +23,11 @@ interface Segment {
   cost: number;
   tokens: Token[];
   phrase?: Phrase;
+}
+
+export interface Segmentation {
+  spans: Span[];
+  cost: number;
 }
 
 /** Adds each spelling of `token` to each reading, where the result still starts a key. */
@@ -50,7 +58,8 @@ function extendReadings(
 }
 
 function getCost({ correctedWords }: Reading, { places }: Phrase): number {
-  const obscurity = MAX_WEIGHT - (places?.[0]?.weight ?? MAX_WEIGHT);
+  const termWeight = correctedWords.length > 0 ? CORRECTED_TERM_WEIGHT : MAX_WEIGHT;
+  const obscurity = MAX_WEIGHT - (places?.[0]?.weight ?? termWeight);
   return COSTS.phrase + obscurity * COSTS.obscurePlace + correctedWords.length * COSTS.correction;
 }
 
@@ -78,7 +87,11 @@ function classifyUnmatchedToken({ text, typedText }: Token): Concept[] {
 }
 
 /** Divides `tokens` into the cheapest sequence of phrases and unmatched tokens. */
-export function segment(tokens: Token[], index: PhraseIndex, corrections: Corrections): Span[] {
+export function segment(
+  tokens: Token[],
+  index: PhraseIndex,
+  corrections: Corrections,
+): Segmentation {
   // For each start, the first segment and the cost of the best division of the remaining tokens.
   const bestFrom = new Array<{ first: Segment; totalCost: number } | undefined>(tokens.length);
   for (let start = tokens.length - 1; start >= 0; start--) {
@@ -98,5 +111,5 @@ export function segment(tokens: Token[], index: PhraseIndex, corrections: Correc
     spans.push(createSpan(spanTokens, meaning));
     start += spanTokens.length;
   }
-  return spans;
+  return { spans, cost: bestFrom[0]?.totalCost ?? 0 };
 }

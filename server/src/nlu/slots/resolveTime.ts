@@ -1,5 +1,6 @@
 import { en as chrono } from 'chrono-node';
 import {
+  DAY_MS,
   formatIsoTime,
   getCalendarDate,
   getMinuteOfDate,
@@ -20,6 +21,9 @@ const EARLIEST_LIKELY_MINUTE = 6 * 60;
 
 /** A time that passed this recently still means today. */
 const GRACE_MINUTES = 15;
+
+/** The client sends the previous time, so it can be stale or arbitrarily far ahead. */
+const MAX_LEAD_MS = 366 * DAY_MS;
 
 export type TimeSlots = Pick<Slots, 'time' | 'timeMode'>;
 
@@ -68,7 +72,8 @@ export function resolveTime(expression: TimeExpression, previous: TimeSlots, now
   if (delayMinutes !== undefined) {
     return { time: formatIsoTime(new Date(now.getTime() + delayMinutes * MINUTE_MS)), timeMode };
   }
-  const previousTime = new Date(previous.time ?? now);
+  const leadMs = Date.parse(previous.time ?? '') - now.getTime();
+  const previousTime = leadMs > 0 && leadMs < MAX_LEAD_MS ? new Date(now.getTime() + leadMs) : now;
   const previousDate = getCalendarDate(previousTime);
   const namedDate = dayPhrase === undefined ? undefined : findDate(dayPhrase, now);
   const date = namedDate ?? previousDate;

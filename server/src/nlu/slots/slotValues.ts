@@ -39,7 +39,13 @@ function findPreference(spans: readonly Span[]): Slots['preference'] {
 
 /** "Start" and "close" ask about operating hours in a timetable question, but not in a route. */
 function findFirstOrLast(spans: readonly Span[], intent: Intent): Slots['firstOrLast'] {
-  const explicit = spans.filter((span) => hasConcept(span, 'first', 'last'));
+  const isAboutDeparture = (span: Span, index: number): boolean =>
+    intent !== 'route' ||
+    !hasConcept(span, 'ordinal') ||
+    hasConcept(spans[index + 1], 'train', 'bus', 'railLine');
+  const explicit = spans.filter(
+    (span, index) => hasConcept(span, 'first', 'last') && isAboutDeparture(span, index),
+  );
   const implied = intent === 'route' ? [] : spans.filter((span) => span.slots?.firstOrLast);
   const values = new Set(
     (explicit.length > 0 ? explicit : implied).map(({ slots }) => slots?.firstOrLast),

@@ -52,7 +52,7 @@ export function createToken(typedText: string, startsClause = false): Token {
   return { text: CANONICAL_SPELLINGS.get(typedText) ?? typedText, typedText, startsClause };
 }
 
-export function tokenize(text: string): Token[] {
+export function splitWords(text: string): Token[] {
   const tokens: Token[] = [];
   let followsPunctuation = false;
   for (const word of foldCharacters(text).match(TOKEN_PATTERN) ?? []) {
@@ -61,7 +61,11 @@ export function tokenize(text: string): Token[] {
     if (!isPunctuation) tokens.push(createToken(word, followsPunctuation));
     followsPunctuation = isPunctuation;
   }
-  return mergeNumberWords(tokens);
+  return tokens;
+}
+
+export function tokenize(text: string): Token[] {
+  return mergeNumberWords(splitWords(text));
 }
 
 /**

@@ -1,12 +1,20 @@
 import type { Intent } from '../../schemas/query.ts';
 import type { Concept } from './concepts.ts';
 
+/** The cue weights from which a question stands alone, without and with a marker such as "and". */
+export const COMPLETE_QUESTION_WEIGHTS = { unmarked: 70, marked: 80 };
+
+/** The concepts around a place name that only say where it is. */
+// prettier-ignore
+export const LOCATING_CONCEPTS: Concept[] = [
+  'filler', 'article', 'self', 'now', 'at', 'near', 'from', 'opposite', 'stop', 'exitName',
+];
+
 /** Concepts that neither continue the previous question nor start a new one. */
 // prettier-ignore
 export const NEUTRAL_CONCEPTS: Concept[] = [
   'filler', 'article', 'self', 'at', 'near', 'from', 'there', 'negation', 'find', 'check', 'which',
-  'when', 'how', 'travel', 'clockPrefix', 'deadlineSuffix', 'fromNow', 'departs', 'closing',
-  'expletive',
+  'when', 'how', 'travel', 'clockPrefix', 'deadlineSuffix', 'fromNow', 'departs', 'expletive',
 ];
 
 /** Concepts that ask any question again, possibly for another time. */
@@ -44,6 +52,5 @@ export const AMENDING_CONCEPTS: Partial<Record<Intent, Concept[]>> = {
   campusShuttle: [...SCHEDULE, 'campusRoute', 'colour', 'next', 'arrival', 'howLong'],
   trainFirstLast: [...SCHEDULE, 'train', 'railLine', 'to', 'towards'],
   stationCrowd: ['railLine', 'platform'],
-  weather: ['weather', 'climateWord'],
   places: ['category'],
 };

@@ -82,6 +82,8 @@ export const GRAMMAR_TERMS = {
     对面站, 另一头`,
   opposite: `opposite, across, across from, across the road, across the street, facing, 对面,
     斜对面, 对过, 正对面, 马路对面`,
+  /** These can count anything, not only departures: "first day at work". */
+  ordinal: `first, last, final, 最后`,
   before: `before`,
   after: `after`,
   block: `block, 大牌, 座, 栋`,

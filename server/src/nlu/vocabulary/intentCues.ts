@@ -10,9 +10,6 @@ export type Condition = Feature | `!${Feature}` | Feature[];
  */
 type Cue = [weight: number, ...conditions: Condition[]];
 
-/** A question with a place and a cue this heavy is complete, even when it starts with "and". */
-export const COMPLETE_QUESTION_WEIGHT = 80;
-
 const SCHEDULE: Feature[] = ['first', 'last', 'hours'];
 const OPENS_OR_CLOSES: Feature[] = ['opens', 'closes'];
 const TIME_OF_DAY: Feature[] = ['clock', 'night'];
@@ -91,6 +88,7 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
     [90, 'noOwnVehicle', [...GOING, 'howToGo'], '!price', '!service'],
     [90, ['drive', 'taxi'], GOING, ['bus', 'mrt', 'publicTransport'], '!price', '!ruledOut', '!last', '!service'],
     [86, 'howToGo', GOING, '!exit'],
+    [86, SCHEDULE, 'train', 'placeholder', 'destination'],
     [84, 'trip', 'twoPlaces', ['how', 'which', 'self', 'travel'], 'ruledOut', '!between'],
     [84, 'trip', 'twoPlaces', 'alternative'],
     [82, 'trip', 'twoPlaces', ['how', 'travel'], '!exit', '!offTopic'],
@@ -107,7 +105,7 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
     [59, 'unknownDestination', 'personalName', '!unknown'],
     [59, 'unknownDestination', 'personalName', ['howToGo', 'how', 'bus', 'mrt', 'travel']],
     [55, 'destination'],
-    [45, 'twoPlaces', '!unknown', '!stopCode'],
+    [47, 'twoPlaces', '!unknown', '!stopCode'],
     [41, 'anyPlace', ['to', 'travel', 'walk'], ['how', 'howLong', 'which']],
     [37, 'unknownDestination', 'nameSuffix'],
     [32, 'howToGo', '!unknown'],
@@ -261,7 +259,7 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
     [2, 'mascotName'],
   ],
   thanks: [
-    [58, 'thanks', '!anyPlace', '!service'],
+    [57, 'thanks', '!anyPlace', '!service'],
     [36, 'thanks', '!service'],
     [16, 'closing'],
   ],
@@ -274,7 +272,8 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
     [12, 'ability', ['which', 'how', 'assistant'], '!number'],
   ],
   rude: [
-    [65, 'rude', '!anyPlace', '!service'],
+    [65, 'rude', ['offTopic', 'help', 'stop', 'disruption'], '!anyPlace', '!service'],
+    [58, 'rude', '!anyPlace', '!service'],
     [46, 'rude'],
     [28, 'expletive', 'assistant'],
     [19, 'expletive'],

@@ -1,0 +1,115 @@
+import { describe, expect, it } from 'vitest';
+import { AT_BEDOK, buildTestLanguage } from '../../../../test/builders/language.ts';
+
+const { interpret, getQuery } = buildTestLanguage();
+
+describe('stops', () => {
+  it.each([
+    ['a stop code', '30 at 81181', '81181'],
+    ['a code without its leading zero', 'stop 9048', '09048'],
+    ['one part of a compound name', '30 blk 60', '81189'],
+    ['a station exit', '达科达地铁站A出口的30号', '81181'],
+    ['a Chinese name for an interchange', '文礼转换站30号', '22009'],
+    ['the landmark in its name', 'buses at sultan mosque', '01229'],
+    ['the side of the road', '大牌210对面的14号', '44399'],
+    ['the direction of travel', '30 dakota towards bedok', '81181'],
+    ['one word of its name', '14 lucky', '09048'],
+  ])('finds a stop by %s', (_description, text, stopCode) => {
+    expect(interpret(text)).toMatchObject({ kind: 'resolved', query: { stopCode } });
+  });
+
+  it('offers the stops of a station, with the first in the query', () => {
+    expect(interpret('30 dakota')).toMatchObject({
+      kind: 'ambiguousStop',
+      stops: [{ code: '81189' }, { code: '81181' }],
+      query: { stopCode: '81189' },
+    });
+  });
+
+  it('uses the nearest stop at which the service calls', () => {
+    expect(getQuery('10 coming?', { location: AT_BEDOK }).stopCode).toBe('81181');
+  });
+});
+
+describe('trips', () => {
+  it.each([
+    'bugis from bedok',
+    'bedok bugis',
+    'meeting friend at bugis, now still at bedok, how ah',
+    'between bedok and bugis, leaving from bedok',
+    '武吉士怎么去？我在勿洛',
+    '要去武吉士，勿洛出发',
+  ])('finds the direction of "%s"', (text) => {
+    expect(getQuery(text)).toMatchObject({ from: { name: 'Bedok' }, to: { name: 'Bugis' } });
+  });
+
+  it("starts at the user's position when no origin is named", () => {
+    expect(getQuery('to bugis', { location: AT_BEDOK }).from).toMatchObject(AT_BEDOK);
+  });
+
+  it.each(['560465', 'blk 465 amk ave 10', '465 ang mo kio ave 10 #05-12', '宏茂桥10道大牌465'])(
+    'resolves the address "%s"',
+    (address) => {
+      expect(getQuery(`${address} to bugis`).from).toMatchObject({ lat: 1.3665, lng: 103.857 });
+    },
+  );
+
+  it('accepts the words of a numbered road in another order', () => {
+    expect(getQuery('bugis to toa payoh lor 8').to?.name).toBe('Lorong 8 Toa Payoh');
+  });
+
+  it('finds the branch of a shop in an area', () => {
+    expect(getQuery('bugis to ikea queenstown').to?.name).toBe('IKEA');
+  });
+
+  it('offers equally prominent places that share a name', () => {
+    expect(interpret('bugis to bethesda chapel')).toMatchObject({
+      kind: 'ambiguousPlace',
+      choices: { length: 2 },
+    });
+  });
+});
+
+describe('saved places', () => {
+  const savedPlaces = [{ placeholder: '{0}', ...AT_BEDOK }];
+
+  it.each([
+    ['{0} to changi', 'from'],
+    ['{0}到bugis', 'from'],
+    ['go {0}', 'to'],
+    ['回{0}', 'to'],
+    ['last train to {0}', 'to'],
+    ['coffee near {0}', 'near'],
+  ])('resolves the placeholder of "%s"', (text, slot) => {
+    expect(getQuery(text, { savedPlaces })[slot]).toEqual({ name: '{0}', ...AT_BEDOK });
+  });
+
+  it.each([
+    ['office to bedok', 'office'],
+    ['take me home', 'home'],
+    ['我要回家', '家'],
+    ['从公司到勿洛', '公司'],
+    ['grandma to bedok', 'grandma'],
+    ["bugis to Mum's place", "Mum's place"],
+    ['bedok to zorblax', 'zorblax'],
+  ])('reports the unknown endpoint of "%s"', (text, name) => {
+    expect(interpret(text, { location: AT_BEDOK })).toMatchObject({ kind: 'unknownName', name });
+  });
+
+  it('needs no saved place for a name that the question locates', () => {
+    expect(getQuery('bedok to my office at bugis').to?.name).toBe('Bugis');
+  });
+});
+
+describe('stations and lines', () => {
+  it('tells the station from the landmark in an exit question', () => {
+    expect(getQuery('which exit for vivo at harbourfront')).toMatchObject({
+      station: { name: 'HarbourFront' },
+      to: { name: 'VivoCity' },
+    });
+  });
+
+  it('finds an LRT line by its station', () => {
+    expect(getQuery('is the lrt at sengkang running').line).toBe('SKLRT');
+  });
+});
