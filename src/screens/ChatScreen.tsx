@@ -25,7 +25,7 @@ import { usePlaceName } from '../hooks/usePlaceName';
 import type { AskResponse } from '../lib/apiSchema.generated';
 import type { ChatCard } from '../lib/chatCard';
 import type { MessageParams, TabScreenProps } from '../lib/routes';
-import { createStylesHook, spacing } from '../theme';
+import { createStylesHook } from '../theme';
 
 // A short window drops the optional parts, so that the conversation keeps its height.
 const CHIPS_MIN_HEIGHT = 640;
