@@ -38,7 +38,7 @@ it('acceptance check 4: "home to changi" gives a route from the saved address', 
     askQuestion(page, 'home to changi'),
   ]);
 
-  expect(await getCardText(page, 'route')).toMatch(/home.*Changi/s);
+  expect(await getCardText(page, 'route')).toMatch(/To Changi.*From home/s);
   expect((await response.json()).cards[0].payload.from).toMatchObject(POSTAL_CODE_POSITION);
   expect(response.request().postData()).not.toMatch(/home|Ang Mo Kio|560123/i);
 });
@@ -50,7 +50,7 @@ it('acceptance check 5: "office to bedok" prompts to save "office", then gives t
   await pressButton(page, /^Save “office”/);
   await saveAddress(page);
 
-  expect(await getCardText(page, 'route')).toMatch(/office.*Bedok/s);
+  expect(await getCardText(page, 'route')).toMatch(/To Bedok.*From office/s);
 });
 
 it('acceptance check 6: with location denied, "chicken rice near me" asks for an area', async () => {
