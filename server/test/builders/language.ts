@@ -2,7 +2,7 @@ import { buildGazetteer } from '../../src/domain/language/gazetteer.ts';
 import { createInterpreter } from '../../src/domain/language/interpreter.ts';
 import { AddressIndex } from '../../src/domain/places/addressIndex.ts';
 import { NearbySearch } from '../../src/domain/places/nearbySearch.ts';
-import { createTestClock } from '../testDoubles.ts';
+import { createTestClock, FRIDAY_NOON } from '../testDoubles.ts';
 import { buildTestBusNetwork } from './bus.ts';
 
 export const AT_BEDOK = { lat: 1.3245, lng: 103.929 };
@@ -45,8 +45,8 @@ const ADDRESSES = [
   { block: '465', road: 'Ang Mo Kio Avenue 10', postalCode: '560465', building: null, tenants: [], lat: 1.3665, lng: 103.857 },
 ];
 
-/** Builds the parser over every station, seven stops and a few places, at noon on a Friday. */
-export function buildTestLanguage() {
+/** Builds the parser over every station, seven stops and a few places. */
+export function buildTestLanguage(isoTime = FRIDAY_NOON) {
   const busNetwork = buildTestBusNetwork(PATTERNS, { stops: STOPS });
   const addresses = new AddressIndex(ADDRESSES, []);
   const places = {
@@ -59,7 +59,7 @@ export function buildTestLanguage() {
     gazetteer,
     busNetwork,
     places,
-    clock: createTestClock(),
+    clock: createTestClock(isoTime),
   });
   const interpret = (text, context = {}) => interpreter.interpret(text, context);
   const getQuery = (text, context = {}) => interpret(text, context).query;

@@ -18,20 +18,17 @@ function expectAccuracy(label, failures, totalCount, minPercent) {
 describe.each(listQuestionFiles())('%s', (fileName) => {
   const allQuestions = readLabelledQuestions(fileName);
 
-  it.each(langSchema.options)(
-    'has the intent and every slot right for 98%% in %s',
-    async (lang) => {
-      const questions = allQuestions.filter(({ expected }) => expected.lang === lang);
-      const failures = [];
-      for (const question of questions) {
-        const { text, location } = question;
-        const mismatches = listMismatches(question, await ask(text, { lang, location }));
-        if (mismatches.length > 0) failures.push(`${text}: ${mismatches.join()}`);
-      }
+  it.each(langSchema.options)('has the right intent and slots in %s', async (lang) => {
+    const questions = allQuestions.filter(({ expected }) => expected.lang === lang);
+    const failures = [];
+    for (const question of questions) {
+      const { text, location } = question;
+      const mismatches = listMismatches(question, await ask(text, { lang, location }));
+      if (mismatches.length > 0) failures.push(`${text}: ${mismatches.join()}`);
+    }
 
-      expectAccuracy(`${fileName} ${lang}`, failures, questions.length, 98);
-    },
-  );
+    expectAccuracy(`${fileName} ${lang}`, failures, questions.length, 98);
+  });
 });
 
 describe('"<service> <stop name>"', () => {
@@ -41,16 +38,15 @@ describe('"<service> <stop name>"', () => {
     ['published', 99.5],
     ['spelledOut', 98],
     ['mistyped', 98],
-  ])('resolves or offers the stop by its %s name', async (spelling, minPercent) => {
+  ])('resolves or offers the stop by its %s name', (spelling, minPercent) => {
     const failures = [];
     for (const { serviceNo, stop, names } of questions) {
       const text = `${serviceNo} ${names[spelling]}`;
-      const { query, clarification } = await ask(text);
-      const queries = clarification?.options?.map((option) => option.query) ?? [query];
+      const { query, stops } = services.interpreter.interpret(text, {});
       const isFound =
         query.intent === 'busArrival' &&
         query.serviceNo === serviceNo &&
-        queries.some(({ stopCode }) => stopCode === stop.code);
+        (query.stopCode === stop.code || stops?.includes(stop));
       if (!isFound) failures.push(text);
     }
 

@@ -1,4 +1,5 @@
 import { toUserLocation } from '../../lib/userLocation.ts';
+import { hasPosition } from '../../nlu/entities/mentions.ts';
 import type { Question } from '../../nlu/parseQuestion.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Interpretation, UserContext } from './interpretation.ts';
@@ -9,9 +10,7 @@ export function resolveArea(
   { mentions }: Question,
   context: UserContext,
 ): Interpretation {
-  const located = mentions.filter(
-    ({ kind, matches }) => kind === 'placeholder' || matches.length > 0,
-  );
+  const located = mentions.filter(hasPosition);
   // A taxi is boarded at the origin. Anything else is needed where the user is going.
   const candidates =
     query.intent === 'taxi'

@@ -44,6 +44,29 @@ describe('times, asked at noon on Friday 8 January', () => {
   );
 });
 
+describe('times, asked at 00:10 on Saturday 9 January', () => {
+  const afterMidnight = buildTestLanguage('2027-01-09T00:10:00+08:00');
+
+  it.each([
+    ['tomorrow 8am', '2027-01-09T08:00:00+08:00'],
+    ['tonight at 1', '2027-01-09T01:00:00+08:00'],
+    ['tonight at 11', '2027-01-09T23:00:00+08:00'],
+    ['tonight', undefined],
+  ])('reads "%s" as %s', (phrase, time) => {
+    expect(afterMidnight.getQuery(`bedok to bugis ${phrase}`).time).toBe(time);
+  });
+});
+
+describe('forecasts', () => {
+  it('locates a region by one of its towns', () => {
+    expect(getQuery('psi in the west').near?.name).toBe('Jurong East');
+  });
+
+  it('reads the weekend as the outlook', () => {
+    expect(getQuery('weather this weekend')).toEqual({ intent: 'weather', topic: 'outlook' });
+  });
+});
+
 describe('preferences', () => {
   it.each([
     ['by bus', { mode: 'bus' }],

@@ -108,6 +108,11 @@ export function isLocated({ kind }: Mention): boolean {
   return kind === 'place' || kind === 'placeholder';
 }
 
+/** Unlike `isLocated`, false for a block that is in no known place. */
+export function hasPosition({ kind, matches }: Mention): boolean {
+  return kind === 'placeholder' || matches.length > 0;
+}
+
 /** Leaves out the "MRT" of "Bedok MRT", which says nothing about the intent or the mode. */
 export function listFreeSpans(spans: readonly Span[], mentions: readonly Mention[]): Span[] {
   const nameParts = mentions.filter(isLocated).flatMap(({ parts }) => parts);

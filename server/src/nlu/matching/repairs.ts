@@ -30,8 +30,10 @@ export function listSpellings({ text: word, typedText }: Token, index: PhraseInd
   if (spellings.length > 0 || word.length < MIN_LENGTH_FOR_TWO_EDITS || isEnglishWord(word)) {
     return spellings;
   }
-  // One missing space is more likely than two typos.
-  if (listSplits(word, index).some((pieces) => pieces.length === 2)) return [];
+  // A missing space between two phrases is more likely than two typos.
+  const isPhrasePair = (pieces: Token[]): boolean =>
+    pieces.length === 2 && pieces.every((piece) => index.findPhrase(buildKey([piece])));
+  if (listSplits(word, index).some(isPhrasePair)) return [];
   return index.listSimilarWords(word, 2).filter((other) => other[0] === word[0]);
 }
 

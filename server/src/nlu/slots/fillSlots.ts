@@ -1,4 +1,4 @@
-import { getCalendarDate } from '../../lib/singaporeTime.ts';
+import { getServiceDate } from '../../lib/singaporeTime.ts';
 import type { Intent, ParsedQuery } from '../../schemas/query.ts';
 import { listFreeSpans } from '../entities/mentions.ts';
 import type { Question } from '../parseQuestion.ts';
@@ -6,7 +6,7 @@ import type { Slots } from '../vocabulary/concepts.ts';
 import { resolveTime, type TimeSlots } from './resolveTime.ts';
 import { findSlotValue } from './slotValues.ts';
 
-/** The slots that words can fill for each intent. Locations are resolved later. */
+/** The slots that words can fill for each intent. Place names are resolved later. */
 const SLOT_NAMES: Partial<Record<Intent, (keyof Slots)[]>> = {
   busArrival: ['serviceNo', 'stopCode', 'topic'],
   busFirstLast: ['serviceNo', 'stopCode', 'firstOrLast', 'time'],
@@ -19,16 +19,21 @@ const SLOT_NAMES: Partial<Record<Intent, (keyof Slots)[]>> = {
   trainFirstLast: ['line', 'firstOrLast', 'time'],
   stationCrowd: ['line', 'time'],
   stationExits: ['topic', 'searchTerm'],
-  weather: ['time', 'topic'],
-  air: ['topic'],
+  weather: ['time', 'topic', 'near'],
+  air: ['topic', 'near'],
   checkpoint: ['checkpoint'],
   places: ['category', 'searchTerm'],
 };
 
 function getTimeSlots(query: ParsedQuery, question: Question, now: Date): TimeSlots {
   const { time, timeMode } = resolveTime(question.time, query, now);
-  // Except in a forecast, "today" with no clock time means now.
-  const isNow = !timeMode && query.intent !== 'weather' && time?.startsWith(getCalendarDate(now));
+  if (query.intent === 'weather') {
+    const isOutlook = findSlotValue('topic', question.spans, 'weather') === 'outlook';
+    return isOutlook ? { time: undefined, timeMode: undefined } : { time, timeMode };
+  }
+  // "Today" with no clock time means now.
+  const isToday = question.time.dayPhrase === 'today' || time?.startsWith(getServiceDate(now));
+  const isNow = isToday && !timeMode;
   return { time: isNow ? undefined : time, timeMode };
 }
 

@@ -4,6 +4,7 @@ import {
   formatIsoTime,
   getCalendarDate,
   getMinuteOfDate,
+  getServiceDate,
   getTimeAtMinute,
   MINUTE_MS,
   MINUTES_PER_DAY,
@@ -15,6 +16,7 @@ import type { Slots } from '../vocabulary/concepts.ts';
 
 const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 const DAYS_PER_WEEK = 7;
+const NIGHT_HOURS = { start: 20, end: 5 };
 
 /** On another day, "at 5" is in the evening and "at 6" in the morning. */
 const EARLIEST_LIKELY_MINUTE = 6 * 60;
@@ -27,21 +29,37 @@ const MAX_LEAD_MS = 366 * DAY_MS;
 
 export type TimeSlots = Pick<Slots, 'time' | 'timeMode'>;
 
-function findDate(dayPhrase: string, now: Date): IsoDate | undefined {
-  // chrono reckons days in the host's zone, so it gets today's date as a local time.
-  const localMidnight = new Date(`${getCalendarDate(now)}T00:00`);
-  const localTime = chrono.parseDate(dayPhrase, localMidnight, { forwardDate: true });
+function isAfterMidnight({ hour, meridiem }: Clock, dayPartHour = 0): boolean {
+  return dayPartHour >= NIGHT_HOURS.start && hour % 12 < NIGHT_HOURS.end && meridiem !== 'pm';
+}
+
+/** At 00:10, "tonight" is the night that has begun and "tomorrow" the day that follows it. */
+function getReferenceDate(
+  { dayPhrase, dayPartHour = 0, clock }: TimeExpression,
+  now: Date,
+): IsoDate {
+  const isThisNight = clock
+    ? isAfterMidnight(clock, dayPartHour)
+    : dayPartHour >= NIGHT_HOURS.start;
+  const followsServiceDay = dayPhrase === 'tomorrow' || (dayPhrase === 'today' && isThisNight);
+  return followsServiceDay ? getServiceDate(now) : getCalendarDate(now);
+}
+
+function findDate(dayPhrase: string, referenceDate: IsoDate): IsoDate | undefined {
+  // chrono counts days in the host's zone, so it gets the date as a local time.
+  const localMidnight = new Date(`${referenceDate}T00:00`);
+  const localTime = chrono.parse(dayPhrase, localMidnight, { forwardDate: true })[0]?.date();
   if (!localTime) return undefined;
   const utcMs = Date.UTC(localTime.getFullYear(), localTime.getMonth(), localTime.getDate());
   return getCalendarDate(new Date(utcMs));
 }
 
 /** Lists the minutes of the day that `clock` can mean, in ascending order. */
-function listMinutes({ hour, minute, meridiem }: Clock, dayPartHour?: number): number[] {
+function listMinutes(clock: Clock, dayPartHour?: number): number[] {
+  const { hour, minute, meridiem } = clock;
   const morningMinute = (hour % 12) * 60 + minute;
   const afternoonMinute = morningMinute + HALF_DAY_MINUTES;
-  const isAfterMidnight = (dayPartHour ?? 0) >= 20 && hour % 12 < 5 && meridiem !== 'pm';
-  if (isAfterMidnight) return [morningMinute + MINUTES_PER_DAY];
+  if (isAfterMidnight(clock, dayPartHour)) return [morningMinute + MINUTES_PER_DAY];
   if (meridiem) return [meridiem === 'am' ? morningMinute : afternoonMinute];
   if (dayPartHour === undefined) return [morningMinute, afternoonMinute];
   const isNearerMorning = Math.abs(morningMinute - dayPartHour * 60) < HALF_DAY_MINUTES / 2;
@@ -75,7 +93,8 @@ export function resolveTime(expression: TimeExpression, previous: TimeSlots, now
   const leadMs = Date.parse(previous.time ?? '') - now.getTime();
   const previousTime = leadMs > 0 && leadMs < MAX_LEAD_MS ? new Date(now.getTime() + leadMs) : now;
   const previousDate = getCalendarDate(previousTime);
-  const namedDate = dayPhrase === undefined ? undefined : findDate(dayPhrase, now);
+  const namedDate =
+    dayPhrase === undefined ? undefined : findDate(dayPhrase, getReferenceDate(expression, now));
   const date = namedDate ?? previousDate;
   if (clock) {
     const time = getClockTime(listMinutes(clock, dayPartHour), date, now, dayPhrase);

@@ -50,6 +50,7 @@ function findFirstOrLast(spans: readonly Span[], intent: Intent): Slots['firstOr
   const values = new Set(
     (explicit.length > 0 ? explicit : implied).map(({ slots }) => slots?.firstOrLast),
   );
+  if (values.size === 0 && intent !== 'route' && includesConcept(spans, 'stillRuns')) return 'last';
   return values.size === 1 ? [...values][0] : undefined;
 }
 

@@ -170,6 +170,7 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
     [78, 'train', 'stillRuns', 'stationPlace', '!trip', '!bus', '!service', '!category'],
     [78, 'stationPlace', SCHEDULE, '!trip', '!bus', '!service', '!category', '!manyUnknown', '!offTopic'],
     [73, ['train', 'stationName'], 'stationPlace', ['when', 'clock', 'next'], '!trip', '!destination', '!bus', '!service', '!category', '!offTopic'],
+    [58, 'train', 'arrival', 'stationPlace'],
     [17, SCHEDULE],
   ],
   stationCrowd: [

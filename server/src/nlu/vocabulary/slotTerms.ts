@@ -6,6 +6,15 @@ const LESS = `less, least, fewer, fewest, few, little, minimal, minimum, minimis
   dont wanna, lazy, lazy to, hate, not much, not too much, cannot, cant`;
 const LESS_ZH = `少, 最少, 尽量少, 不, 不用, 不要, 不想, 不必, 不需要, 无需, 免, 懒得, 不能`;
 
+/** The town that stands for each forecast region. */
+const REGION_TOWNS = {
+  north: { name: 'Woodlands', nameZh: '兀兰', lat: 1.437, lng: 103.786 },
+  south: { name: 'Marina Bay', nameZh: '滨海湾', lat: 1.281, lng: 103.855 },
+  east: { name: 'Tampines', nameZh: '淡滨尼', lat: 1.353, lng: 103.945 },
+  west: { name: 'Jurong East', nameZh: '裕廊东', lat: 1.333, lng: 103.742 },
+  central: { name: 'Toa Payoh', nameZh: '大巴窑', lat: 1.333, lng: 103.847 },
+};
+
 /** Phrases that fill a slot of the query. */
 // prettier-ignore
 export const SLOT_TERMS: TermDefinition[] = [
@@ -107,9 +116,15 @@ export const SLOT_TERMS: TermDefinition[] = [
     云, 晾衣服, 晒被, 晒被子, 出太阳`],
   [['weather'], {}, `weather, forecast, sunny, cloudy, windy, overcast, wx, nowcast, forcast,
     天气, 天气预报, 预报, 晴, 晴天, 放晴, 阴天, 多云, 刮风, 气象, 天晴, 气候`],
-  [['climateWord'], { topic: 'outlook' }, `outlook, this week, next few days, coming days, few days,
-    next 4 days, next 3 days, 4 day, rest of the week, 这几天, 未来几天, 接下来几天, 未来四天, 这周,
-    本周, 这个星期, 这星期`],
+  [['climateWord'], { topic: 'outlook' }, `outlook`],
+  [['filler'], { topic: 'outlook' }, `weekend, this week, next few days, coming days, few days,
+    next 4 days, next 3 days, 4 day, rest of the week, 这几天, 未来几天, 接下来几天, 未来四天,
+    这周, 本周, 这个星期, 这星期, 周末`],
+  [['filler'], { near: REGION_TOWNS.north }, `north, northern, 北部, 北区`],
+  [['filler'], { near: REGION_TOWNS.south }, `south, southern, 南部, 南区`],
+  [['filler'], { near: REGION_TOWNS.east }, `east, eastern, 东部, 东区`],
+  [['filler'], { near: REGION_TOWNS.west }, `west, 西部, 西区`],
+  [['filler'], { near: REGION_TOWNS.central }, `central, 中部, 中区`],
   [['air'], {}, `psi, haze, hazy, air quality, aqi, air pollution, pollution, polluted, air index,
     smog, smoggy, smoky, smokey, n95, burning smell, pollutant, pollutants,
     pollutant standards index, air reading, smell of burning, smells burnt, burnt smell,

@@ -102,14 +102,26 @@ describe('saved places', () => {
 });
 
 describe('stations and lines', () => {
-  it('tells the station from the landmark in an exit question', () => {
-    expect(getQuery('which exit for vivo at harbourfront')).toMatchObject({
-      station: { name: 'HarbourFront' },
-      to: { name: 'VivoCity' },
-    });
+  it.each(['which exit for vivo at harbourfront', 'which exit for vivo'])(
+    'finds the station and the landmark of "%s"',
+    (text) => {
+      expect(getQuery(text)).toMatchObject({
+        station: { name: 'HarbourFront' },
+        to: { name: 'VivoCity' },
+      });
+    },
+  );
+
+  it('uses the nearest station on the named line', () => {
+    const { station } = getQuery('last train on the downtown line', { location: AT_BEDOK });
+
+    expect(station?.code).toMatch(/^DT/);
   });
 
-  it('finds an LRT line by its station', () => {
-    expect(getQuery('is the lrt at sengkang running').line).toBe('SKLRT');
-  });
+  it.each(['is the lrt at sengkang running', 'last lrt from sengkang'])(
+    'finds the LRT line of "%s"',
+    (text) => {
+      expect(getQuery(text).line).toBe('SKLRT');
+    },
+  );
 });
