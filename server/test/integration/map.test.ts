@@ -8,7 +8,7 @@ import { startSharedTestServer } from '../testServer.ts';
 const BUSES_PATH = '/map/buses?stop=81189&service=30';
 const ISLAND_TILE_PATH = '/tiles/10/807/508.mvt';
 
-const { http, clock, simulator, close } = await startSharedTestServer();
+const { http, ask, clock, simulator, close } = await startSharedTestServer();
 afterAll(close);
 
 describe('GET /map/buses', () => {
@@ -111,7 +111,28 @@ describe('GET /campus/arrivals', () => {
     expect(body.payload.publicStops[0].services).toContainEqual({ serviceNo: '95', etaIso: null });
   });
 
+  it('leaves out the public buses that are not running', async () => {
+    const untilNightMs = Date.parse('2027-01-09T03:00:00+08:00') - clock.now().getTime();
+    clock.advance(untilNightMs);
+    onTestFinished(() => clock.advance(-untilNightMs));
+    const { body } = await http.get('/campus/arrivals?campus=ntu&stop=ntu-hall-2');
+
+    expect(body.payload.publicStops).toEqual([]);
+  });
+
   it('responds with 404 for a stop of the other campus', async () => {
     await http.get('/campus/arrivals?campus=nus&stop=ntu-hall-2').expect(404);
+  });
+});
+
+describe('POST /ask', () => {
+  it.each([
+    ['D2 at utown', 'D2', 'nus-utown'],
+    ['ntu red bus hall 2', 'CL-R', 'ntu-hall-2'],
+  ])('answers "%s" with the arrivals of %s', async (text, routeId, stopId) => {
+    const { payload } = shuttleCardSchema.parse((await ask(text)).cards[0]);
+
+    expect(payload).toMatchObject({ routeId, stopId });
+    expect(payload.services.find((service) => service.routeId === routeId).etaIsos).toHaveLength(3);
   });
 });

@@ -14,21 +14,24 @@ export interface PublicBuses {
   busArrivals: BusArrivalService;
 }
 
-/** Lists the public bus stops next to `center`. A service has a time only from a current feed. */
-export function listPublicStops(
+/** Lists the public buses that are running next to `center`. Only a current feed gives times. */
+export async function listPublicStops(
   center: Coordinates,
   { busNetwork, busArrivals }: PublicBuses,
 ): Promise<PublicBusStop[]> {
   const stops = busNetwork.listNearbyStops(center, RADIUS_METERS).slice(0, MAX_STOP_COUNT);
-  return Promise.all(
+  const publicStops = await Promise.all(
     stops.map(async ({ stopCode, stopName, distanceM, serviceNos }) => {
       const arrivals = await waitAtMost(busArrivals.getArrivals(stopCode), FEED_TIMEOUT_MS);
       const buses = arrivals?.feedStatus === 'live' ? arrivals.next : [];
-      const services = serviceNos.map((serviceNo) => ({
+      const runningServices = arrivals?.services.filter(({ status }) => status !== 'notOperating');
+      const runningServiceNos = runningServices?.map(({ serviceNo }) => serviceNo) ?? serviceNos;
+      const services = runningServiceNos.map((serviceNo) => ({
         serviceNo,
         etaIso: buses.find((bus) => bus.serviceNo === serviceNo)?.etaIso ?? null,
       }));
       return { stopCode, stopName, distanceM, services };
     }),
   );
+  return publicStops.filter(({ services }) => services.length > 0);
 }
