@@ -13,6 +13,8 @@ type SymbolOptions = Pick<SymbolLayerSpecification, 'minzoom' | 'layout' | 'pain
 /** Below this zoom, a stop or a waypoint is a dot without a label. */
 const STREET_ZOOM = 13;
 
+const STOP_ICON_SCALE: ExpressionSpecification = ['step', ['zoom'], 0.7, 14.25, 1];
+
 const ICON_SHAPES: Partial<Record<PinKind, Icon['shape']>> = {
   stop: 'sign',
   place: 'disc',
@@ -73,6 +75,7 @@ function createIconLayer(kind: PinKind, minzoom = 0): SymbolLayerSpecification {
     minzoom,
     layout: {
       'icon-image': ['get', 'iconId'],
+      'icon-size': kind === 'stop' ? STOP_ICON_SCALE : 1,
       'icon-anchor': kind === 'destination' ? 'bottom' : 'center',
       'icon-allow-overlap': true,
       'icon-padding': 0,

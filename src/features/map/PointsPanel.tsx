@@ -56,7 +56,7 @@ export function PointsPanel({
                   {name}
                 </Text>
                 {detail ? (
-                  <Text variant="label" color="textSecondary" numberOfLines={1}>
+                  <Text variant="label" color="textSecondary" numberOfLines={2}>
                     {detail}
                   </Text>
                 ) : null}

@@ -68,7 +68,7 @@ export function RoutePanel({ canvas, option, onClose }: RoutePanelProps): ReactE
               {leg.mode === 'mrt' && <LineBadge line={leg.line} />}
               <Text weight="medium">{formatDuration(leg.minutes, language)}</Text>
             </Row>
-            <Text variant="label" color="textSecondary" numberOfLines={1}>
+            <Text variant="label" color="textSecondary">
               {t('journey:to', { name: leg.to })}
             </Text>
           </CarouselTile>
