@@ -90,8 +90,8 @@ export function listCompoundMatches(
   const isEndpoint = position === 'endpoint';
   const hasPart = (concept: 'unknown' | 'unknownName'): boolean =>
     allParts.some((part) => hasConcept(part, concept));
-  const mayBeName =
-    hasPart('unknownName') || (allParts.length > 1 && (isEndpoint || hasPart('unknown')));
+  const wordCount = allParts.filter((part) => !hasConcept(part, 'number')).length;
+  const mayBeName = hasPart('unknownName') || (wordCount > 1 && (isEndpoint || hasPart('unknown')));
   if (!mayBeName && !(isEndpoint && hasConcept(allParts[0], 'searchTerm'))) return [];
 
   const qualifier = allParts.find((part) => hasConcept(part, 'place') && !isBlock(part));

@@ -19,7 +19,7 @@ function markNumeralTo(span: Span, index: number, spans: readonly Span[]): Span 
   if (span.text !== '2') return span;
   const [previous, next] = [spans[index - 1], spans[index + 1]];
   const isTo =
-    hasConcept(previous, ...ENDPOINT_CONCEPTS, 'how', 'howToGo', 'to') &&
+    hasConcept(previous, ...ENDPOINT_CONCEPTS, 'how', 'howToGo', 'to', 'train', 'drive', 'walk') &&
     hasConcept(next, ...ENDPOINT_CONCEPTS, 'to');
   return isTo ? { ...span, concepts: ['to'] } : span;
 }

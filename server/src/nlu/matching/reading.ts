@@ -12,6 +12,8 @@ const MIN_JOINED_KEY_LENGTH = 6;
 /** The less likely a correction, the longer the phrase must be for it to be no coincidence. */
 const MIN_CORRECTED_KEY_LENGTHS = { term: 4, wellKnownPlace: 5, obscurePlace: 7, realWord: 9 };
 
+const LENGTHENED_WORD_PATTERN = /(.)\1\1/;
+
 /** Consecutive tokens, with any corrections applied, that start a key of the index. */
 export interface Reading {
   key: string;
@@ -33,7 +35,8 @@ function isPlausibleTypo(
   phrase: Phrase,
   index: PhraseIndex,
 ): boolean {
-  if (correctedWords[0] === `${key}s`) return true;
+  const [word = ''] = correctedWords;
+  if (word === `${key}s` || LENGTHENED_WORD_PATTERN.test(word)) return true;
   if (hasConcept(phrase, 'offTopic', 'overseas')) return false;
   const [place] = phrase.places ?? [];
   const isObscure =
@@ -42,7 +45,7 @@ function isPlausibleTypo(
   if (isObscure && correctedWords.length > 1) return false;
   // A real word is taken for a typo only inside a long phrase: "circle lime".
   const hasRealWord = correctedWords.some(
-    (word) => isEnglishWord(word) || (phrase.words.length === 1 && index.hasWord(word)),
+    (typed) => isEnglishWord(typed) || (phrase.words.length === 1 && index.hasWord(typed)),
   );
   const { term, wellKnownPlace, obscurePlace, realWord } = MIN_CORRECTED_KEY_LENGTHS;
   if (hasRealWord) return tokens.length > correctedWords.length && key.length >= realWord;

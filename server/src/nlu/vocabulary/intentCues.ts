@@ -47,6 +47,7 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
     [44, ['arrival', 'vehicle', 'servicePrefix'], 'anyPlace', '!unknown', '!destination'],
     [40, 'bus', ['when', 'howLong', 'where', 'arrival', 'busDetail', 'crowd'], '!manyUnknown'],
     [24, 'stopPlace', '!twoPlaces'],
+    [22, ['next', 'vehicle'], ['when', 'here']],
     [22, 'service', '!number'],
     [18, 'bus'],
   ],
@@ -169,8 +170,9 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
     [82, RAIL, 'stillRuns', TIME_OF_DAY, '!trip', '!bus', '!service', '!category'],
     [78, 'train', 'stillRuns', 'stationPlace', '!trip', '!bus', '!service', '!category'],
     [78, 'stationPlace', SCHEDULE, '!trip', '!bus', '!service', '!category', '!manyUnknown', '!offTopic'],
-    [73, ['train', 'stationName'], 'stationPlace', ['when', 'clock', 'next'], '!trip', '!destination', '!bus', '!service', '!category', '!offTopic'],
+    [73, ['train', 'stationName'], 'stationPlace', ['when', 'next', ...TIME_OF_DAY], '!status', '!trip', '!destination', '!bus', '!service', '!category', '!offTopic'],
     [58, 'train', 'arrival', 'stationPlace'],
+    [52, 'stationName', OPENS_OR_CLOSES, '!category'],
     [17, SCHEDULE],
   ],
   stationCrowd: [
@@ -180,6 +182,7 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
     [76, 'crowd', 'stationPlace', '!service', '!bus', '!category', '!lots', '!trip'],
     [50, 'crowd', ['anyPlace', 'here']],
     [48, ['platform', 'people', 'busDetail'], 'stationPlace', '!unknown'],
+    [24, 'stationName', 'how', 'now'],
     [21, 'crowd'],
   ],
   stationExits: [
@@ -244,6 +247,9 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
     [47, 'shopping', ['where', 'anyPlace'], '!price'],
     [42, 'category', ['find', 'which'], '!manyUnknown'],
     [39, 'need'],
+    [34, 'recommend', 'anyPlace'],
+    [28, ['where', 'find'], 'unknown', 'anyPlace', 'at', '!price', '!when'],
+    [26, 'unknownName', 'anyPlace', 'at', '!price', '!when', '!which'],
     [24, 'category', '!disruption', '!when', '!price'],
   ],
   cardBalance: [
