@@ -1,5 +1,8 @@
+import { minBy } from '../lib/aggregates.ts';
 import type { RoutePreference } from '../schemas/journey.ts';
-import { createPathSearch, type SearchOptions, type SearchProfile } from './raptor.ts';
+import { getTravelSeconds } from './journeyCost.ts';
+import { createPathSearch } from './pathSearch.ts';
+import type { SearchOptions, SearchProfile } from './raptor.ts';
 import { DEPARTURE_MARGIN_SECONDS, schedulePath } from './schedulePath.ts';
 import { selectOptions } from './selectOptions.ts';
 import type { Timetable } from './timetable.ts';
@@ -21,12 +24,15 @@ export interface PlanRequest extends Endpoints {
   directWalk?: Walk;
   mode?: Pattern['mode'];
   preference?: RoutePreference;
+  /** Asks for the one shortest journey, whichever vehicle happens to leave first. */
+  isDepartureFlexible?: boolean;
 }
 
 export const EARLIEST_ARRIVAL_PROFILE: SearchProfile = {
   maxRideCount: 6,
   transferPenaltySeconds: 0,
   walkPenaltySecondsPerMeter: 0,
+  omitsSlowPaths: true,
 };
 
 const BALANCED_PROFILE: SearchProfile = {
@@ -47,6 +53,8 @@ const ALTERNATIVE_PROFILES: SearchProfile[] = [
 /** Where the search for the latest departure starts. Any time gives the same result, more slowly. */
 const TYPICAL_JOURNEY_SECONDS = HOUR_SECONDS;
 const LATE_EVENING_TIME = 23 * HOUR_SECONDS;
+
+const FLEXIBLE_DELAYS_MINUTES = [0, 2, 4, 6, 8, 10];
 
 type Search<P extends Pattern> = (options: SearchOptions) => Journey<P>[];
 
@@ -96,10 +104,28 @@ function listCandidates<P extends Pattern>(
   return [...walks, ...optimal, ...alternatives];
 }
 
+function findShortestJourney<P extends Pattern>(
+  timetable: Timetable<P>,
+  request: PlanRequest,
+): Journey<P> | undefined {
+  const { mode, timing } = request;
+  const searchPaths = createPathSearch(timetable, request);
+  const journeys = FLEXIBLE_DELAYS_MINUTES.flatMap((delayMinutes) => {
+    const earliestTime = timing.earliestTime + delayMinutes * MINUTE_SECONDS;
+    const paths = searchPaths({ ...EARLIEST_ARRIVAL_PROFILE, mode, departureTime: earliestTime });
+    return paths.flatMap(
+      (path) => schedulePath(timetable, path, { ...timing, earliestTime }) ?? [],
+    );
+  });
+  return minBy(journeys, getTravelSeconds);
+}
+
 /** The planner's entry point. Returns up to three journeys, the best answer to `request` first. */
 export function planJourneys<P extends Pattern>(
   timetable: Timetable<P>,
   request: PlanRequest,
 ): Journey<P>[] {
+  const shortest = request.isDepartureFlexible && findShortestJourney(timetable, request);
+  if (shortest) return [shortest];
   return selectOptions(listCandidates(timetable, request), request.timing, request.preference);
 }

@@ -20,6 +20,8 @@ export interface SearchProfile {
   /** Restricts the search to one mode. */
   mode?: Pattern['mode'];
   avoidsSurcharge?: boolean;
+  /** Lets the search omit paths that arrive well after the earliest one. */
+  omitsSlowPaths?: boolean;
 }
 
 export interface SearchOptions extends SearchProfile {
@@ -28,15 +30,9 @@ export interface SearchOptions extends SearchProfile {
   deadline?: ServiceTime;
 }
 
-interface FoundPath<P extends Pattern> extends Path<P> {
+export interface FoundPath<P extends Pattern> extends Path<P> {
   arrivalTime: ServiceTime;
 }
-
-/**
- * Lists, in order of ride count, each path that arrives earlier than all paths with fewer rides.
- * The last one has the earliest arrival. A path has at least one ride and no two walks in a row.
- */
-type PathSearch<P extends Pattern> = (options: SearchOptions) => FoundPath<P>[];
 
 interface RideLabel<P extends Pattern> extends Ride<P> {
   previous: RideLabel<P> | undefined;
@@ -54,7 +50,7 @@ function listRides<P extends Pattern>(label: RideLabel<P> | undefined): Ride<P>[
  * Each stop has two times. Its ride time allows a walk; its ready time, which follows a walk,
  * only allows boarding. With a single time, an early walk would hide a ride that can walk on.
  */
-class RaptorSearch<P extends Pattern> {
+export class RaptorSearch<P extends Pattern> {
   private readonly rideTimes: Int32Array;
   private readonly rideLabels: RideLabel<P>[];
   private readonly rideRounds: Int8Array;
@@ -65,6 +61,8 @@ class RaptorSearch<P extends Pattern> {
   private readonly boardingTimes: Int32Array;
   /** A rider who is at a stop at or after its limit cannot arrive before `arrivalLimit`. */
   private readonly timeLimits: Int32Array;
+  /** Copied because `options` objects have many shapes, which makes reading them slow in V8. */
+  private readonly walkPenaltySecondsPerMeter: number;
   private arrivalLimit: ServiceTime = NEVER;
   private rideStops: StopIndex[] = [];
   private readyStops: StopIndex[] = [];
@@ -85,6 +83,7 @@ class RaptorSearch<P extends Pattern> {
     this.readyLabels = new Array<RideLabel<P>>(stopCount);
     this.boardingTimes = this.rideTimes.slice();
     this.timeLimits = this.rideTimes.slice();
+    this.walkPenaltySecondsPerMeter = options.walkPenaltySecondsPerMeter;
     if (options.deadline !== undefined) this.setArrivalLimit(options.deadline + 1);
   }
 
@@ -131,9 +130,10 @@ class RaptorSearch<P extends Pattern> {
 
   /** Returns the ready stops from which a ride and a further transfer can still arrive in time. */
   private pruneReadyStops(): StopIndex[] {
-    const { boardingTimes, timeLimits, options } = this;
+    const { boardingTimes, timeLimits } = this;
+    const { transferPenaltySeconds } = this.options;
     return this.readyStops.filter((stop) => {
-      const isInTime = boardingTimes[stop]! + options.transferPenaltySeconds < timeLimits[stop]!;
+      const isInTime = boardingTimes[stop]! + transferPenaltySeconds < timeLimits[stop]!;
       if (!isInTime) boardingTimes[stop] = NEVER;
       return isInTime;
     });
@@ -219,10 +219,11 @@ class RaptorSearch<P extends Pattern> {
   private relaxTransfers(): void {
     const { offsets, footpaths, stops, seconds, meters } = this.timetable.transfers;
     const { rideTimes, readyTimes, timeLimits } = this;
+    const { transferPenaltySeconds } = this.options;
     this.readyStops = [];
     this.boardingTimes.fill(NEVER);
     for (const rideStop of this.rideStops) {
-      const startTime = rideTimes[rideStop]! + this.options.transferPenaltySeconds;
+      const startTime = rideTimes[rideStop]! + transferPenaltySeconds;
       if (startTime >= timeLimits[rideStop]!) continue;
       for (let index = offsets[rideStop]!; index < offsets[rideStop + 1]!; index += 1) {
         const stop = stops[index]!;
@@ -249,15 +250,6 @@ class RaptorSearch<P extends Pattern> {
   }
 
   private getPenaltySeconds(walkMeters: number): number {
-    return Math.trunc(walkMeters * this.options.walkPenaltySecondsPerMeter);
+    return Math.trunc(walkMeters * this.walkPenaltySecondsPerMeter);
   }
-}
-
-/** Does the work that all searches between `endpoints` share. */
-export function createPathSearch<P extends Pattern>(
-  timetable: Timetable<P>,
-  endpoints: Endpoints,
-): PathSearch<P> {
-  const remainingTicks = timetable.lowerBounds.listRemainingTicks(endpoints);
-  return (options) => new RaptorSearch(timetable, endpoints, remainingTicks, options).listPaths();
 }

@@ -87,7 +87,7 @@ const routeOptionSchema = z
     prePeakDiscountCents: z.int().meta({ description: 'Already deducted from fareCents' }),
     walkM: z.int(),
     transfers: z.int(),
-    tags: z.array(routePreferenceSchema).meta({ description: 'Where it beats the other options' }),
+    tags: z.array(routePreferenceSchema).meta({ description: 'Where it is the best option' }),
     legs: z.array(routeLegSchema),
   })
   .meta({ id: 'RouteOption' });

@@ -5,7 +5,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { sumBy } from '../../src/lib/aggregates.ts';
 import { formatIsoTime } from '../../src/lib/singaporeTime.ts';
 import { EARLIEST_ARRIVAL_PROFILE } from '../../src/planner/planJourneys.ts';
-import { createPathSearch } from '../../src/planner/raptor.ts';
+import { createPathSearch } from '../../src/planner/pathSearch.ts';
 import { toServiceTime } from '../builders/timetable.ts';
 import {
   getReferencePath,

@@ -212,6 +212,18 @@ describe('live data in a route', () => {
     expect(route.disruption).toBeUndefined();
   });
 
+  it('gives the usual train fare during a disruption', async () => {
+    const askFare = () => askRoute(DAKOTA, getLocation('CC12'), { intent: 'fare' });
+    const { fareCents } = (await askFare()).option;
+    server.clock.advance(10 * MINUTE_MS);
+    await reportDisruption();
+
+    expect((await askFare()).route).toMatchObject({
+      options: [{ fareCents }],
+      disruption: { line: 'CCL' },
+    });
+  });
+
   it('gives the estimate of a first bus that the rider can reach', async () => {
     const { rides } = await askRoute(CHANGI_VILLAGE, BEDOK);
     await services.busArrivals.getArrivals(rides[0].fromCode);

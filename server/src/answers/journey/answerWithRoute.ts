@@ -26,16 +26,12 @@ function addNotices(sentence: string, route: Route, lang: Lang): string {
       getLocalName(disruption.from, lang),
       getLocalName(disruption.to, lang),
     );
-  const detourSentence = disruption && timing !== 'nextMorning' && replies.detour;
   const modeSentence =
     unavailableMode === 'mrt' && timing === 'last'
       ? replies.noMoreTrains
       : unavailableMode && replies.unavailableMode[unavailableMode];
   const rainSentence = rainArea && replies.rain(getLocalName(rainArea, lang));
-  return joinSentences(
-    [disruptionSentence, modeSentence ?? detourSentence, sentence, rainSentence],
-    lang,
-  );
+  return joinSentences([disruptionSentence, modeSentence, sentence, rainSentence], lang);
 }
 
 /** Plans the query's journey. `describeRides` words the reply unless the best option is a walk. */

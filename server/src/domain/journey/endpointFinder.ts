@@ -12,7 +12,8 @@ import { createWalk } from './walking.ts';
 const AT_STATION_METERS = 50;
 const AT_BUS_STOP_METERS = 10;
 
-const MAX_WALK_METERS = 1200;
+const USUAL_MAX_WALK_METERS = 1200;
+/** For a location with no stop within the requested distance. */
 const MAX_REMOTE_WALK_METERS = 3000;
 
 export function findStationAt(location: Coordinates): Station | undefined {
@@ -29,7 +30,11 @@ export class EndpointFinder {
   ) {}
 
   /** A journey by train alone from a station starts at that station, never at its neighbor. */
-  listFootpaths(location: Coordinates, isTrainOnly: boolean): Footpath[] {
+  listFootpaths(
+    location: Coordinates,
+    isTrainOnly: boolean,
+    maxMeters = USUAL_MAX_WALK_METERS,
+  ): Footpath[] {
     const stationCodes = findStationAt(location)?.codes ?? [];
     const platforms = stationCodes.map((code) => this.createEmptyFootpath(code));
     if (isTrainOnly && platforms.length > 0) return platforms;
@@ -38,7 +43,12 @@ export class EndpointFinder {
       .listNearest(location, { radiusMeters: AT_BUS_STOP_METERS })
       .map(({ item }) => this.createEmptyFootpath(item.code));
     const exitWalks = platforms.flatMap(({ stop }) => this.transfers.byStop[stop] ?? []);
-    const footpaths = [...platforms, ...busStops, ...exitWalks, ...this.listStreetWalks(location)];
+    const footpaths = [
+      ...platforms,
+      ...busStops,
+      ...exitWalks,
+      ...this.listStreetWalks(location, maxMeters),
+    ];
     return uniqueBy(footpaths, ({ stop }) => stop);
   }
 
@@ -46,8 +56,8 @@ export class EndpointFinder {
     return { stop: this.stopTable.getIndex(code), ...NO_WALK };
   }
 
-  private listStreetWalks(location: Coordinates): Footpath[] {
-    const nearWalks = this.stopFinder.listStopWalks(location, MAX_WALK_METERS);
+  private listStreetWalks(location: Coordinates, maxMeters: number): Footpath[] {
+    const nearWalks = this.stopFinder.listStopWalks(location, maxMeters);
     const walks =
       nearWalks.length > 0
         ? nearWalks

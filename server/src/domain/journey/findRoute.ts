@@ -1,7 +1,7 @@
 import { getDistanceMeters } from '../../lib/geo.ts';
 import { planJourneys, type PlanRequest } from '../../planner/planJourneys.ts';
 import { restrictTimetable } from '../../planner/timetable.ts';
-import type { Timing, Walk } from '../../planner/types.ts';
+import type { Walk } from '../../planner/types.ts';
 import type { WalkNetwork } from '../../routing/streets/walkNetwork.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
 import type { Route, RouteTiming } from '../../schemas/journey.ts';
@@ -29,10 +29,14 @@ export interface TransitNetwork {
   fares: FareService;
 }
 
-interface Attempt {
+/** The query, possibly with another mode or longer walks, in one of its windows. */
+interface Attempt extends RouteQuery {
   window: SearchWindow;
-  mode: RouteQuery['mode'];
+  maxWalkMeters?: number;
 }
+
+/** How far to look for a stop when the nearer ones have no service at the time. */
+const MAX_LONG_WALK_METERS = 2000;
 
 const MAX_OFFERED_WALK_METERS = 2000;
 const MAX_REQUESTED_WALK_METERS = 10_000;
@@ -49,22 +53,25 @@ function findDirectWalk(
 
 function createPlanRequest(
   { endpoints, walkNetwork }: TransitNetwork,
-  query: RouteQuery,
-  timing: Timing,
+  attempt: Attempt,
 ): PlanRequest {
-  const { from, to, mode, preference, firstOrLast } = query;
+  const { intent, from, to, mode, preference, time, firstOrLast, maxWalkMeters } = attempt;
+  const { timing } = attempt.window;
   if (mode === 'walk') {
-    const directWalk = findDirectWalk(walkNetwork, query, MAX_REQUESTED_WALK_METERS);
+    const directWalk = findDirectWalk(walkNetwork, attempt, MAX_REQUESTED_WALK_METERS);
     return { access: [], egress: [], timing, directWalk };
   }
   const needsRide = mode !== undefined || firstOrLast !== undefined;
   return {
-    access: endpoints.listFootpaths(from, mode === 'mrt'),
-    egress: endpoints.listFootpaths(to, mode === 'mrt'),
-    directWalk: needsRide ? undefined : findDirectWalk(walkNetwork, query, MAX_OFFERED_WALK_METERS),
+    access: endpoints.listFootpaths(from, mode === 'mrt', maxWalkMeters),
+    egress: endpoints.listFootpaths(to, mode === 'mrt', maxWalkMeters),
+    directWalk: needsRide
+      ? undefined
+      : findDirectWalk(walkNetwork, attempt, MAX_OFFERED_WALK_METERS),
     timing,
     mode,
     preference,
+    isDepartureFlexible: intent === 'fare' && mode === 'mrt' && !time && !firstOrLast,
   };
 }
 
@@ -83,25 +90,25 @@ function getRouteTiming({ routeTiming, timing }: SearchWindow, best?: TransitJou
   return routeTiming === 'now' && isPostponed ? 'departAt' : routeTiming;
 }
 
-/** The result has no options when nothing runs in `window`. */
+/** The result has no options when nothing runs. A disruption does not change a fare. */
 function planRoute(
   network: TransitNetwork,
-  query: RouteQuery,
-  window: SearchWindow,
+  attempt: Attempt,
   { closures, expiryTime }: ClosureReport,
 ): Route {
-  const { from, to } = query;
-  const { serviceDate, timing } = window;
-  const request = createPlanRequest(network, query, timing);
-  const timetable = removeAvoidedLine(network.timetables.getTimetable(serviceDate), query);
+  const { intent, from, to, window } = attempt;
+  const { serviceDate } = window;
+  const request = createPlanRequest(network, attempt);
+  const timetable = removeAvoidedLine(network.timetables.getTimetable(serviceDate), attempt);
   const usualJourneys = planJourneys(timetable, request);
   const disruption = findDisruption(
     usualJourneys.filter(({ departureTime }) => toInstant(serviceDate, departureTime) < expiryTime),
     closures,
   );
-  const journeys = disruption
-    ? planJourneys(applyClosures(timetable, closures), request)
-    : usualJourneys;
+  const journeys =
+    disruption && intent !== 'fare'
+      ? planJourneys(applyClosures(timetable, closures), request)
+      : usualJourneys;
   const options = buildRouteOptions(journeys, { ...network, from, to, serviceDate });
   return { from, to, options, timing: getRouteTiming(window, journeys[0]), disruption };
 }
@@ -109,13 +116,16 @@ function planRoute(
 /** A traveler prefers another mode to another time. A fare is about its mode, at any time. */
 function listAttempts(query: RouteQuery, now: Date): Attempt[] {
   const windows = listSearchWindows(query, now);
-  const modes = [...new Set([query.mode, undefined])];
+  const queries = [
+    ...[...new Set([query.mode, undefined])].map((mode) => ({ ...query, mode })),
+    { ...query, mode: undefined, maxWalkMeters: MAX_LONG_WALK_METERS },
+  ];
   return query.intent === 'fare'
-    ? modes.flatMap((mode) => windows.map((window) => ({ window, mode })))
-    : windows.flatMap((window) => modes.map((mode) => ({ window, mode })));
+    ? queries.flatMap((relaxed) => windows.map((window) => ({ ...relaxed, window })))
+    : windows.flatMap((window) => queries.map((relaxed) => ({ ...relaxed, window })));
 }
 
-/** Plans without I/O, and relaxes the query's mode and time until there is a journey. */
+/** Plans without I/O, and relaxes the query until there is a journey. */
 export function findRoute(
   network: TransitNetwork,
   query: RouteQuery,
@@ -123,11 +133,11 @@ export function findRoute(
   closureReport: ClosureReport,
 ): Route | undefined {
   let disruption: Route['disruption'];
-  for (const { window, mode } of listAttempts(query, now)) {
-    const route = planRoute(network, { ...query, mode }, window, closureReport);
+  for (const attempt of listAttempts(query, now)) {
+    const route = planRoute(network, attempt, closureReport);
     disruption ??= route.disruption;
     if (route.options.length === 0) continue;
-    return { ...route, disruption, unavailableMode: mode ? undefined : query.mode };
+    return { ...route, disruption, unavailableMode: attempt.mode ? undefined : query.mode };
   }
   return undefined;
 }

@@ -1,3 +1,4 @@
+import { minBy } from '../../lib/aggregates.ts';
 import { formatIsoTime, type IsoDate } from '../../lib/singaporeTime.ts';
 import { getWalkMeters } from '../../planner/journeyCost.ts';
 import type { ServiceTime, Walk } from '../../planner/types.ts';
@@ -83,11 +84,13 @@ function buildOption(journey: TransitJourney, context: OptionContext): UntaggedO
   };
 }
 
-function listTags(option: UntaggedOption, others: UntaggedOption[]): RoutePreference[] {
-  if (others.length === 0) return [];
-  return routePreferenceSchema.options.filter((tag) =>
-    others.every((other) => option[TAG_FIELDS[tag]] < other[TAG_FIELDS[tag]]),
-  );
+/** A tag goes to the first of the options that are best in its field, unless all are equal. */
+function listTags(option: UntaggedOption, options: UntaggedOption[]): RoutePreference[] {
+  return routePreferenceSchema.options.filter((tag) => {
+    const field = TAG_FIELDS[tag];
+    const best = minBy(options, (other) => other[field]);
+    return option === best && options.some((other) => other[field] > option[field]);
+  });
 }
 
 export function buildRouteOptions(
@@ -95,8 +98,5 @@ export function buildRouteOptions(
   context: OptionContext,
 ): RouteOption[] {
   const options = journeys.map((journey) => buildOption(journey, context));
-  return options.map((option, index) => ({
-    ...option,
-    tags: listTags(option, options.toSpliced(index, 1)),
-  }));
+  return options.map((option) => ({ ...option, tags: listTags(option, options) }));
 }
