@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text } from '../../components/ui';
 import { useLanguage } from '../../i18n';
 import type { RouteOption } from '../../lib/apiSchema.generated';
-import { formatDuration, joinDetails } from '../../lib/format';
+import { formatDuration } from '../../lib/format';
 import { formatClockTime } from '../../lib/singaporeTime';
+import { spacing } from '../../theme';
 import { LegStrip } from './LegStrip';
 import { useOptionText } from './useRouteText';
 
 interface OptionOverviewProps {
   option: RouteOption;
-  /** Adds the times, the fare, the transfers and the walking distance. */
+  /** Adds the times, the transfers and the walking distance. */
   showsDetails?: boolean;
 }
 
@@ -28,22 +30,38 @@ export function OptionOverview({
 
   return (
     <Column gap="xs">
-      <Row wrap gap="xs" justify="space-between">
-        <Text variant="heading" tabular>
-          {formatDuration(option.totalMin, language)}
-        </Text>
-        {tag && (
-          <Text variant="label" weight="medium" color="accent">
-            {t(`tags.${tag}`)}
+      <Row align="baseline" gap="sm">
+        <Row fill wrap align="baseline" style={styles.wrappingRow}>
+          <Text variant="heading" tabular>
+            {formatDuration(option.totalMin, language)}
           </Text>
-        )}
+          {tag && (
+            <Text variant="label" weight="medium" color="accent">
+              {t(`tags.${tag}`)}
+            </Text>
+          )}
+        </Row>
+        {fare ? (
+          <Text variant="label" weight="medium" tabular>
+            {fare}
+          </Text>
+        ) : null}
       </Row>
       <LegStrip legs={option.legs} />
       {showsDetails && (
-        <Text variant="label" color="textSecondary">
-          {joinDetails(times, fare, effort)}
-        </Text>
+        <Row wrap justify="space-between" style={styles.wrappingRow}>
+          <Text variant="label" color="textSecondary">
+            {effort}
+          </Text>
+          <Text variant="label" color="textSecondary" tabular>
+            {times}
+          </Text>
+        </Row>
       )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  wrappingRow: { columnGap: spacing.sm },
+});

@@ -45,6 +45,11 @@ export function RouteSummary({ option, timing, query }: RouteSummaryProps): Reac
   const nowMs = useNow();
   const { fare, effort } = useOptionText(option);
   const duration = formatDuration(option.totalMin, language);
+  // A last connection ends tonight, even after midnight.
+  const arrivalTime =
+    timing === 'last'
+      ? formatClockTime(option.arrivalIso)
+      : formatTimestamp(option.arrivalIso, nowMs, language);
   const isFareAnswer = query?.intent === 'fare' && fare !== undefined;
   const headline: Headline | undefined = isFareAnswer
     ? { kind: 'fare', value: fare }
@@ -63,7 +68,7 @@ export function RouteSummary({ option, timing, query }: RouteSummaryProps): Reac
         </Text>
         {!isFareAnswer && (
           <Text weight="medium" tabular>
-            {t('arriveAt', { time: formatTimestamp(option.arrivalIso, nowMs, language) })}
+            {t('arriveAt', { time: arrivalTime })}
           </Text>
         )}
       </Row>
