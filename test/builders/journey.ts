@@ -4,13 +4,19 @@ import type {
   BusLeg,
   ParsedQuery,
   Route,
+  RouteLeg,
   RouteOption,
   TrainLeg,
 } from '../../src/lib/apiSchema.generated';
 import { getIsoTime } from '../time';
 import { buildAnswer } from './chat';
 
-function buildSpan(from: string, to: string, startMinute: number, endMinute: number) {
+function buildSpan(
+  from: string,
+  to: string,
+  startMinute: number,
+  endMinute: number,
+): Omit<RouteLeg, 'mode'> {
   return {
     from,
     to,
