@@ -18,9 +18,9 @@ const SUGGESTIONS = [
   { key: 'bus', icon: 'bus-outline' },
   { key: 'route', icon: 'navigate-outline' },
   { key: 'trainStatus', icon: 'subway-outline' },
+  { key: 'food', icon: 'restaurant-outline' },
   { key: 'lastTrain', icon: 'moon-outline' },
   { key: 'weather', icon: 'rainy-outline' },
-  { key: 'food', icon: 'restaurant-outline' },
 ] as const;
 
 export function SuggestionChips({
