@@ -1,4 +1,4 @@
-import { markLabels, markRelatives } from './entities/labels.ts';
+import { markLabels, markPersonalNouns } from './entities/labels.ts';
 import { listMentions, type Mention } from './entities/mentions.ts';
 import { markNegations } from './entities/negations.ts';
 import { markNumberedRoads } from './entities/roads.ts';
@@ -13,7 +13,7 @@ import type { PhraseIndex } from './matching/phraseIndex.ts';
 import type { Span } from './matching/span.ts';
 import { splitWords } from './text/normalize.ts';
 
-export interface ParserIndexes {
+interface ParserIndexes {
   gazetteer: Gazetteer;
   phraseIndex: PhraseIndex;
 }
@@ -27,7 +27,7 @@ export interface Question extends Classification {
 }
 
 export function parseQuestion(text: string, { gazetteer, phraseIndex }: ParserIndexes): Question {
-  const phrases = markRelatives(markNegations(matchPhrases(splitWords(text), phraseIndex)));
+  const phrases = markPersonalNouns(markNegations(matchPhrases(splitWords(text), phraseIndex)));
   // Each stage claims the numbers that it recognizes, so the bus service is chosen last.
   const addressedSpans = markNumberedRoads(markLabels(phrases, gazetteer), gazetteer);
   const { spans: timedSpans, time } = extractTime(addressedSpans);

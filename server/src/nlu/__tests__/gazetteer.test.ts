@@ -11,6 +11,7 @@ describe('Gazetteer.search', () => {
     ['spelled-out abbreviations', 'opposite block 210', 'Opp Blk 210'],
     ['one part of a compound name', 'blk 60', 'Dakota Stn Exit B/Blk 60'],
     ['a typo', 'lukcy plaza', 'Lucky Plaza'],
+    ['a typo in a short word', 'opp bkl 210', 'Opp Blk 210'],
     ['a Chinese homophone', '巴耶力峇', 'Paya Lebar'],
   ])('finds a place by %s', (_description, text, name) => {
     expect(gazetteer.search(text)[0]?.name).toBe(name);

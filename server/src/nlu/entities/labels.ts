@@ -37,13 +37,13 @@ function markStopCode(span: Span, previous: Span | undefined): Span {
 }
 
 /** "Grandma to Bedok" starts at her home. In "bring grandma to Bedok" she is a passenger. */
-export function markRelatives(spans: readonly Span[]): Span[] {
+export function markPersonalNouns(spans: readonly Span[]): Span[] {
   return spans.map((span, index) => {
     const [previous, next] = [spans[index - 1], spans[index + 1]];
     const isEndpoint = next
       ? next.text === 'to' && (!previous || hasConcept(previous, 'from'))
       : previous?.text === 'to';
-    return isEndpoint && hasConcept(span, 'relative')
+    return isEndpoint && hasConcept(span, 'personalNoun')
       ? { ...span, concepts: ['personalName'] }
       : span;
   });

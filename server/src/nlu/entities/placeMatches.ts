@@ -63,10 +63,12 @@ function listAddressMatches(parts: readonly Span[], gazetteer: Gazetteer): Place
 function listSearchMatches(parts: readonly Span[], gazetteer: Gazetteer): PlaceMatch[] {
   const { text } = joinTokens(parts);
   const isLoneWord = parts.length === 1 && hasConcept(parts[0], 'unknownName');
+  const isLongWord = isLoneWord && text.length >= MIN_PREFIX_LENGTH;
   const isLikely = ({ name, prominence }: GazetteerEntry): boolean =>
-    prominence >= WELL_KNOWN_WEIGHT || normalizeText(name).split(' ').includes(text);
+    (isLongWord && prominence >= WELL_KNOWN_WEIGHT && name.length >= text.length) ||
+    normalizeText(name).split(' ').includes(text);
   return gazetteer
-    .listMatches(text, { prefix: isLoneWord && text.length >= MIN_PREFIX_LENGTH })
+    .listMatches(text, { prefix: isLongWord })
     .filter(({ entry }) => !isLoneWord || isLikely(entry));
 }
 

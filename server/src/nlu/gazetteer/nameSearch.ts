@@ -1,91 +1,29 @@
 import SearchableMap from 'minisearch/SearchableMap';
+import { minBy, sumBy } from '../../lib/aggregates.ts';
 import { getSyllable } from '../text/homophones.ts';
 import { countTypos, listSimilarWords } from '../text/spelling.ts';
 import { buildKey, buildTypedKey, isChinese, startsWithDigit, type Token } from '../text/token.ts';
 import type { IndexedName, PlaceMatch } from './types.ts';
 
-const MIN_FUZZY_WORD_LENGTH = 4;
-
-/** A typo can damage two words, by joining or splitting them. */
-const MAX_DAMAGED_WORD_COUNT = 2;
+const MIN_FUZZY_LENGTH = 4;
 
 /** Added to a name's weight. Text that is a whole name outranks any prominence. */
-const WHOLE_NAME_BONUS = 2;
-const MISTYPED_NAME_BONUS = 1;
-const NAME_START_BONUS = 0.15;
-const COVERAGE_BONUS = 0.2;
-
-/** An inverted index from each word to the names that contain it. */
-export class NameSearch {
-  private readonly namesByWord: SearchableMap<IndexedName[]>;
-
-  constructor(names: readonly IndexedName[]) {
-    const namesByWord = new Map<string, IndexedName[]>();
-    for (const name of names) {
-      for (const word of name.words.join(' ').split(' ')) {
-        const wordNames = namesByWord.get(word) ?? [];
-        wordNames.push(name);
-        namesByWord.set(word, wordNames);
-      }
-    }
-    this.namesByWord = SearchableMap.from(namesByWord) as SearchableMap<IndexedName[]>;
-  }
-
-  /** Lists the names that have every word of `tokens`, or that differ from them by one typo. */
-  listMatches(tokens: readonly Token[], isPrefix: boolean): PlaceMatch[] {
-    const words = tokens.flatMap(({ text }) => text.split(' '));
-    const wordCounts = new Map<IndexedName, number>();
-    for (const [index, word] of words.entries()) {
-      const prefix = isPrefix && index === words.length - 1 ? tokens.at(-1)?.typedText : undefined;
-      for (const name of this.collectNames(word, prefix)) {
-        wordCounts.set(name, (wordCounts.get(name) ?? 0) + 1);
-      }
-    }
-
-    const query = { key: buildKey(tokens), typedKey: buildTypedKey(tokens) };
-    const matches: PlaceMatch[] = [];
-    for (const [name, wordCount] of wordCounts) {
-      if (wordCount < words.length - MAX_DAMAGED_WORD_COUNT) continue;
-      // While the user types, "tampines h" is no typo for "Tampines".
-      if (isPrefix && wordCount < words.length && name.key === query.key.slice(0, -1)) continue;
-      const bonus = findBonus(query, name, wordCount === words.length);
-      if (bonus !== undefined) matches.push({ entry: name.entry, weight: name.weight + bonus });
-    }
-    return matches;
-  }
-
-  private collectNames(word: string, prefix?: string): Set<IndexedName> {
-    const completions = prefix ? [...this.namesByWord.atPrefix(prefix).keys()] : [];
-    const mayBeMistyped =
-      word.length >= MIN_FUZZY_WORD_LENGTH &&
-      !startsWithDigit(word) &&
-      !this.namesByWord.has(word) &&
-      completions.length === 0;
-    const spellings = mayBeMistyped ? listSimilarWords(this.namesByWord, word, 1) : [word];
-    return new Set(
-      [...spellings, ...completions].flatMap((spelling) => this.namesByWord.get(spelling) ?? []),
-    );
-  }
-}
+const BONUSES = { wholeName: 2, mistypedName: 1, coverage: 0.2, nameStart: 0.15 };
 
 type NameKeys = Pick<IndexedName, 'key' | 'typedKey'>;
 
-function getDigits(key: string): string {
-  return key.replace(/\D/g, '');
+/** Returns the digits and the Chinese syllables of `key`, which a typo leaves unchanged. */
+function getTypoInvariant(key: string): string {
+  const syllables = Array.from(key).filter(isChinese).map(getSyllable);
+  return key.replace(/\D/g, '') + syllables.join();
 }
 
-function getSyllables(key: string): string {
-  return Array.from(key).filter(isChinese).map(getSyllable).join();
-}
-
-/** A typo changes no number and no Chinese syllable. */
 function isMistypedKey(typed: string, expected: string): boolean {
   return (
-    expected.length >= MIN_FUZZY_WORD_LENGTH &&
+    expected.length >= MIN_FUZZY_LENGTH &&
     Math.abs(typed.length - expected.length) <= 1 &&
     countTypos(typed, expected) <= 1 &&
-    getDigits(typed) === getDigits(expected) &&
-    getSyllables(typed) === getSyllables(expected)
+    getTypoInvariant(typed) === getTypoInvariant(expected)
   );
 }
 
@@ -94,12 +32,125 @@ export function isMistypedName(query: NameKeys, name: NameKeys): boolean {
   return isMistypedKey(query.key, name.key) || isMistypedKey(query.typedKey, name.typedKey);
 }
 
-function findBonus(query: NameKeys, name: IndexedName, hasEveryWord: boolean): number | undefined {
-  if (query.key === name.key) return WHOLE_NAME_BONUS;
-  const isNameStart = name.key.startsWith(query.key);
-  if (!isNameStart && isMistypedName(query, name)) return MISTYPED_NAME_BONUS;
-  // Each Chinese character is a word, so the characters must also be consecutive.
-  if (!hasEveryWord || (isChinese(query.key) && !name.key.includes(query.key))) return undefined;
+function listWords({ words }: IndexedName): string[] {
+  return words.join(' ').split(' ');
+}
+
+function getBonus(query: NameKeys, name: IndexedName): number {
+  if (query.key === name.key) return BONUSES.wholeName;
   const coverage = Math.min(query.key.length / name.key.length, 1);
-  return coverage * COVERAGE_BONUS + (isNameStart ? NAME_START_BONUS : 0);
+  return coverage * BONUSES.coverage + (name.key.startsWith(query.key) ? BONUSES.nameStart : 0);
+}
+
+/** Lists names by a text. Latin texts are also in a radix tree, for fuzzy and prefix search. */
+class NameIndex {
+  private readonly namesByText = new Map<string, IndexedName[]>();
+  private readonly latinTexts = new SearchableMap<true>();
+
+  add(text: string, name: IndexedName): void {
+    const names = this.namesByText.get(text);
+    if (names) {
+      names.push(name);
+      return;
+    }
+    this.namesByText.set(text, [name]);
+    if (!isChinese(text)) this.latinTexts.set(text, true);
+  }
+
+  listNames(text: string): IndexedName[] {
+    return this.namesByText.get(text) ?? [];
+  }
+
+  listCompletions(prefix: string): string[] {
+    return [...this.latinTexts.atPrefix(prefix).keys()];
+  }
+
+  listSimilarTexts(text: string): string[] {
+    return listSimilarWords(this.latinTexts, text, 1);
+  }
+}
+
+/** Finds names by their words, and by their whole text with one typo. */
+export class NameSearch {
+  private readonly wordIndex = new NameIndex();
+  private readonly keyIndex = new NameIndex();
+
+  constructor(names: readonly IndexedName[]) {
+    for (const name of names) {
+      for (const word of listWords(name)) this.wordIndex.add(word, name);
+      if (name.key === name.entry.code) continue;
+      for (const key of new Set([name.key, name.typedKey])) this.keyIndex.add(key, name);
+    }
+  }
+
+  /** Lists the names that have every word of `tokens`, or that differ from them by one typo. */
+  listMatches(tokens: readonly Token[], isPrefix: boolean): PlaceMatch[] {
+    const query = { key: buildKey(tokens), typedKey: buildTypedKey(tokens) };
+    const addBonus = ({ entry, weight }: IndexedName, bonus: number): PlaceMatch => ({
+      entry,
+      weight: weight + bonus,
+    });
+    const wordNames = this.listNamesWithWords(tokens, isPrefix);
+    // A short name, and one that the user is typing or has typed past, is only a last resort.
+    const isLikelyTypo = ({ key }: IndexedName): boolean =>
+      key.length >= MIN_FUZZY_LENGTH &&
+      !(isPrefix && (key.startsWith(query.key) || query.key.startsWith(key)));
+    const mistypedNames = this.listMistypedNames(query).filter(
+      (name) => wordNames.length === 0 || isLikelyTypo(name),
+    );
+    return [
+      ...wordNames.map((name) => addBonus(name, getBonus(query, name))),
+      ...mistypedNames.map((name) => addBonus(name, BONUSES.mistypedName)),
+    ];
+  }
+
+  private listNamesWithWords(tokens: readonly Token[], isPrefix: boolean): IndexedName[] {
+    const words = tokens.flatMap(({ text }) => text.split(' '));
+    const prefix = isPrefix ? tokens.at(-1)?.typedText : undefined;
+    const spellingLists = words.map((word, index) =>
+      this.listSpellings(word, index === words.length - 1 ? prefix : undefined),
+    );
+    const rarestSpellings = minBy(spellingLists, (spellings) =>
+      sumBy(spellings, (spelling) => this.wordIndex.listNames(spelling).length),
+    );
+    const otherSpellings = spellingLists
+      .filter((spellings) => spellings !== rarestSpellings)
+      .map((spellings) => new Set(spellings));
+    // Each Chinese character is a word, so the characters must also be consecutive.
+    const key = buildKey(tokens);
+    const requiredText = isChinese(key) ? key : '';
+    return (rarestSpellings ?? [])
+      .flatMap((spelling) => this.wordIndex.listNames(spelling))
+      .filter(
+        (name) =>
+          name.key.includes(requiredText) &&
+          otherSpellings.every((spellings) => listWords(name).some((word) => spellings.has(word))),
+      );
+  }
+
+  private listSpellings(word: string, prefix?: string): string[] {
+    const completions = prefix ? this.wordIndex.listCompletions(prefix) : [];
+    const mayBeMistyped =
+      word.length >= MIN_FUZZY_LENGTH &&
+      !startsWithDigit(word) &&
+      this.wordIndex.listNames(word).length + completions.length === 0;
+    return mayBeMistyped
+      ? this.wordIndex.listSimilarTexts(word)
+      : [...new Set([word, ...completions])];
+  }
+
+  private listMistypedNames(query: NameKeys): IndexedName[] {
+    const { key, typedKey } = query;
+    if (isChinese(key)) {
+      return [key.charAt(0), key.slice(-1)]
+        .flatMap((character) => this.wordIndex.listNames(character))
+        .filter((name) => isMistypedName(query, name));
+    }
+    const invariant = getTypoInvariant(key);
+    return [...new Set([key, typedKey])]
+      .filter((text) => text.length > 1)
+      .flatMap((text) => [text, ...this.keyIndex.listSimilarTexts(text)])
+      .flatMap((text) => this.keyIndex.listNames(text))
+      .filter((name) => getTypoInvariant(name.key) === invariant || isMistypedName(query, name));
+  }
 }

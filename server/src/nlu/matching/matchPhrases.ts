@@ -38,6 +38,8 @@ export function matchPhrases(words: Token[], index: PhraseIndex): Span[] {
   const joinedWords = doubtfulSpans
     .filter((span) => hasConcept(span, 'unknownName') && !index.hasWord(span.text))
     .slice(0, MAX_SPLIT_WORD_COUNT);
+  if (joinedWords.length === 0 && [...corrections.values()].flat().length === 0) return spans;
+
   let best = segmentWords(words);
   for (const { text } of joinedWords) {
     const { tokens } = best;

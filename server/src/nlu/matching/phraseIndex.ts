@@ -101,6 +101,7 @@ export class PhraseIndex {
   }
 
   hasKeyPrefix(prefix: string): boolean {
+    if (this.phrasesByKey.has(prefix)) return true;
     let low = 0;
     let high = this.sortedKeys.length;
     while (low < high) {

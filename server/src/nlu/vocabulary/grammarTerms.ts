@@ -89,7 +89,8 @@ export const GRAMMAR_TERMS = {
   block: `block, 大牌, 座, 栋`,
   /** Follows the number or letter that it labels: 123座, B出口. */
   labelSuffix: `座, 栋, 出口, 出入口, 入口`,
-  relative: RELATIVES,
+  /** These are a `personalName` only as a bare endpoint: "grandma to bedok". */
+  personalNoun: `${RELATIVES}, tuition, class, studio, lab, uni, childcare, kindergarten, warehouse`,
   /** Ordinary words that often continue a place name: "NUS High". */
   nameWord: `high, hot, new, old, north, south, east, west, central, concert, public, green`,
   /** Ends a Chinese place name, known or not. */

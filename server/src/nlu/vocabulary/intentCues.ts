@@ -47,7 +47,7 @@ export const INTENT_CUES: Record<Intent, Cue[]> = {
     [44, ['arrival', 'vehicle', 'servicePrefix'], 'anyPlace', '!unknown', '!destination'],
     [40, 'bus', ['when', 'howLong', 'where', 'arrival', 'busDetail', 'crowd'], '!manyUnknown'],
     [24, 'stopPlace', '!twoPlaces'],
-    [22, ['next', 'vehicle'], ['when', 'here']],
+    [22, ['next', 'vehicle'], ['when', 'here'], '!nextWeek'],
     [22, 'service', '!number'],
     [18, 'bus'],
   ],
