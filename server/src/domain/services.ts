@@ -1,4 +1,5 @@
 import type { Clock } from '../lib/clock.ts';
+import type { Gazetteer } from '../nlu/gazetteer/gazetteer.ts';
 import { createAirService } from './air/airService.ts';
 import { createBikeService } from './bike/bikeService.ts';
 import { BusArrivalService } from './bus/busArrivalService.ts';
@@ -12,7 +13,7 @@ import { createDrivingService } from './driving/drivingService.ts';
 import type { JourneyService } from './journey/journeyService.ts';
 import { loadJourneyService } from './journey/loadJourneyService.ts';
 import { buildGazetteer } from './language/gazetteer.ts';
-import { createInterpreter } from './language/interpreter.ts';
+import { createInterpreter, type Interpreter } from './language/interpreter.ts';
 import type { LoadContext } from './loadContext.ts';
 import { loadMapService } from './map/loadMapService.ts';
 import { createGeocoder } from './places/geocoder.ts';
@@ -33,8 +34,8 @@ export interface Services {
   places: Awaited<ReturnType<typeof loadPlaces>>;
   campus: Awaited<ReturnType<typeof loadCampusService>>;
   weather: ReturnType<typeof createWeatherService>;
-  gazetteer: ReturnType<typeof buildGazetteer>;
-  interpreter: ReturnType<typeof createInterpreter>;
+  gazetteer: Gazetteer;
+  interpreter: Interpreter;
   geocoder: ReturnType<typeof createGeocoder>;
   journeys: JourneyService;
   driving: ReturnType<typeof createDrivingService>;
