@@ -1,4 +1,5 @@
 import type { Database } from '../../db/pool.ts';
+import { UnavailableError } from '../../lib/errors.ts';
 import type { TileAddress } from '../../schemas/map.ts';
 
 /** A vector tile in the Protomaps schema. */
@@ -22,10 +23,14 @@ export async function findTile(
   database: Database,
   { z, x, y }: TileAddress,
 ): Promise<StoredTile | undefined> {
-  const { rows } = await database.query<StoredTile>(
-    'SELECT gzip_data AS "gzipData", checksum FROM map_tiles WHERE z = $1 AND x = $2 AND y = $3',
-    [z, x, y],
-  );
+  const { rows } = await database
+    .query<StoredTile>(
+      'SELECT gzip_data AS "gzipData", checksum FROM map_tiles WHERE z = $1 AND x = $2 AND y = $3',
+      [z, x, y],
+    )
+    .catch((cause: unknown) => {
+      throw new UnavailableError('The tile database is unavailable', { cause });
+    });
   return rows[0];
 }
 
