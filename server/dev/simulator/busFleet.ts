@@ -1,5 +1,6 @@
 import type { BusCall } from '../../src/domain/bus/types.ts';
-import { interpolatePosition } from '../../src/lib/polyline.ts';
+import { listBusPathPoints } from '../../src/domain/journey/busShape.ts';
+import { findPositionAlong, getPathMeters } from '../../src/lib/polyline.ts';
 import { getMinuteOfDate, getServiceDate, getTimeAtMinute } from '../../src/lib/singaporeTime.ts';
 import type { Coordinates } from '../../src/schemas/common.ts';
 import { getSeededFraction } from './seededValues.ts';
@@ -26,7 +27,8 @@ function findPosition(call: BusCall, minutesAway: number): Coordinates | undefin
   if (!previous || !next) return undefined;
   const fraction =
     (distanceMeters - previous.distanceMeters) / (next.distanceMeters - previous.distanceMeters);
-  return interpolatePosition(previous.stop, next.stop, fraction);
+  const path = listBusPathPoints(previous, next);
+  return findPositionAlong(path, fraction * getPathMeters(path));
 }
 
 /** Buses leave the first stop at a fixed headway and travel at a constant speed. */

@@ -1,5 +1,6 @@
 import polyline from '@mapbox/polyline';
 import type { Coordinates } from '../schemas/common.ts';
+import { getDistanceMeters } from './geo.ts';
 
 export function encodePolyline(points: readonly Coordinates[]): string {
   return polyline.encode(points.map(({ lat, lng }) => [lat, lng]));
@@ -19,4 +20,26 @@ export function interpolatePosition(
     lat: from.lat + (to.lat - from.lat) * fraction,
     lng: from.lng + (to.lng - from.lng) * fraction,
   };
+}
+
+/** Returns the position `distanceMeters` along `path`, or `undefined` beyond either end. */
+export function findPositionAlong(
+  path: readonly Coordinates[],
+  distanceMeters: number,
+): Coordinates | undefined {
+  if (distanceMeters < 0) return undefined;
+  let remainingMeters = distanceMeters;
+  for (const [index, to] of path.entries()) {
+    const from = path[index - 1] ?? to;
+    const segmentMeters = getDistanceMeters(from, to);
+    if (remainingMeters < segmentMeters) {
+      return interpolatePosition(from, to, remainingMeters / segmentMeters);
+    }
+    remainingMeters -= segmentMeters;
+  }
+  return undefined;
+}
+
+export function getPathMeters(path: readonly Coordinates[]): number {
+  return path.reduce((sum, to, index) => sum + getDistanceMeters(path[index - 1] ?? to, to), 0);
 }

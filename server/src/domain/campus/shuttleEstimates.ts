@@ -7,10 +7,11 @@ import {
   type IsoDate,
 } from '../../lib/singaporeTime.ts';
 import type { ShuttleService, ShuttleVehicle } from '../../schemas/campus.ts';
+import type { Coordinates } from '../../schemas/common.ts';
 import { findNextFirstBus } from '../bus/operatingHours.ts';
 import type { OperatingHours } from '../bus/types.ts';
 import type { ServiceCalendar } from '../calendar/serviceCalendar.ts';
-import { findPosition, type TimedPoint } from './shuttlePath.ts';
+import { findPosition } from './shuttlePath.ts';
 import { findHeadwayMinutes, getWindow, listDepartureMinutes } from './timetable.ts';
 import type { ShuttleCall, ShuttleRoute, ShuttleTimetable } from './types.ts';
 
@@ -72,7 +73,7 @@ export class ShuttleEstimates {
     return { ...service, etaIsos };
   }
 
-  listVehicles(route: ShuttleRoute, path: readonly TimedPoint[]): ShuttleVehicle[] {
+  listVehicles(route: ShuttleRoute, path: readonly Coordinates[]): ShuttleVehicle[] {
     return this.listDepartures(route).flatMap((departureMinute) => {
       const position = findPosition(path, this.minute - departureMinute);
       if (!position) return [];

@@ -1,5 +1,4 @@
-import { getDistanceMeters } from '../../lib/geo.ts';
-import { interpolatePosition } from '../../lib/polyline.ts';
+import { findPositionAlong, getPathMeters } from '../../lib/polyline.ts';
 import type { Coordinates } from '../../schemas/common.ts';
 import type { ShuttleCall, ShuttleRoute } from './types.ts';
 
@@ -8,14 +7,9 @@ export const ASSUMED_SPEED_KMH = 15;
 
 const METERS_PER_MINUTE = (ASSUMED_SPEED_KMH * 1000) / 60;
 
-export interface TimedPoint extends Coordinates {
-  /** The running time from the start of the path. */
-  runMinutes: number;
-}
-
 export interface RoutePath {
   route: ShuttleRoute;
-  path: TimedPoint[];
+  path: Coordinates[];
   /** Leaves out the last stop, where passengers only alight. */
   calls: ShuttleCall[];
 }
@@ -24,27 +18,19 @@ export interface RoutePath {
 export function buildRoutePath(route: ShuttleRoute, legs: Coordinates[][] = []): RoutePath {
   const boardingStops = route.stops.slice(0, -1);
   const matchingLegs = legs.length === boardingStops.length ? legs : [];
-  const path: TimedPoint[] = [];
+  const path: Coordinates[] = [];
   const calls: ShuttleCall[] = [];
-  let runMinutes = 0;
   for (const [index, stop] of boardingStops.entries()) {
+    const runMinutes = getPathMeters(path) / METERS_PER_MINUTE;
     calls.push({ route, stop, laterStops: route.stops.slice(index + 1), runMinutes });
-    for (const point of matchingLegs[index] ?? route.stops.slice(index, index + 2)) {
-      runMinutes += getDistanceMeters(path.at(-1) ?? point, point) / METERS_PER_MINUTE;
-      path.push({ lat: point.lat, lng: point.lng, runMinutes });
-    }
+    path.push(...(matchingLegs[index] ?? route.stops.slice(index, index + 2)));
   }
   return { route, path, calls };
 }
 
-/** Returns `undefined` before the start and after the end of `path`. */
 export function findPosition(
-  path: readonly TimedPoint[],
+  path: readonly Coordinates[],
   runMinutes: number,
 ): Coordinates | undefined {
-  const nextIndex = path.findIndex((point) => point.runMinutes > runMinutes);
-  const [previous, next] = [path[nextIndex - 1], path[nextIndex]];
-  if (!previous || !next) return undefined;
-  const fraction = (runMinutes - previous.runMinutes) / (next.runMinutes - previous.runMinutes);
-  return interpolatePosition(previous, next, fraction);
+  return findPositionAlong(path, runMinutes * METERS_PER_MINUTE);
 }
