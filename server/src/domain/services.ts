@@ -1,90 +1,97 @@
 import type { Clock } from '../lib/clock.ts';
 import type { Gazetteer } from '../nlu/gazetteer/gazetteer.ts';
-import { createAirService } from './air/airService.ts';
-import { createBikeService } from './bike/bikeService.ts';
+import { AirService } from './air/airService.ts';
+import { BikeService } from './bike/bikeService.ts';
 import { BusArrivalService } from './bus/busArrivalService.ts';
 import type { BusNetwork } from './bus/busNetwork.ts';
 import { loadBusNetwork } from './bus/busRepository.ts';
 import { loadServiceCalendar } from './calendar/calendarRepository.ts';
 import type { ServiceCalendar } from './calendar/serviceCalendar.ts';
-import { loadCampusService } from './campus/loadCampusService.ts';
-import { createCheckpointService } from './checkpoint/checkpointService.ts';
-import { createDrivingService } from './driving/drivingService.ts';
+import { loadShuttleLegs } from './campus/campusRepository.ts';
+import { CampusService } from './campus/campusService.ts';
+import { CheckpointService } from './checkpoint/checkpointService.ts';
+import { DrivingService } from './driving/drivingService.ts';
 import type { JourneyService } from './journey/journeyService.ts';
 import { loadJourneyService } from './journey/loadJourneyService.ts';
 import { buildGazetteer } from './language/gazetteer.ts';
 import { createInterpreter, type Interpreter } from './language/interpreter.ts';
 import type { LoadContext } from './loadContext.ts';
-import { loadMapService } from './map/loadMapService.ts';
-import { createGeocoder } from './places/geocoder.ts';
-import { loadPlaces } from './places/loadPlaces.ts';
-import { loadRail } from './rail/loadRail.ts';
-import { loadStreets } from './streets/loadStreets.ts';
-import { loadTaxiService } from './taxi/taxiService.ts';
-import { createWeatherService } from './weather/weatherService.ts';
+import { MapService } from './map/mapService.ts';
+import { getTileSet } from './map/tileRepository.ts';
+import { Geocoder } from './places/geocoder.ts';
+import { loadPlaces, type Places } from './places/loadPlaces.ts';
+import { loadRail, type Rail } from './rail/loadRail.ts';
+import { loadStreets, type Streets } from './streets/streetRepository.ts';
+import { listTaxiStands } from './taxi/taxiRepository.ts';
+import { TaxiService } from './taxi/taxiService.ts';
+import { WeatherService } from './weather/weatherService.ts';
 
 /** Everything that route handlers and intent handlers call. */
 export interface Services {
   clock: Clock;
   calendar: ServiceCalendar;
   busNetwork: BusNetwork;
-  busArrivals: BusArrivalService;
-  rail: Awaited<ReturnType<typeof loadRail>>;
-  streets: Awaited<ReturnType<typeof loadStreets>>;
-  places: Awaited<ReturnType<typeof loadPlaces>>;
-  campus: Awaited<ReturnType<typeof loadCampusService>>;
-  weather: ReturnType<typeof createWeatherService>;
+  rail: Rail;
+  streets: Streets;
+  places: Places;
   gazetteer: Gazetteer;
+  busArrivals: BusArrivalService;
+  weather: WeatherService;
   interpreter: Interpreter;
-  geocoder: ReturnType<typeof createGeocoder>;
+  geocoder: Geocoder;
   journeys: JourneyService;
-  driving: ReturnType<typeof createDrivingService>;
-  map: Awaited<ReturnType<typeof loadMapService>>;
-  air: ReturnType<typeof createAirService>;
-  checkpoints: ReturnType<typeof createCheckpointService>;
-  taxis: Awaited<ReturnType<typeof loadTaxiService>>;
-  bikes: ReturnType<typeof createBikeService>;
+  driving: DrivingService;
+  campus: CampusService;
+  map: MapService;
+  air: AirService;
+  checkpoints: CheckpointService;
+  taxis: TaxiService;
+  bikes: BikeService;
 }
 
 /** Loads the imported data into memory and connects the domain services to each other. */
 export async function loadServices(context: LoadContext): Promise<Services> {
-  const { snapshot, feeds, clock } = context;
+  const { snapshot, pool, feeds, clock } = context;
   const calendar = await loadServiceCalendar(snapshot);
   const busNetwork = await loadBusNetwork(snapshot);
+  const rail = await loadRail(context, calendar);
+  const streets = await loadStreets(snapshot);
+  const places = await loadPlaces(snapshot);
+  const shuttleLegs = await loadShuttleLegs(snapshot);
+  const tileSet = await getTileSet(snapshot);
+  const taxiStands = await listTaxiStands(snapshot);
+
+  const gazetteer = buildGazetteer({ busNetwork, places });
   const busArrivals = new BusArrivalService(busNetwork, calendar, feeds, clock);
-  const withBuses = { ...context, calendar, busNetwork, busArrivals };
-
-  const rail = await loadRail(withBuses);
-  const withTransit = { ...withBuses, rail };
-
-  const streets = await loadStreets(withTransit);
-  const places = await loadPlaces(withTransit);
-  const campus = await loadCampusService(withTransit);
-  const weather = createWeatherService(context);
-  const withGeography = { ...withTransit, streets, places, campus, weather };
-
-  const gazetteer = buildGazetteer(withGeography);
-  const dependencies = { ...withGeography, gazetteer };
+  const weather = new WeatherService(feeds, clock);
 
   return {
     clock,
     calendar,
     busNetwork,
-    busArrivals,
     rail,
     streets,
     places,
-    campus,
-    weather,
     gazetteer,
-    interpreter: createInterpreter(dependencies),
-    geocoder: createGeocoder(dependencies),
-    journeys: await loadJourneyService(dependencies),
-    driving: createDrivingService(dependencies),
-    map: await loadMapService(dependencies),
-    air: createAirService(context),
-    checkpoints: createCheckpointService(context),
-    taxis: await loadTaxiService(context),
-    bikes: createBikeService(dependencies),
+    busArrivals,
+    weather,
+    interpreter: createInterpreter({ gazetteer, busNetwork, places, clock }),
+    geocoder: new Geocoder(gazetteer, places.addresses, places.buildings),
+    journeys: await loadJourneyService({
+      ...context,
+      calendar,
+      busNetwork,
+      busArrivals,
+      rail,
+      streets,
+      weather,
+    }),
+    driving: new DrivingService(streets.driveNetwork, calendar, feeds),
+    campus: new CampusService(shuttleLegs, { calendar, busNetwork, busArrivals, clock }),
+    map: new MapService(tileSet, pool, busNetwork, busArrivals),
+    air: new AirService(feeds, clock),
+    checkpoints: new CheckpointService(feeds),
+    taxis: new TaxiService(taxiStands, feeds),
+    bikes: new BikeService(feeds, { busNetwork, places }),
   };
 }

@@ -6,7 +6,6 @@ import { HOUR_MS } from '../../lib/singaporeTime.ts';
 import type { AirCard, AirIndex, AirMeasure } from '../../schemas/air.ts';
 import type { FeedStatus, NamedLocation } from '../../schemas/common.ts';
 import type { Region } from '../../schemas/region.ts';
-import type { LoadContext } from '../loadContext.ts';
 import { findRegion } from '../weather/regions.ts';
 import { AIR_BANDS, getBandName, getStrictestAdvice } from './bands.ts';
 
@@ -69,8 +68,4 @@ export class AirService {
       index: { measure, measuredIso, selected, readings, bands: AIR_BANDS[measure] },
     };
   }
-}
-
-export function createAirService({ feeds, clock }: LoadContext): AirService {
-  return new AirService(feeds, clock);
 }

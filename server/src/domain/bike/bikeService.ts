@@ -3,7 +3,6 @@ import type { Feeds } from '../../feeds/feeds.ts';
 import { formatIsoTime } from '../../lib/singaporeTime.ts';
 import type { BikeCard } from '../../schemas/bike.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
-import type { LoadContext } from '../loadContext.ts';
 import { listBikeSites } from './bikeSites.ts';
 import type { NameSources } from './siteNames.ts';
 
@@ -25,12 +24,4 @@ export class BikeService {
       isEstimate: true,
     };
   }
-}
-
-export function createBikeService({
-  feeds,
-  busNetwork,
-  places,
-}: LoadContext & NameSources): BikeService {
-  return new BikeService(feeds, { busNetwork, places });
 }

@@ -1,5 +1,7 @@
 import type { Database } from '../../db/pool.ts';
 import { replaceRows } from '../../db/replaceRows.ts';
+import { decodePolyline } from '../../lib/polyline.ts';
+import type { Coordinates } from '../../schemas/common.ts';
 
 export interface ShuttlePathRow {
   route_id: string;
@@ -10,6 +12,8 @@ export function saveShuttlePaths(database: Database, rows: ShuttlePathRow[]): Pr
   return replaceRows(database, 'shuttle_paths', rows);
 }
 
-export async function listShuttlePaths(database: Database): Promise<ShuttlePathRow[]> {
-  return (await database.query<ShuttlePathRow>('SELECT * FROM shuttle_paths')).rows;
+/** Returns the path between each pair of consecutive stops, by route id. */
+export async function loadShuttleLegs(database: Database): Promise<Map<string, Coordinates[][]>> {
+  const { rows } = await database.query<ShuttlePathRow>('SELECT * FROM shuttle_paths');
+  return new Map(rows.map((row) => [row.route_id, row.leg_polylines.map(decodePolyline)]));
 }

@@ -6,7 +6,6 @@ import { UnavailableError } from '../../lib/errors.ts';
 import { formatIsoTime } from '../../lib/singaporeTime.ts';
 import type { CameraId, CheckpointCard } from '../../schemas/checkpoint.ts';
 import type { CheckpointId } from '../../schemas/common.ts';
-import type { LoadContext } from '../loadContext.ts';
 import { CHECKPOINTS, classifyApproach, listNearbyIncidents } from './checkpoints.ts';
 
 export class CheckpointService {
@@ -49,8 +48,4 @@ export class CheckpointService {
     if (!image) throw new UnavailableError(`No image is available for cameraId=${cameraId}`);
     return image;
   }
-}
-
-export function createCheckpointService({ feeds }: LoadContext): CheckpointService {
-  return new CheckpointService(feeds);
 }

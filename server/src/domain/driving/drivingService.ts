@@ -11,7 +11,6 @@ import type { DriveNetwork } from '../../routing/streets/driveNetwork.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
 import type { Drive, Parking } from '../../schemas/driving.ts';
 import type { ServiceCalendar } from '../calendar/serviceCalendar.ts';
-import type { Streets } from '../streets/loadStreets.ts';
 import { getBaselineMinutes, getTotalMeters, getTrafficFactor } from './driveTime.ts';
 import { listMainRoads } from './mainRoads.ts';
 
@@ -74,13 +73,4 @@ export class DrivingService {
     const date = getCalendarDate(time);
     return getTrafficFactor(this.calendar.getDayType(date), getMinuteOfDate(date, time));
   }
-}
-
-export function createDrivingService(dependencies: {
-  streets: Streets;
-  calendar: ServiceCalendar;
-  feeds: Feeds;
-}): DrivingService {
-  const { streets, calendar, feeds } = dependencies;
-  return new DrivingService(streets.driveNetwork, calendar, feeds);
 }

@@ -6,7 +6,6 @@ import { buildKey } from '../../nlu/text/token.ts';
 import type { GeocodeResult } from '../../schemas/places.ts';
 import type { AddressIndex } from './addressIndex.ts';
 import type { BuildingIndex } from './buildingIndex.ts';
-import type { Places } from './loadPlaces.ts';
 
 const MAX_RESULT_COUNT = 8;
 const MIN_SHORTENED_WORD_COUNT = 3;
@@ -80,9 +79,4 @@ export class Geocoder {
     yield* this.buildings.search(text);
     yield* entries.filter(isStop).map(toResult);
   }
-}
-
-export function createGeocoder(dependencies: { gazetteer: Gazetteer; places: Places }): Geocoder {
-  const { gazetteer, places } = dependencies;
-  return new Geocoder(gazetteer, places.addresses, places.buildings);
 }

@@ -1,5 +1,5 @@
+import type { Database } from '../../db/pool.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
-import type { LoadContext } from '../loadContext.ts';
 import { AddressIndex } from './addressIndex.ts';
 import { BuildingIndex } from './buildingIndex.ts';
 import { NearbySearch } from './nearbySearch.ts';
@@ -16,11 +16,11 @@ export interface Places {
   findAddress: (text: string) => NamedLocation | undefined;
 }
 
-export async function loadPlaces({ snapshot }: Pick<LoadContext, 'snapshot'>): Promise<Places> {
-  const places = await listPlaces(snapshot);
+export async function loadPlaces(database: Database): Promise<Places> {
+  const places = await listPlaces(database);
   const namedPlaces = places.filter((place): place is NamedPlace => place.kind !== undefined);
   const roads = namedPlaces.filter(({ kind }) => kind === 'road');
-  const addressRows = await listAddresses(snapshot);
+  const addressRows = await listAddresses(database);
   const addresses = new AddressIndex(addressRows, roads);
   const buildings = new BuildingIndex(addressRows);
   return {

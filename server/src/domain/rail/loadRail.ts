@@ -21,9 +21,9 @@ export interface Rail {
 }
 
 export async function loadRail(
-  dependencies: LoadContext & { calendar: ServiceCalendar },
+  { snapshot, feeds, clock, logger }: LoadContext,
+  calendar: ServiceCalendar,
 ): Promise<Rail> {
-  const { snapshot, calendar, feeds, clock, logger } = dependencies;
   const timetable = await loadTimetable(snapshot, calendar);
   const exits = await loadStationExits(snapshot);
   const checkTimetableExpiry = createExpiryCheck(timetable, clock, logger);

@@ -4,6 +4,11 @@ import { DriveNetwork, type DriveGraph } from '../../routing/streets/driveNetwor
 import type { StreetGraph } from '../../routing/streets/streetGraph.ts';
 import { WalkNetwork } from '../../routing/streets/walkNetwork.ts';
 
+export interface Streets {
+  walkNetwork: WalkNetwork;
+  driveNetwork: DriveNetwork;
+}
+
 interface GraphsByMode {
   walk: StreetGraph;
   drive: DriveGraph;
@@ -40,6 +45,9 @@ export async function loadWalkNetwork(database: Database): Promise<WalkNetwork> 
   return new WalkNetwork(await loadStreetGraph(database, 'walk'));
 }
 
-export async function loadDriveNetwork(database: Database): Promise<DriveNetwork> {
-  return new DriveNetwork(await loadStreetGraph(database, 'drive'));
+export async function loadStreets(database: Database): Promise<Streets> {
+  return {
+    walkNetwork: await loadWalkNetwork(database),
+    driveNetwork: new DriveNetwork(await loadStreetGraph(database, 'drive')),
+  };
 }

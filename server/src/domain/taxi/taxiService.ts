@@ -4,18 +4,20 @@ import { getDistanceMeters, SpatialIndex } from '../../lib/geo.ts';
 import { formatIsoTime } from '../../lib/singaporeTime.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
 import type { TaxiCard, TaxiStand } from '../../schemas/taxi.ts';
-import type { LoadContext } from '../loadContext.ts';
-import { listTaxiStands } from './taxiRepository.ts';
 
 export const STAND_RADIUS_METERS = 2000;
 const MAX_STAND_COUNT = 8;
 const VACANT_TAXI_RADIUS_METERS = 1000;
 
 export class TaxiService {
+  private readonly standIndex: SpatialIndex<TaxiStand>;
+
   constructor(
-    private readonly standIndex: SpatialIndex<TaxiStand>,
+    stands: readonly TaxiStand[],
     private readonly feeds: Feeds,
-  ) {}
+  ) {
+    this.standIndex = new SpatialIndex(stands);
+  }
 
   async getCard(near: NamedLocation): Promise<TaxiCard> {
     const stands = this.standIndex
@@ -38,8 +40,4 @@ export class TaxiService {
       isEstimate: true,
     };
   }
-}
-
-export async function loadTaxiService({ snapshot, feeds }: LoadContext): Promise<TaxiService> {
-  return new TaxiService(new SpatialIndex(await listTaxiStands(snapshot)), feeds);
 }

@@ -12,7 +12,6 @@ import type {
   WeatherCard,
   WeatherCondition,
 } from '../../schemas/weather.ts';
-import type { LoadContext } from '../loadContext.ts';
 import { toAreaName } from './areaNames.ts';
 import { hasRain, toWeatherCondition } from './conditions.ts';
 import {
@@ -102,8 +101,4 @@ export class WeatherService {
       isEstimate: true,
     };
   }
-}
-
-export function createWeatherService({ feeds, clock }: LoadContext): WeatherService {
-  return new WeatherService(feeds, clock);
 }
