@@ -13,5 +13,8 @@ export interface AnswerContext {
 /** What an intent's handler returns. */
 export type Answer = Pick<AskResponse, 'text' | 'cards' | 'clarification'>;
 
+/** A reply's first sentence, and a second that a more important one may replace. */
+export type Sentences = [lead: string, detail?: string];
+
 /** One value for each language, so that a missing translation fails compilation. */
 export type Localized<Value> = Record<Lang, Value>;

@@ -12,6 +12,7 @@ import { answerCarPark } from './driving/answerCarPark.ts';
 import { answerDrive } from './driving/answerDrive.ts';
 import { answerFare } from './journey/answerFare.ts';
 import { answerRoute } from './journey/answerRoute.ts';
+import { separateScripts } from './phrases.ts';
 import { answerNearbyStops } from './places/answerNearbyStops.ts';
 import { answerPlaces } from './places/answerPlaces.ts';
 import { answerStationCrowd } from './rail/answerStationCrowd.ts';
@@ -51,5 +52,6 @@ const HANDLERS: Record<Intent, IntentHandler> = {
 };
 
 export async function answerQuery(query: ParsedQuery, context: AnswerContext): Promise<Answer> {
-  return HANDLERS[query.intent](query, context);
+  const answer = await HANDLERS[query.intent](query, context);
+  return context.lang === 'zh' ? { ...answer, text: separateScripts(answer.text) } : answer;
 }

@@ -44,7 +44,6 @@ const busHeadingSchema = z
     lastBus: clockTimeSchema.nullable(),
   })
   .meta({ id: 'BusHeading' });
-export type BusHeading = z.infer<typeof busHeadingSchema>;
 
 const stopServiceSchema = z
   .object({
@@ -79,6 +78,7 @@ const busArrivalSchema = z
     next: z.array(busEstimateSchema).meta({ description: 'Up to 3 per service, soonest first' }),
   })
   .meta({ id: 'BusArrival' });
+export type BusArrival = z.infer<typeof busArrivalSchema>;
 
 export const busArrivalCardSchema = z
   .object({ type: z.literal('busArrival'), payload: busArrivalSchema, ...cardFields })

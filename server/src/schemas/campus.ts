@@ -1,15 +1,17 @@
 import { z } from 'zod';
 import { cardFields } from './cardFields.ts';
 import {
+  bilingualNameSchema,
   campusIdSchema,
   clockTimeSchema,
+  colorSchema,
   coordinatesSchema,
   isoTimeSchema,
   nameSchema,
+  polylineSchema,
   serviceNoSchema,
   stopCodeSchema,
 } from './common.ts';
-import { colorSchema, polylineSchema } from './map.ts';
 
 const assumedSpeedSchema = z
   .number()
@@ -18,8 +20,7 @@ const assumedSpeedSchema = z
 const shuttleServiceSchema = z
   .object({
     routeId: serviceNoSchema,
-    name: z.string(),
-    nameZh: z.string().optional(),
+    ...bilingualNameSchema.shape,
     color: colorSchema,
     status: z.enum(['operating', 'mayHaveEnded', 'notOperating']).meta({
       description: 'mayHaveEnded: it is late, and the time of the last bus is not known',

@@ -34,4 +34,3 @@ export const answerCardSchema = z
     cardReaderCardSchema,
   ])
   .meta({ id: 'AnswerCard' });
-export type AnswerCard = z.infer<typeof answerCardSchema>;

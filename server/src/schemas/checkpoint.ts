@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { cardFields } from './cardFields.ts';
 import { checkpointIdSchema, feedStatusSchema } from './common.ts';
 
-export const cameraIdSchema = z
+const cameraIdSchema = z
   .enum(['2701', '2702', '2704', '4703', '4713', '4712'])
   .meta({ id: 'CameraId' });
 export type CameraId = z.infer<typeof cameraIdSchema>;

@@ -16,6 +16,15 @@ export const serviceNoSchema = z.string().min(1).max(20);
 
 export const nameSchema = z.string().min(1).max(200);
 
+export const bilingualNameSchema = z
+  .object({ name: z.string(), nameZh: z.string().optional() })
+  .meta({ id: 'BilingualName' });
+export type BilingualName = z.infer<typeof bilingualNameSchema>;
+
+export const colorSchema = z.string().meta({ description: 'A color as #RRGGBB' });
+
+export const polylineSchema = z.string().meta({ description: 'Encoded polyline, precision 5' });
+
 const latitudeSchema = z.number().min(-90).max(90);
 const longitudeSchema = z.number().min(-180).max(180);
 

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { cardFields } from './cardFields.ts';
 import {
+  bilingualNameSchema,
   coordinatesSchema,
   feedStatusSchema,
   isoTimeSchema,
   namedLocationSchema,
+  polylineSchema,
 } from './common.ts';
-import { polylineSchema } from './map.ts';
 
 const carParkSchema = z
   .object({
@@ -29,7 +30,7 @@ const parkingSchema = z
 export type Parking = z.infer<typeof parkingSchema>;
 
 const mainRoadSchema = z
-  .object({ name: z.string(), nameZh: z.string().optional(), distanceM: z.int() })
+  .object({ ...bilingualNameSchema.shape, distanceM: z.int() })
   .meta({ id: 'MainRoad' });
 export type MainRoad = z.infer<typeof mainRoadSchema>;
 

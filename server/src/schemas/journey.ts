@@ -1,10 +1,15 @@
 import { z } from 'zod';
 import { busEstimateSchema } from './bus.ts';
 import { cardFields } from './cardFields.ts';
-import { isoTimeSchema, namedLocationSchema, railLineSchema, serviceNoSchema } from './common.ts';
-import { polylineSchema } from './map.ts';
+import {
+  bilingualNameSchema,
+  isoTimeSchema,
+  namedLocationSchema,
+  polylineSchema,
+  railLineSchema,
+  serviceNoSchema,
+} from './common.ts';
 import { stationNameSchema, trainHeadingSchema } from './station.ts';
-import { bilingualNameSchema } from './weather.ts';
 
 export const routePreferenceSchema = z
   .enum(['fastest', 'fewestTransfers', 'leastWalking'])

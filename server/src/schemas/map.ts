@@ -1,18 +1,16 @@
 import { z } from 'zod';
 import { busArrivalsResponseSchema } from './bus.ts';
 import {
+  colorSchema,
   coordinatesSchema,
   namedLocationSchema,
+  polylineSchema,
   serviceNoSchema,
   stopCodeSchema,
 } from './common.ts';
 
 /** The deepest zoom level of the Protomaps basemap. */
 export const MAX_TILE_ZOOM = 15;
-
-export const colorSchema = z.string().meta({ description: 'A color as #RRGGBB' });
-
-export const polylineSchema = z.string().meta({ description: 'Encoded polyline, precision 5' });
 
 const tileIndexSchema = z.coerce.number().int().min(0);
 

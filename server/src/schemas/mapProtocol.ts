@@ -1,8 +1,7 @@
 // The messages between the app and the map page. The page imports these types, and the app's are
 // generated from the OpenAPI document. Installed apps load the newest page, so changes are additive.
 import { z } from 'zod';
-import { coordinatesSchema, langSchema } from './common.ts';
-import { colorSchema, polylineSchema } from './map.ts';
+import { colorSchema, coordinatesSchema, langSchema, polylineSchema } from './common.ts';
 
 const pinAppearanceSchema = z
   .object({

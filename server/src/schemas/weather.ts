@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { cardFields } from './cardFields.ts';
-import { feedStatusSchema, isoTimeSchema, namedLocationSchema } from './common.ts';
-
-export const bilingualNameSchema = z
-  .object({ name: z.string(), nameZh: z.string().optional() })
-  .meta({ id: 'BilingualName' });
-export type BilingualName = z.infer<typeof bilingualNameSchema>;
+import {
+  bilingualNameSchema,
+  feedStatusSchema,
+  isoTimeSchema,
+  namedLocationSchema,
+} from './common.ts';
 
 const weatherSymbolSchema = z
   .enum([

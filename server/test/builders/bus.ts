@@ -81,5 +81,5 @@ export function buildBusContext({ patterns, feedServices = [], time, lang = 'en'
     dataMall: { fetchBody: async () => ({ Services: feedServices }) },
   };
   const busArrivals = new BusArrivalService(busNetwork, calendar, feeds, clock);
-  return { services: { calendar, busNetwork, busArrivals }, lang, now: clock.now() };
+  return { services: { calendar, busNetwork, busArrivals }, lang, now: clock.now(), clock, feeds };
 }

@@ -73,7 +73,7 @@ describe('a taxi question', () => {
     });
 
     expect((await askQuery({ intent: 'taxi', near: DAKOTA })).text).toBe(
-      'The nearest taxi stand is 79 m away: Dakota MRT Station, Old Airport Rd. There are 2 vacant taxis within 1 km.',
+      'The nearest taxi stand is 79 m from Dakota: Dakota MRT Station, Old Airport Rd. There are 2 vacant taxis within 1 km.',
     );
   });
 

@@ -120,7 +120,7 @@ describe('first and last trains', () => {
     const { text, payload } = await askTrains('last');
 
     expect(payload.times.dayType).toBe('weekday');
-    expect(text).toMatch(/Still to come: 00:\d\d clockwise via Promenade and 00:\d\d to Tai Seng/);
+    expect(text).toMatch(/Still to come: 00:\d\d to Tai Seng and 00:\d\d clockwise via Promenade/);
   });
 
   it('defaults to the last trains late at night', async () => {
@@ -229,7 +229,7 @@ describe('station crowding', () => {
     setTime('02:30');
     setReadings(getIsoTime('02:10'), { NS17: 'h' });
 
-    expect(await getReply()).toBe('Bishan is closed at 02:30.');
+    expect(await getReply()).toBe('Bishan is closed now.');
   });
 
   it('uses the forecast for later today', async () => {

@@ -2,6 +2,7 @@ import { RACK_COVERAGE_RADIUS_METERS } from '../../feeds/dataMall/bicycleParking
 import { isInSingapore } from '../../lib/singaporeBorder.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
+import { describeDistance } from '../describeDistance.ts';
 import { formatDistance } from '../formatDistance.ts';
 import { requestLocation } from '../locationRequest.ts';
 import { declineOutsideSingapore } from '../outsideSingapore.ts';
@@ -22,7 +23,7 @@ export async function answerBike(
   if (!nearest) {
     return { text: replies.noSite(formatDistance(RACK_COVERAGE_RADIUS_METERS, lang)), cards: [] };
   }
-  const distance = formatDistance(nearest.distanceM, lang);
-  const lead = replies.nearestSite(getLocalName(nearest, lang), distance);
+  const howFar = describeDistance(nearest.distanceM, near, lang);
+  const lead = replies.nearestSite(getLocalName(nearest, lang), howFar);
   return { text: joinSentences([lead, replies.capacity(nearest)], lang), cards: [card] };
 }

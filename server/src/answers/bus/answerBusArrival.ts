@@ -1,80 +1,104 @@
-import { getCalendarDate, MINUTE_MS } from '../../lib/singaporeTime.ts';
-import type { BusArrivalsResponse, BusEstimate } from '../../schemas/bus.ts';
+import { listUpcomingBuses } from '../../domain/bus/busArrivalService.ts';
+import type { BusArrival, BusArrivalCard, BusEstimate } from '../../schemas/bus.ts';
+import type { Lang } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
-import type { Answer, AnswerContext } from '../answer.ts';
-import { formatRelativeDay, formatTimeOfDay, joinSentences } from '../phrases.ts';
+import type { Answer, AnswerContext, Sentences } from '../answer.ts';
+import { formatTimeAndDay, joinSentences } from '../phrases.ts';
+import { describeStaleness } from '../staleNotice.ts';
+import { findEarliestTime, getMinutesUntil } from '../times.ts';
 import { answerAtStop } from './answerAtStop.ts';
 import { BUS_REPLIES } from './busReplies.ts';
 
-function getMinutesUntil({ etaIso }: BusEstimate, now: Date): number {
-  return Math.floor((Date.parse(etaIso) - now.getTime()) / MINUTE_MS);
-}
-
 function describeNextBus(
-  nextBus: BusEstimate,
-  { stopName, next }: BusArrivalsResponse,
-  { lang, now }: AnswerContext,
-): string[] {
+  { serviceNo, destinationName, etaIso }: BusEstimate,
+  { stopCode, stopName }: BusArrival,
+  { services, lang, now }: AnswerContext,
+): string {
   const replies = BUS_REPLIES[lang];
-  const { serviceNo, destinationName: destination } = nextBus;
-  const lead = replies.nextBus({ serviceNo, stopName, destination }, getMinutesUntil(nextBus, now));
-  if (!nextBus.isLive) return [lead, replies.scheduledEstimate];
-
-  const followingBus = next.find(
-    (bus) => bus !== nextBus && bus.serviceNo === serviceNo && bus.destinationName === destination,
-  );
-  const followingMinutes = followingBus ? getMinutesUntil(followingBus, now) : 0;
-  return followingMinutes > 0 ? [lead, replies.followingBus(followingMinutes)] : [lead];
+  const calls = services.busNetwork.listCalls(stopCode, serviceNo);
+  const startsHere = calls.some(({ position }) => position === 0);
+  const bus = { serviceNo, stopName, destination: destinationName };
+  const minutes = getMinutesUntil(etaIso, now);
+  return startsHere ? replies.nextDeparture(bus, minutes) : replies.nextArrival(bus, minutes);
 }
 
-function describeNoService(arrivals: BusArrivalsResponse, { lang, now }: AnswerContext): string[] {
+/** Prefers another service or direction, since the user may not be waiting for `nextBus`. */
+function describeLaterBus(
+  nextBus: BusEstimate,
+  laterBuses: BusEstimate[],
+  { lang, now }: AnswerContext,
+): string | undefined {
   const replies = BUS_REPLIES[lang];
-  const { serviceNo, stopName, services } = arrivals;
+  const otherBus = laterBuses.find(
+    (bus) => bus.serviceNo !== nextBus.serviceNo || bus.destinationName !== nextBus.destinationName,
+  );
+  if (otherBus) {
+    const { serviceNo, destinationName: destination, etaIso } = otherBus;
+    return replies.otherBus({ serviceNo, destination }, getMinutesUntil(etaIso, now));
+  }
+  const [followingBus] = laterBuses;
+  return followingBus && replies.followingBus(getMinutesUntil(followingBus.etaIso, now));
+}
+
+function describeNoService(arrival: BusArrival, { lang, now }: AnswerContext): Sentences {
+  const replies = BUS_REPLIES[lang];
+  const { serviceNo, stopName, services } = arrival;
   const lead = serviceNo
     ? replies.notOperating({ serviceNo, stopName })
     : replies.noneOperating(stopName);
-  const [firstBusIso] = services.flatMap(({ nextFirstBusIso }) => nextFirstBusIso ?? []).sort();
-  if (!firstBusIso) return [serviceNo ? replies.noPublishedTimes({ serviceNo, stopName }) : lead];
-
-  const firstBus = new Date(firstBusIso);
-  const day = formatRelativeDay(getCalendarDate(firstBus), now, lang);
-  return [lead, replies.nextFirstBus(day, formatTimeOfDay(firstBus))];
+  const firstBus = findEarliestTime(services.map(({ nextFirstBusIso }) => nextFirstBusIso));
+  if (firstBus) return [lead, replies.serviceResumes(formatTimeAndDay(firstBus, now, lang))];
+  return [serviceNo ? replies.noPublishedTimes({ serviceNo, stopName }) : lead];
 }
 
-function describeEstimates(arrivals: BusArrivalsResponse, context: AnswerContext): string[] {
+function describeNoEstimate(arrival: BusArrival, context: AnswerContext): Sentences {
   const replies = BUS_REPLIES[context.lang];
-  const { serviceNo, stopName, services, feedStatus, sourceTime } = arrivals;
-  const [nextBus] = arrivals.next;
+  const { serviceNo, stopName, services, feedStatus } = arrival;
   if (services.every(({ status }) => status === 'notOperating')) {
-    return describeNoService(arrivals, context);
+    return describeNoService(arrival, context);
   }
-  if (feedStatus === 'stale' && nextBus) {
-    return [replies.staleEstimates(formatTimeOfDay(new Date(sourceTime)))];
-  }
-  if (feedStatus !== 'live') return [replies.liveDataUnavailable];
-  if (nextBus) return describeNextBus(nextBus, arrivals, context);
+  if (feedStatus !== 'live') return [replies.liveDataUnavailable(stopName)];
   return [serviceNo ? replies.noEstimate({ serviceNo, stopName }) : replies.noEstimates(stopName)];
 }
 
 function describeBoarding(
-  arrivals: BusArrivalsResponse,
+  { serviceNo, services }: BusArrival,
   { topic }: ParsedQuery,
-  { lang }: AnswerContext,
+  lang: Lang,
 ): string | undefined {
   const replies = BUS_REPLIES[lang];
-  const service = arrivals.services.find(({ serviceNo }) => serviceNo === arrivals.serviceNo);
-  if (!service) return undefined;
-  if (service.endsHere) return replies.endsHere;
+  const service = services.find((candidate) => candidate.serviceNo === serviceNo);
+  if (service?.endsHere) return replies.endsHere;
   if (topic !== 'berth') return undefined;
-  return service.berth ? replies.berth(service.berth) : replies.unknownBerth;
+  if (service) return service.berth ? replies.berth(service.berth) : replies.unknownBerth;
+  return services.some(({ berth }) => berth) ? replies.berthsListed : replies.unknownBerths;
+}
+
+function describeArrivals(
+  card: BusArrivalCard,
+  query: ParsedQuery,
+  context: AnswerContext,
+): string {
+  const { lang, now } = context;
+  const arrival = card.payload;
+  const boarding = describeBoarding(arrival, query, lang);
+  const [nextBus, ...laterBuses] = listUpcomingBuses(arrival.next, arrival.feedStatus, now);
+  if (!nextBus) {
+    const [lead, detail] = describeNoEstimate(arrival, context);
+    return joinSentences([lead, boarding ?? detail], lang);
+  }
+
+  const lead = describeNextBus(nextBus, arrival, context);
+  const staleness = describeStaleness(card, context);
+  if (staleness) return joinSentences([lead, staleness, boarding], lang);
+  const detail = nextBus.isLive
+    ? describeLaterBus(nextBus, laterBuses, context)
+    : BUS_REPLIES[lang].scheduledEstimate;
+  return joinSentences([lead, boarding ?? detail], lang);
 }
 
 export function answerBusArrival(query: ParsedQuery, context: AnswerContext): Promise<Answer> {
   return answerAtStop(query, context, {
-    describeArrivals: (arrivals) => {
-      const [lead, detail] = describeEstimates(arrivals, context);
-      const boarding = describeBoarding(arrivals, query, context);
-      return joinSentences([lead, boarding ?? detail], context.lang);
-    },
+    describeCard: (card) => describeArrivals(card, query, context),
   });
 }

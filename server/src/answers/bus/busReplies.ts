@@ -1,64 +1,88 @@
 import type { Localized } from '../answer.ts';
 
-/** A service at a stop. `destination` is present when the sentence should name the direction. */
-export interface BusSubject {
+/** `destination` is present when the sentence should name the direction. */
+interface BusName {
   serviceNo: string;
-  stopName: string;
   destination?: string;
 }
 
-function nameBusInEnglish({ serviceNo, destination }: BusSubject): string {
+interface BusAtStop extends BusName {
+  stopName: string;
+}
+
+function formatEnglishBus({ serviceNo, destination }: BusName): string {
   return destination ? `${serviceNo} to ${destination}` : serviceNo;
 }
 
-function nameBusInChinese({ serviceNo, destination }: BusSubject): string {
-  return `${destination ? `开往 ${destination} 的 ` : ''}${serviceNo} 号巴士`;
+function formatChineseBus({ serviceNo, destination }: BusName): string {
+  return destination ? `开往 ${destination} 的 ${serviceNo} 号巴士` : `${serviceNo} 号巴士`;
+}
+
+function formatEnglishWait(minutes: number): string {
+  return minutes > 0 ? `in ${minutes} min` : 'now';
+}
+
+function formatChineseWait(minutes: number): string {
+  return minutes > 0 ? `还有 ${minutes} 分钟` : '马上就';
 }
 
 const en = {
-  tonight: 'tonight',
-  liveDataUnavailable: "I can't get live bus times right now.",
   unknownStop: (stopCode: string): string =>
     `I can't find bus stop ${stopCode}. It may no longer be served, so check the code on the pole.`,
   unknownService: (serviceNo: string): string => `I don't know a bus ${serviceNo}.`,
-  serviceNotAtStop: (bus: BusSubject, serviceList: string): string =>
-    `Bus ${bus.serviceNo} doesn't stop at ${bus.stopName}. You can take ${serviceList} there.`,
-  nextBus: (bus: BusSubject, minutes: number): string =>
-    minutes > 0
-      ? `Bus ${nameBusInEnglish(bus)} is due at ${bus.stopName} in ${minutes} min.`
-      : `Bus ${nameBusInEnglish(bus)} is arriving at ${bus.stopName} now.`,
-  followingBus: (minutes: number): string => `The one after is in ${minutes} min.`,
+  unknownServiceAtStop: (bus: BusAtStop): string =>
+    `I don't know a bus ${bus.serviceNo}, at ${bus.stopName} or anywhere else.`,
+  serviceNotAtStop: (bus: BusAtStop): string =>
+    `Bus ${bus.serviceNo} doesn't stop at ${bus.stopName}.`,
+  services: (serviceList: string): string => `You can take ${serviceList} there.`,
+  serviceCount: (count: number): string => `Here are the ${count} services that stop there.`,
+
+  nextArrival: (bus: BusAtStop, minutes: number): string =>
+    `Bus ${formatEnglishBus(bus)} is due at ${bus.stopName} ${formatEnglishWait(minutes)}.`,
+  nextDeparture: (bus: BusAtStop, minutes: number): string =>
+    `Bus ${formatEnglishBus(bus)} leaves ${bus.stopName} ${formatEnglishWait(minutes)}.`,
+  followingBus: (minutes: number): string =>
+    minutes > 0 ? `The one after is in ${minutes} min.` : 'Another is right behind it.',
+  otherBus: (bus: BusName, minutes: number): string =>
+    `Bus ${formatEnglishBus(bus)} is ${minutes > 0 ? `in ${minutes} min` : 'right behind it'}.`,
   scheduledEstimate: "That's the scheduled time, as it isn't being tracked yet.",
-  staleEstimates: (time: string): string =>
-    `I can't get live bus times right now, so these are from ${time}.`,
-  noEstimate: (bus: BusSubject): string =>
+  liveDataUnavailable: (stopName: string): string =>
+    `I can't get live bus times for ${stopName} right now.`,
+  noEstimate: (bus: BusAtStop): string =>
     `Bus ${bus.serviceNo} should be running at ${bus.stopName}, but there's no estimate available.`,
   noEstimates: (stopName: string): string =>
     `Buses should be running at ${stopName}, but there's no estimate available.`,
-  notOperating: (bus: BusSubject): string =>
+  notOperating: (bus: BusAtStop): string =>
     `Bus ${bus.serviceNo} is not in operation at ${bus.stopName} now.`,
   noneOperating: (stopName: string): string => `No buses are in operation at ${stopName} now.`,
-  nextFirstBus: (day: string, time: string): string => `The next bus is at ${time} ${day}.`,
-  noPublishedTimes: (bus: BusSubject): string =>
-    `Bus ${bus.serviceNo} has no published first or last bus time at ${bus.stopName}.`,
-  noServiceOnDay: (bus: BusSubject, day: string): string =>
-    `Bus ${bus.serviceNo} is not in operation at ${bus.stopName} ${day}.`,
+  serviceResumes: (timeAndDay: string): string => `The next bus is at ${timeAndDay}.`,
+
   endsHere: "It ends its trip here, so you can't board.",
   berth: (berth: string): string => `Board at berth ${berth}.`,
+  berthsListed: "Each service's berth is on the card.",
   unknownBerth: "I don't know which berth it uses here.",
-  firstBus: (bus: BusSubject, day: string, time: string): string =>
-    `The first bus ${nameBusInEnglish(bus)} at ${bus.stopName} is at ${time} ${day}.`,
-  lastBus: (bus: BusSubject, day: string, time: string): string =>
-    `The last bus ${nameBusInEnglish(bus)} at ${bus.stopName} is at ${time} ${day}.`,
-  lastBusSoon: (bus: BusSubject, time: string, minutes: number): string =>
-    `The last bus ${nameBusInEnglish(bus)} at ${bus.stopName} is at ${time}, in ${minutes} min.`,
-  lastBusGone: (bus: BusSubject, time: string): string =>
-    `The last bus ${nameBusInEnglish(bus)} was due at ${bus.stopName} at ${time}.`,
-  firstBusGone: (bus: BusSubject, time: string): string =>
-    `Today's first bus ${nameBusInEnglish(bus)} at ${bus.stopName} was at ${time}.`,
-  nextStart: (day: string, time: string): string => `It starts again at ${time} ${day}.`,
-  operatingHours: (bus: BusSubject, day: string, firstTime: string, lastTime: string): string =>
-    `Bus ${nameBusInEnglish(bus)} calls at ${bus.stopName} from ${firstTime} to ${lastTime} ${day}.`,
+  unknownBerths: "I don't know the berths here.",
+
+  noPublishedTimes: (bus: BusAtStop): string =>
+    `Bus ${bus.serviceNo} has no published first or last bus time at ${bus.stopName}.`,
+  noServiceOnDay: (bus: BusAtStop, day: string): string =>
+    `Bus ${bus.serviceNo} is not in operation at ${bus.stopName} ${day}.`,
+  firstBus: (bus: BusAtStop, day: string, time: string): string =>
+    `The first bus ${formatEnglishBus(bus)} at ${bus.stopName} is at ${time} ${day}.`,
+  firstBusGone: (bus: BusAtStop, day: string, time: string): string =>
+    `The first bus ${formatEnglishBus(bus)} at ${bus.stopName} was at ${time} ${day}.`,
+  lastBus: (bus: BusAtStop, day: string, time: string): string =>
+    `The last bus ${formatEnglishBus(bus)} at ${bus.stopName} is at ${time} ${day}.`,
+  lastBusSoon: (bus: BusAtStop, time: string, minutes: number): string =>
+    `The last bus ${formatEnglishBus(bus)} at ${bus.stopName} is at ${time}, ${minutes > 0 ? `in ${minutes} min` : 'about now'}.`,
+  lastBusGone: (bus: BusAtStop, time: string): string =>
+    `The last bus ${formatEnglishBus(bus)} was due at ${bus.stopName} at ${time}.`,
+  lateBus: (minutes: number): string =>
+    `But a bus is still on its way, due ${formatEnglishWait(minutes)}.`,
+  nextFirstBus: (timeAndDay: string): string => `The next first bus is at ${timeAndDay}.`,
+  ofAnyService: { first: 'No other service is earlier.', last: 'No other service is later.' },
+  operatingHours: (bus: BusAtStop, day: string, firstTime: string, lastTime: string): string =>
+    `Bus ${formatEnglishBus(bus)} calls at ${bus.stopName} from ${firstTime} to ${lastTime} ${day}.`,
   allOperatingHours: (stopName: string, day: string): string =>
     `Here are the first and last buses at ${stopName} ${day}.`,
 };
@@ -66,42 +90,51 @@ const en = {
 export const BUS_REPLIES: Localized<typeof en> = {
   en,
   zh: {
-    tonight: '今晚',
-    liveDataUnavailable: '暂时拿不到实时到站时间。',
     unknownStop: (stopCode) => `找不到巴士站 ${stopCode}。它可能已经停用，请核对站牌上的编号。`,
     unknownService: (serviceNo) => `找不到 ${serviceNo} 号巴士。`,
-    serviceNotAtStop: (bus, serviceList) =>
-      `${bus.serviceNo} 号巴士不停靠 ${bus.stopName}。那里可以搭 ${serviceList}。`,
-    nextBus: (bus, minutes) =>
-      minutes > 0
-        ? `${nameBusInChinese(bus)}还有 ${minutes} 分钟到 ${bus.stopName}。`
-        : `${nameBusInChinese(bus)}马上就到 ${bus.stopName}。`,
-    followingBus: (minutes) => `再下一班要等 ${minutes} 分钟。`,
+    unknownServiceAtStop: (bus) => `${bus.stopName} 和其他车站都找不到 ${bus.serviceNo} 号巴士。`,
+    serviceNotAtStop: (bus) => `${bus.serviceNo} 号巴士不停靠 ${bus.stopName}。`,
+    services: (serviceList) => `这一站可以搭 ${serviceList}。`,
+    serviceCount: (count) => `以下是停靠这一站的 ${count} 条路线。`,
+
+    nextArrival: (bus, minutes) =>
+      `${formatChineseBus(bus)}${formatChineseWait(minutes)}到 ${bus.stopName}。`,
+    nextDeparture: (bus, minutes) =>
+      `${formatChineseBus(bus)}${formatChineseWait(minutes)}从 ${bus.stopName} 开出。`,
+    followingBus: (minutes) =>
+      minutes > 0 ? `再下一班要等 ${minutes} 分钟。` : '后面紧跟着还有一班。',
+    otherBus: (bus, minutes) => `${formatChineseBus(bus)}${formatChineseWait(minutes)}到。`,
     scheduledEstimate: '这班车还没有实时位置，时间按时刻表估计。',
-    staleEstimates: (time) => `暂时拿不到实时到站时间，以下是 ${time} 的资料。`,
+    liveDataUnavailable: (stopName) => `暂时拿不到 ${stopName} 的实时到站时间。`,
     noEstimate: (bus) => `${bus.serviceNo} 号巴士在服务时间内，但 ${bus.stopName} 暂无到站预估。`,
     noEstimates: (stopName) => `${stopName} 的巴士在服务时间内，但暂无到站预估。`,
     notOperating: (bus) => `${bus.serviceNo} 号巴士目前在 ${bus.stopName} 没有服务。`,
     noneOperating: (stopName) => `${stopName} 目前没有巴士服务。`,
-    nextFirstBus: (day, time) => `下一班是${day} ${time}。`,
-    noPublishedTimes: (bus) => `${bus.serviceNo} 号巴士在 ${bus.stopName} 没有公布首末班车时间。`,
-    noServiceOnDay: (bus, day) => `${bus.serviceNo} 号巴士${day}在 ${bus.stopName} 没有服务。`,
+    serviceResumes: (timeAndDay) => `下一班是${timeAndDay}。`,
+
     endsHere: '这里是终点站，不能上车。',
     berth: (berth) => `请在 ${berth} 候车处上车。`,
+    berthsListed: '各路线的候车处请看卡片。',
     unknownBerth: '我不清楚它在这里用哪个候车处。',
+    unknownBerths: '我没有这一站的候车处资料。',
+
+    noPublishedTimes: (bus) => `${bus.serviceNo} 号巴士在 ${bus.stopName} 没有公布首末班车时间。`,
+    noServiceOnDay: (bus, day) => `${bus.serviceNo} 号巴士${day}在 ${bus.stopName} 没有服务。`,
     firstBus: (bus, day, time) =>
-      `${nameBusInChinese(bus)}${day}在 ${bus.stopName} 的首班车是 ${time}。`,
+      `${formatChineseBus(bus)}${day}在 ${bus.stopName} 的首班车是 ${time}。`,
+    firstBusGone: (bus, day, time) =>
+      `${formatChineseBus(bus)}${day}在 ${bus.stopName} 的首班车是 ${time}，时间已经过了。`,
     lastBus: (bus, day, time) =>
-      `${nameBusInChinese(bus)}${day}在 ${bus.stopName} 的末班车是 ${time}。`,
+      `${formatChineseBus(bus)}${day}在 ${bus.stopName} 的末班车是 ${time}。`,
     lastBusSoon: (bus, time, minutes) =>
-      `${nameBusInChinese(bus)}在 ${bus.stopName} 的末班车是 ${time}，还有 ${minutes} 分钟。`,
+      `${formatChineseBus(bus)}在 ${bus.stopName} 的末班车是 ${time}，${formatChineseWait(minutes)}到。`,
     lastBusGone: (bus, time) =>
-      `${nameBusInChinese(bus)}在 ${bus.stopName} 的末班车是 ${time}，时间已经过了。`,
-    firstBusGone: (bus, time) =>
-      `${nameBusInChinese(bus)}今天在 ${bus.stopName} 的首班车是 ${time}。`,
-    nextStart: (day, time) => `${day}的首班车是 ${time}。`,
+      `${formatChineseBus(bus)}在 ${bus.stopName} 的末班车是 ${time}，时间已经过了。`,
+    lateBus: (minutes) => `不过有一班车仍在路上，${formatChineseWait(minutes)}到。`,
+    nextFirstBus: (timeAndDay) => `下一趟首班车是${timeAndDay}。`,
+    ofAnyService: { first: '这是全站最早的一班。', last: '这是全站最晚的一班。' },
     operatingHours: (bus, day, firstTime, lastTime) =>
-      `${nameBusInChinese(bus)}${day}在 ${bus.stopName} 的首班车是 ${firstTime}，末班车是 ${lastTime}。`,
+      `${formatChineseBus(bus)}${day}在 ${bus.stopName} 的服务时间是 ${firstTime} 至 ${lastTime}。`,
     allOperatingHours: (stopName, day) => `这是 ${stopName} ${day}的首末班车时间。`,
   },
 };

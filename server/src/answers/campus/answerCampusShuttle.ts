@@ -3,6 +3,7 @@ import { campusIdSchema, type Lang } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
 import { getLocalName } from '../phrases.ts';
+import { getAskedServiceDate } from '../times.ts';
 import { describeHours, describeNextShuttle, formatRouteList } from './describeShuttles.ts';
 import { SHUTTLE_REPLIES } from './shuttleReplies.ts';
 import { findShuttleSubject, type ShuttleSubject } from './shuttleSubject.ts';
@@ -49,7 +50,7 @@ export async function answerCampusShuttle(
   const text =
     describeMismatch(query, subject, payload, lang) ??
     (isAboutHours
-      ? describeHours(subject, new Date(query.time ?? now), context)
+      ? describeHours(subject, getAskedServiceDate(query, now), context)
       : describeNextShuttle(subject, context));
   return { text, cards: [{ ...card, payload }] };
 }

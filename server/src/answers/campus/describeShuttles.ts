@@ -1,14 +1,19 @@
-import { getCalendarDate, getServiceDate, MINUTE_MS } from '../../lib/singaporeTime.ts';
+import {
+  getTimeAtMinute,
+  SERVICE_DAY_START_MINUTE,
+  type IsoDate,
+} from '../../lib/singaporeTime.ts';
 import type { ShuttleService } from '../../schemas/campus.ts';
 import type { Lang } from '../../schemas/common.ts';
 import type { AnswerContext } from '../answer.ts';
 import {
   formatList,
   formatRelativeDay,
-  formatTimeOfDay,
+  formatTimeAndDay,
   getLocalName,
   joinSentences,
 } from '../phrases.ts';
+import { findEarliestTime, getMinutesUntil } from '../times.ts';
 import { SHUTTLE_REPLIES } from './shuttleReplies.ts';
 import type { ShuttleSubject } from './shuttleSubject.ts';
 
@@ -41,18 +46,21 @@ function listSubjectServices(
     .filter(({ routeId }) => !route || routeId === route.id);
 }
 
-/** States the first and last bus on the service day of `time`. */
-export function describeHours(subject: ShuttleSubject, time: Date, context: AnswerContext): string {
+/** States the first and last bus of `serviceDate`. */
+export function describeHours(
+  subject: ShuttleSubject,
+  serviceDate: IsoDate,
+  context: AnswerContext,
+): string {
   const { lang, now } = context;
   const replies = SHUTTLE_REPLIES[lang];
   const shuttle = formatSubject(subject, lang);
-  const day = formatRelativeDay(getServiceDate(time), now, lang);
-  const services = listSubjectServices(subject, time, context);
+  const day = formatRelativeDay(serviceDate, now, lang);
+  const dayStart = getTimeAtMinute(serviceDate, SERVICE_DAY_START_MINUTE);
+  const services = listSubjectServices(subject, dayStart, context);
   const [firstBus] = services.flatMap((service) => service.firstBus ?? []).sort();
-  const [lastBus] = services
-    .flatMap((service) => service.lastBus ?? [])
-    .sort()
-    .reverse();
+  const lastBuses = services.flatMap((service) => service.lastBus ?? []);
+  const lastBus = lastBuses.sort().at(-1);
   if (!firstBus) return replies.noServiceOnDay(shuttle, day);
   if (!lastBus) return replies.hoursWithoutLastBus(shuttle, day, insertColon(firstBus));
   return replies.hours(shuttle, day, insertColon(firstBus), insertColon(lastBus));
@@ -67,12 +75,9 @@ function describeNoService(
   const shuttle = formatSubject(subject, lang);
   const mayHaveEnded = services.some(({ status }) => status === 'mayHaveEnded');
   const lead = mayHaveEnded ? replies.mayHaveEnded(shuttle) : replies.notOperating(shuttle);
-  const [firstBusIso] = services.flatMap(({ nextFirstBusIso }) => nextFirstBusIso ?? []).sort();
-  if (!firstBusIso) return lead;
-
-  const firstBus = new Date(firstBusIso);
-  const day = formatRelativeDay(getCalendarDate(firstBus), now, lang);
-  return joinSentences([lead, replies.nextFirstBus(day, formatTimeOfDay(firstBus))], lang);
+  const firstBus = findEarliestTime(services.map(({ nextFirstBusIso }) => nextFirstBusIso));
+  if (!firstBus) return lead;
+  return joinSentences([lead, replies.nextFirstBus(formatTimeAndDay(firstBus, now, lang))], lang);
 }
 
 /** States the next shuttle, or why there is no estimate of one. */
@@ -91,7 +96,7 @@ export function describeNextShuttle(subject: ShuttleSubject, context: AnswerCont
   const names = { route: getLocalName(nextService, lang), stop: subject.stop.name };
   const [etaIso] = nextService.etaIsos;
   if (!etaIso || nextService.headwayMin === null) return replies.unknownHeadway(names);
-  const minutes = Math.floor((Date.parse(etaIso) - now.getTime()) / MINUTE_MS);
+  const minutes = getMinutesUntil(etaIso, now);
   return joinSentences(
     [replies.nextShuttle(names, minutes), replies.scheduledEstimate(nextService.headwayMin)],
     lang,

@@ -1,14 +1,9 @@
 import type { Localized } from '../answer.ts';
 
 /** A route at a stop, by name. */
-export interface ShuttleNames {
+interface ShuttleNames {
   route: string;
   stop: string;
-}
-
-/** "D2 校车" or "红线校车". */
-function nameRouteInChinese(route: string): string {
-  return /\w$/.test(route) ? `${route} 校车` : `${route}校车`;
 }
 
 const en = {
@@ -38,7 +33,7 @@ const en = {
   notOperating: (shuttle: string): string => `${shuttle} isn't scheduled to run now.`,
   mayHaveEnded: (shuttle: string): string =>
     `${shuttle} may have ended for the night, as I don't know the time of its last bus.`,
-  nextFirstBus: (day: string, time: string): string => `It starts again at about ${time} ${day}.`,
+  nextFirstBus: (timeAndDay: string): string => `It starts again at about ${timeAndDay}.`,
   noServiceOnDay: (shuttle: string, day: string): string =>
     `${shuttle} isn't scheduled to run ${day}.`,
   hours: (shuttle: string, day: string, firstTime: string, lastTime: string): string =>
@@ -56,28 +51,28 @@ export const SHUTTLE_REPLIES: Localized<typeof en> = {
     whichCampus: '你想查哪所大学的校车？',
     unknownRoute: (routeId) => `找不到 ${routeId} 这条校车路线。`,
     routeNotAtStop: ({ route, stop }, routeList) =>
-      `${nameRouteInChinese(route)}不在 ${stop} 载客。那里可以搭 ${routeList}。`,
+      `${route}校车不在 ${stop} 载客。那里可以搭${routeList}。`,
     noDirectRoute: (stop, destination) =>
-      `找不到从 ${stop} 直达 ${destination} 的校车。以下是停靠这一站的路线。`,
+      `找不到从 ${stop} 直达${destination}的校车。以下是停靠这一站的路线。`,
     nextShuttle: ({ route, stop }, minutes) =>
       minutes > 0
-        ? `${nameRouteInChinese(route)}大约 ${minutes} 分钟后到 ${stop}。`
-        : `${nameRouteInChinese(route)}应该马上就到 ${stop}。`,
+        ? `${route}校车大约 ${minutes} 分钟后到 ${stop}。`
+        : `${route}校车应该马上就到 ${stop}。`,
     scheduledEstimate: (headwayMinutes) => `这是按时刻表估计的，每 ${headwayMinutes} 分钟一班。`,
     unknownHeadway: ({ route, stop }) =>
-      `按时刻表，${nameRouteInChinese(route)}现在在 ${stop} 有服务，但我不清楚今天多久一班。`,
+      `按时刻表，${route}校车现在在 ${stop} 有服务，但我不清楚今天多久一班。`,
     running: (campus, routeList) =>
-      `按时刻表，${campus}校车现在有 ${routeList} 在行驶。告诉我你在哪一站，我帮你查下一班。`,
+      `按时刻表，${campus}校车现在有${routeList}在行驶。告诉我你在哪一站，我帮你查下一班。`,
     campusShuttle: (campus) => `${campus}校车`,
     stopShuttle: (stop) => `${stop} 的校车`,
     notOperating: (shuttle) => `按时刻表，${shuttle}现在不在服务时间。`,
     mayHaveEnded: (shuttle) => `${shuttle}今晚可能已经收班，我不清楚它的末班车时间。`,
-    nextFirstBus: (day, time) => `${day}大约 ${time} 恢复服务。`,
+    nextFirstBus: (timeAndDay) => `${timeAndDay} 左右恢复服务。`,
     noServiceOnDay: (shuttle, day) => `按时刻表，${shuttle}${day}没有服务。`,
     hours: (shuttle, day, firstTime, lastTime) =>
       `按时刻表，${shuttle}${day}大约从 ${firstTime} 服务到 ${lastTime}。`,
     hoursWithoutLastBus: (shuttle, day, firstTime) =>
       `按时刻表，${shuttle}${day}大约 ${firstTime} 开始服务。我不清楚末班车时间。`,
-    routeAtStop: ({ route, stop }) => `${nameRouteInChinese(route)}（${stop}）`,
+    routeAtStop: ({ route, stop }) => `${route}校车（${stop}）`,
   },
 };

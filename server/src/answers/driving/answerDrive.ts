@@ -2,17 +2,17 @@ import { limitToSingapore } from '../../domain/driving/borderCrossing.ts';
 import { getDistanceMeters, isInServiceArea } from '../../lib/geo.ts';
 import { isInSingapore } from '../../lib/singaporeBorder.ts';
 import { getCalendarDate } from '../../lib/singaporeTime.ts';
-import { isUserLocation } from '../../lib/userLocation.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
 import type { Drive } from '../../schemas/driving.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
+import { findOriginName } from '../describeDistance.ts';
 import { requestDestination } from '../destinationRequest.ts';
 import { formatDistance } from '../formatDistance.ts';
 import { formatDuration } from '../formatDuration.ts';
 import { requestLocation } from '../locationRequest.ts';
 import { declineOutsideSingapore } from '../outsideSingapore.ts';
-import { formatRelativeDay, formatTimeOfDay, getLocalName, joinSentences } from '../phrases.ts';
+import { formatTimeAndDay, formatTimeOfDay, getLocalName, joinSentences } from '../phrases.ts';
 import { DRIVING_REPLIES } from './drivingReplies.ts';
 import { buildDriveCard, describeParking } from './parking.ts';
 
@@ -40,11 +40,10 @@ function findDrivePlan(
   return isTooLate ? findPlan('tooLate', now) : plan;
 }
 
-function formatTimeAndDay(isoTime: string, { lang, now }: AnswerContext): string {
+function formatDriveTime(isoTime: string, { lang, now }: AnswerContext): string {
   const time = new Date(isoTime);
-  const date = getCalendarDate(time);
-  if (date === getCalendarDate(now)) return formatTimeOfDay(time);
-  return DRIVING_REPLIES[lang].timeOnDay(formatTimeOfDay(time), formatRelativeDay(date, now, lang));
+  const isToday = getCalendarDate(time) === getCalendarDate(now);
+  return isToday ? formatTimeOfDay(time) : formatTimeAndDay(time, now, lang);
 }
 
 function describeDrive(
@@ -54,12 +53,12 @@ function describeDrive(
 ): string {
   const { lang } = context;
   return DRIVING_REPLIES[lang][timing]({
-    origin: isUserLocation(drive.from) ? undefined : getLocalName(drive.from, lang),
+    origin: findOriginName(drive.from, lang),
     destination: getLocalName(to, lang),
     duration: formatDuration(drive.driveMin, lang),
     distance: formatDistance(drive.distanceM, lang),
-    departure: formatTimeAndDay(drive.departureTime, context),
-    arrival: formatTimeAndDay(drive.arrivalTime, context),
+    departure: formatDriveTime(drive.departureTime, context),
+    arrival: formatDriveTime(drive.arrivalTime, context),
   });
 }
 
@@ -69,8 +68,9 @@ export async function answerDrive(query: ParsedQuery, context: AnswerContext): P
   if (!query.to) return requestDestination(lang);
   if (!query.from) return requestLocation(lang);
   const ends = [query.from, query.to];
-  if (!ends.every(isInServiceArea) || !ends.some(isInSingapore))
+  if (!ends.every(isInServiceArea) || !ends.some(isInSingapore)) {
     return declineOutsideSingapore(lang);
+  }
   if (getDistanceMeters(query.from, query.to) < MIN_DRIVE_METERS) {
     return { text: replies.alreadyThere, cards: [] };
   }

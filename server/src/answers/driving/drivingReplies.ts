@@ -23,12 +23,11 @@ function formatEnglishLots(lotCount: number): string {
   return lotCount === 1 ? 'just 1 lot' : `about ${lotCount} lots`;
 }
 
-const ENGLISH_REPLIES = {
-  timeOnDay: (time: string, day: string): string => `${time} ${day}`,
+const en = {
   leaveNow: (drive: DrivePhrases): string =>
     `The drive ${formatEnglishTrip(drive)} is ${drive.distance} and usually takes ${drive.duration} at this hour.`,
   departAt: (drive: DrivePhrases): string =>
-    `Leave at ${drive.departure} and the drive ${formatEnglishTrip(drive)} usually takes ${drive.duration}.`,
+    `If you leave at ${drive.departure}, the drive ${formatEnglishTrip(drive)} usually takes ${drive.duration}.`,
   arriveBy: (drive: DrivePhrases): string =>
     `Leave by ${drive.departure}: the drive ${formatEnglishTrip(drive)} usually takes ${drive.duration} then.`,
   tooLate: (drive: DrivePhrases): string =>
@@ -46,10 +45,9 @@ const ENGLISH_REPLIES = {
   lotsUnavailable: "I can't get car park lots right now.",
 };
 
-export const DRIVING_REPLIES: Localized<typeof ENGLISH_REPLIES> = {
-  en: ENGLISH_REPLIES,
+export const DRIVING_REPLIES: Localized<typeof en> = {
+  en,
   zh: {
-    timeOnDay: (time, day) => `${day} ${time}`,
     leaveNow: (drive) =>
       `${formatChineseTrip(drive)}全程 ${drive.distance}，这个时段一般要 ${drive.duration}。`,
     departAt: (drive) =>

@@ -4,11 +4,12 @@ import type { Lang, NamedLocation } from '../../schemas/common.ts';
 import type { NearbyPlace } from '../../schemas/places.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
+import { describeDistance, findOriginName } from '../describeDistance.ts';
 import { requestLocation } from '../locationRequest.ts';
 import { declineOutsideSingapore } from '../outsideSingapore.ts';
 import { formatList, getLocalName } from '../phrases.ts';
 import { CATEGORY_NOUNS, PLACE_REPLIES } from './placeReplies.ts';
-import { buildPlacesAnswer, describeDistance, findOriginName } from './placesAnswer.ts';
+import { buildPlacesAnswer } from './placesAnswer.ts';
 
 const MAX_LISTED_SERVICE_COUNT = 6;
 
@@ -17,7 +18,8 @@ function describeStops([stop]: NearbyPlace[], near: NamedLocation, lang: Lang): 
   const noun = CATEGORY_NOUNS[stop?.category ?? 'busStop'][lang];
   if (!stop) return [replies.categoryNotFound(noun, findOriginName(near, lang))];
   const { serviceNos } = stop;
-  const lead = replies.nearest(noun, getLocalName(stop, lang), describeDistance(stop, near, lang));
+  const howFar = describeDistance(stop.distanceM, near, lang);
+  const lead = replies.nearest(noun, getLocalName(stop, lang), howFar);
   if (!serviceNos) return [lead];
   return [
     lead,

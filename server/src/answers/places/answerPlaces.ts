@@ -5,12 +5,13 @@ import type { Lang, NamedLocation } from '../../schemas/common.ts';
 import type { NearbyPlace, PlaceCategory, PlacesPayload } from '../../schemas/places.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
+import { describeDistance, findOriginName } from '../describeDistance.ts';
 import { requestLocation } from '../locationRequest.ts';
 import { declineOutsideSingapore } from '../outsideSingapore.ts';
 import { getLocalName } from '../phrases.ts';
 import { answerNearbyStops } from './answerNearbyStops.ts';
 import { CATEGORY_NOUNS, PLACE_REPLIES } from './placeReplies.ts';
-import { buildPlacesAnswer, describeDistance, findOriginName } from './placesAnswer.ts';
+import { buildPlacesAnswer } from './placesAnswer.ts';
 
 /** People choose among these, and want the nearest of any other category. */
 const BROWSED_CATEGORIES: PlaceCategory[] = ['food', 'attraction'];
@@ -36,14 +37,15 @@ function describePlaces(
   if (!first) return [replies.categoryNotFound(noun, findOriginName(near, lang))];
 
   const name = getLocalName(first, lang);
-  const howFar = describeDistance(first, near, lang);
+  const howFar = describeDistance(first.distanceM, near, lang);
   if (searchTerm ? isDish(searchTerm) : BROWSED_CATEGORIES.includes(category)) {
     const suggestion = replies.suggestion(name, howFar);
     return others.length > 0 ? [suggestion, replies.moreChoices(others.length)] : [suggestion];
   }
   if (searchTerm) return [replies.nearestMatch(name, howFar)];
-  if (first.category === 'toilet' || first.category === 'atm')
+  if (first.category === 'toilet' || first.category === 'atm') {
     return [replies.nearestUnnamed(noun, howFar)];
+  }
   if (category === 'toilet') return [replies.suggestion(name, howFar), replies.toiletsInside];
   return [replies.nearest(noun, name, howFar)];
 }
@@ -63,8 +65,9 @@ function answerWithoutMatch(
   const payload = { near, category, places };
   const origin = findOriginName(near, lang);
   const notFound = replies.termNotFound(searchTerm, origin);
-  if (places.length === 0)
+  if (places.length === 0) {
     return buildPlacesAnswer([notFound, replies.tryAnotherSearch], payload, context);
+  }
 
   const lead = isFood ? replies.hawkerFallback(searchTerm, origin) : notFound;
   return buildPlacesAnswer([lead, ...describePlaces(payload, lang)], payload, context);
@@ -92,7 +95,8 @@ export function answerPlaces(query: ParsedQuery, context: AnswerContext): Answer
   if (!isInServiceArea(near)) return declineOutsideSingapore(lang);
 
   const payload = searchPlaces(near, query, context);
-  if (searchTerm && payload.places.length === 0)
+  if (searchTerm && payload.places.length === 0) {
     return answerWithoutMatch(near, searchTerm, category, context);
+  }
   return buildPlacesAnswer(describePlaces(payload, lang), payload, context);
 }

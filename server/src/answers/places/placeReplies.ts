@@ -30,11 +30,8 @@ export const CATEGORY_NOUNS: Record<PlaceCategory, Localized<string>> = {
   busStop: { en: 'bus stop', zh: '巴士站' },
 };
 
-// `origin` is undefined for the user's own position. `howFar` is a phrase from `distanceFrom`.
+// `origin` is undefined for the user's own position. `howFar` is a phrase from `describeDistance`.
 const en = {
-  distanceFrom: (distance: string, origin?: string): string =>
-    origin ? `${distance} from ${origin}` : `${distance} away`,
-  rightAt: (origin?: string): string => (origin ? `right at ${origin}` : 'right where you are'),
   nearest: (noun: string, name: string, howFar: string): string =>
     `The nearest ${noun} is ${name}, ${howFar}.`,
   nearestUnnamed: (noun: string, howFar: string): string => `The nearest ${noun} is ${howFar}.`,
@@ -56,8 +53,6 @@ const en = {
 export const PLACE_REPLIES: Localized<typeof en> = {
   en,
   zh: {
-    distanceFrom: (distance, origin = '你') => `离${origin} ${distance}`,
-    rightAt: (origin = '你身边') => `就在${origin}`,
     nearest: (noun, name, howFar) => `最近的${noun}是${name}，${howFar}。`,
     nearestUnnamed: (noun, howFar) => `最近的${noun}${howFar}。`,
     nearestMatch: (name, howFar) => `最近的是${name}，${howFar}。`,

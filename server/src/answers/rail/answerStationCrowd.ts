@@ -1,10 +1,10 @@
-import { groupBy } from '../../lib/collections.ts';
-import { getServiceDate } from '../../lib/singaporeTime.ts';
+import { filterOrKeepAll, groupBy } from '../../lib/collections.ts';
 import type { Lang } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { PlatformCrowd, StationDetail } from '../../schemas/station.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
 import { formatTimeOfDay, getLocalName } from '../phrases.ts';
+import { getAskedServiceDate } from '../times.ts';
 import { answerAtStation } from './answerAtStation.ts';
 import { formatLineNames, joinClauses } from './railPhrases.ts';
 import { STATION_REPLIES } from './stationReplies.ts';
@@ -22,38 +22,33 @@ function describeLevels(platforms: PlatformCrowd[], platformCount: number, lang:
   return joinClauses(clauses, lang);
 }
 
+function describeCrowd(detail: StationDetail, { line, time }: ParsedQuery, lang: Lang): string {
+  const replies = STATION_REPLIES[lang];
+  const name = getLocalName(detail, lang);
+  const platforms = filterOrKeepAll(detail.platforms, (platform) => platform.line === line);
+  const isClosed = platforms.every(({ level }) => level === 'closed');
+  const reading = platforms.find(({ level, timeIso }) => level !== 'unknown' && timeIso);
+  const levels = describeLevels(platforms, detail.platforms.length, lang);
+
+  if (time) {
+    const askedTime = formatTimeOfDay(new Date(time));
+    if (isClosed) return replies.closedAt(name, askedTime);
+    return reading ? replies.forecastCrowd(name, levels, askedTime) : replies.forecastUnknown(name);
+  }
+  if (isClosed) return replies.closedNow(name);
+  if (!reading?.timeIso) return replies.crowdUnknown(name);
+  return replies.measuredCrowd(name, levels, formatTimeOfDay(new Date(reading.timeIso)));
+}
+
 export function answerStationCrowd(query: ParsedQuery, context: AnswerContext): Promise<Answer> {
   const { services, now, lang } = context;
-  const replies = STATION_REPLIES[lang];
-  const forecastTime = query.time ? new Date(query.time) : undefined;
-  const time = forecastTime ?? now;
-
-  function describeCrowd(detail: StationDetail): string {
-    const name = getLocalName(detail, lang);
-    const linePlatforms = detail.platforms.filter(({ line }) => line === query.line);
-    const platforms = linePlatforms.length > 0 ? linePlatforms : detail.platforms;
-    if (platforms.every(({ level }) => level === 'closed'))
-      return replies.stationClosed(name, formatTimeOfDay(time));
-
-    const readingTime = platforms.find(
-      ({ level, timeIso }) => level !== 'unknown' && timeIso,
-    )?.timeIso;
-    if (!readingTime)
-      return forecastTime ? replies.forecastUnknown(name) : replies.crowdUnknown(name);
-    const levels = describeLevels(platforms, detail.platforms.length, lang);
-    return forecastTime
-      ? replies.forecastCrowd(name, levels, formatTimeOfDay(time))
-      : replies.measuredCrowd(name, levels, formatTimeOfDay(new Date(readingTime)));
-  }
-
   return answerAtStation(query, context, async (station) => {
-    const serviceDate = getServiceDate(time);
     const card = await services.rail.stations.getCard({
       station,
-      serviceDate,
       topic: 'crowd',
-      forecastTime,
+      serviceDate: getAskedServiceDate(query, now),
+      forecastTime: query.time ? new Date(query.time) : undefined,
     });
-    return { text: describeCrowd(card.payload), cards: [card] };
+    return { text: describeCrowd(card.payload, query, lang), cards: [card] };
   });
 }

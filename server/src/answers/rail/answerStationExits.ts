@@ -9,9 +9,12 @@ import { formatList, getLocalName, joinSentences } from '../phrases.ts';
 import { answerAtStation } from './answerAtStation.ts';
 import { STATION_REPLIES } from './stationReplies.ts';
 
-/** "Exits A and B", "the Terminal 2 exit" or "A、B 出口". */
+/** "Exits A and B", "the Terminal 2 exit", "A、B 出口" or "3 号出口". */
 function formatExits(exitNames: string[], lang: Lang): string {
-  if (lang === 'zh') return `${exitNames.join('、')} 出口`;
+  if (lang === 'zh') {
+    const isNumbered = exitNames.every((name) => /^\d+$/.test(name));
+    return `${exitNames.join('、')} ${isNumbered ? '号出口' : '出口'}`;
+  }
   const noun = exitNames.length === 1 ? 'Exit' : 'Exits';
   const nameList = formatList(exitNames, lang);
   return exitNames.some((name) => name.includes(' '))
@@ -58,23 +61,24 @@ function describeStepFreeExits(detail: StationDetail, lang: Lang): string {
 function describeLiftOutages({ liftOutages, liftFeedStatus }: StationDetail, lang: Lang): string {
   const replies = STATION_REPLIES[lang];
   const [outage, ...otherOutages] = liftOutages;
-  if (!outage)
+  if (!outage) {
     return liftFeedStatus === 'live' ? replies.noLiftOutages : replies.liftOutagesUnknown;
+  }
   return outage.exitName && otherOutages.length === 0
     ? replies.exitLiftOutage(formatExits([outage.exitName], lang))
     : replies.liftOutages(liftOutages.length);
 }
 
+function describeDetail(detail: StationDetail, query: ParsedQuery, lang: Lang): string {
+  const suggestion = describeSuggestion(detail, lang);
+  if (detail.topic === 'exits') return suggestion ?? describeExits(detail, query, lang);
+  const lead = suggestion ?? describeStepFreeExits(detail, lang);
+  return joinSentences([lead, describeLiftOutages(detail, lang)], lang);
+}
+
 export function answerStationExits(query: ParsedQuery, context: AnswerContext): Promise<Answer> {
   const { services, now, lang } = context;
   const topic = query.topic === 'lift' ? 'lifts' : 'exits';
-
-  function describeDetail(detail: StationDetail): string {
-    const suggestion = describeSuggestion(detail, lang);
-    if (topic === 'exits') return suggestion ?? describeExits(detail, query, lang);
-    const lead = suggestion ?? describeStepFreeExits(detail, lang);
-    return joinSentences([lead, describeLiftOutages(detail, lang)], lang);
-  }
 
   return answerAtStation(query, context, async (station) => {
     const card = await services.rail.stations.getCard({
@@ -84,6 +88,6 @@ export function answerStationExits(query: ParsedQuery, context: AnswerContext): 
       destination: query.to,
       searchTerm: query.searchTerm,
     });
-    return { text: describeDetail(card.payload), cards: [card] };
+    return { text: describeDetail(card.payload, query, lang), cards: [card] };
   });
 }

@@ -5,27 +5,26 @@ import {
   listAskedDirections,
   type TimesRequest,
 } from '../../domain/rail/stationTimes.ts';
-import { addDays, getCalendarDate, getServiceDate, type IsoDate } from '../../lib/singaporeTime.ts';
+import { addDays, type IsoDate } from '../../lib/singaporeTime.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
 import { answerRoute } from '../journey/answerRoute.ts';
 import { joinSentences } from '../phrases.ts';
+import { getAskedServiceDate } from '../times.ts';
 import { answerAtStation } from './answerAtStation.ts';
 import { describeTrainTimes } from './describeTrainTimes.ts';
 import { STATION_REPLIES } from './stationReplies.ts';
 
 const DESTINATION_RADIUS_METERS = 1000;
 
-/** At 00:10, "last train" means the service day that is ending and "first train" the next one. */
-function getAskedDate(
+/** Once today's first trains have left, "first train" means tomorrow's. */
+function getTimetableDate(
   filter: Omit<TimesRequest, 'serviceDate'>,
   query: ParsedQuery,
   { services, now }: AnswerContext,
 ): IsoDate {
-  const time = query.time ? new Date(query.time) : now;
-  if (query.firstOrLast !== 'first') return getServiceDate(time);
-  const serviceDate = getCalendarDate(time);
-  if (query.time) return serviceDate;
+  const serviceDate = getAskedServiceDate(query, now);
+  if (query.firstOrLast !== 'first' || query.time) return serviceDate;
   const directions = listAskedDirections(services.rail.timetable, { ...filter, serviceDate });
   const hasStarted = directions.every(({ firstMinute }) =>
     hasTrainLeft(serviceDate, firstMinute, now),
@@ -67,7 +66,7 @@ export function answerTrainFirstLast(query: ParsedQuery, context: AnswerContext)
 
   return answerAtStation(query, context, async (station) => {
     const filter = { station, line, towards };
-    const request = { ...filter, serviceDate: getAskedDate(filter, query, context) };
+    const request = { ...filter, serviceDate: getTimetableDate(filter, query, context) };
     const [card, connection] = await Promise.all([
       services.rail.stations.getCard({ ...request, topic }),
       findConnection(request, query, context),

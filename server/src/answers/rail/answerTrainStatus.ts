@@ -1,13 +1,14 @@
 import { isLastTrainPeriod } from '../../domain/rail/lineHours.ts';
 import { LINE_IDS } from '../../domain/rail/lines.ts';
 import { findStation } from '../../domain/rail/stations.ts';
-import { formatIsoTime, getCalendarDate } from '../../lib/singaporeTime.ts';
+import { formatIsoTime } from '../../lib/singaporeTime.ts';
 import type { Lang, RailLine } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { LineStatus, TrainStatusCard } from '../../schemas/trainStatus.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
-import { formatRelativeDay, formatTimeOfDay, getLocalName, joinSentences } from '../phrases.ts';
+import { formatTimeAndDay, formatTimeOfDay, getLocalName, joinSentences } from '../phrases.ts';
 import { describeStaleness } from '../staleNotice.ts';
+import { findEarliestTime } from '../times.ts';
 import { formatLineNames } from './railPhrases.ts';
 import { STATUS_REPLIES } from './statusReplies.ts';
 
@@ -39,11 +40,9 @@ function describeClosure(lines: LineStatus[], { lang, now }: AnswerContext): str
     lines.length === LINE_IDS.length
       ? replies.allClosed
       : replies.closed(formatLineNames(lines, lang), lines.length);
-  const [opensAtIso] = lines.flatMap((line) => line.opensAtIso ?? []).sort();
-  if (!opensAtIso) return closure;
-  const opening = new Date(opensAtIso);
-  const day = formatRelativeDay(getCalendarDate(opening), now, lang);
-  return joinSentences([closure, replies.opening(day, formatTimeOfDay(opening))], lang);
+  const opening = findEarliestTime(lines.map(({ opensAtIso }) => opensAtIso));
+  if (!opening) return closure;
+  return joinSentences([closure, replies.opening(formatTimeAndDay(opening, now, lang))], lang);
 }
 
 function describeNormalService(lines: LineStatus[], lang: Lang): string {

@@ -5,12 +5,19 @@ import {
   listAskedDirections,
   type TimesRequest,
 } from '../../domain/rail/stationTimes.ts';
-import { addDays, getServiceDate, getTimeAtMinute } from '../../lib/singaporeTime.ts';
+import { addDays, getTimeAtMinute } from '../../lib/singaporeTime.ts';
 import type { Lang } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { TrainHeading } from '../../schemas/station.ts';
 import type { AnswerContext } from '../answer.ts';
-import { formatRelativeDay, formatTimeOfDay, getLocalName, joinSentences } from '../phrases.ts';
+import {
+  formatRelativeDay,
+  formatRelativeNight,
+  formatTimeAndDay,
+  formatTimeOfDay,
+  getLocalName,
+  joinSentences,
+} from '../phrases.ts';
 import { formatHeading, joinClauses } from './railPhrases.ts';
 import { STATION_REPLIES } from './stationReplies.ts';
 import { STATUS_REPLIES } from './statusReplies.ts';
@@ -33,7 +40,8 @@ function formatSpan(departures: Departure[], request: TimesRequest): [start: str
 }
 
 function formatDepartures(departures: Departure[], request: TimesRequest, lang: Lang): string {
-  const clauses = departures.map(({ minute, heading }) =>
+  const sortedDepartures = departures.toSorted((left, right) => left.minute - right.minute);
+  const clauses = sortedDepartures.map(({ minute, heading }) =>
     STATION_REPLIES[lang].departure(formatMinute(request, minute), formatHeading(heading, lang)),
   );
   return joinClauses(clauses, lang);
@@ -65,8 +73,9 @@ function describeNextStart(
   const serviceDate = addDays(request.serviceDate, 1);
   const directions = listAskedDirections(services.rail.timetable, { ...request, serviceDate });
   if (directions.length === 0) return undefined;
-  const [startTime] = formatSpan(directions.map(getFirstTrain), request);
-  return STATUS_REPLIES[lang].opening(formatRelativeDay(serviceDate, now, lang), startTime);
+  const startMinute = Math.min(...directions.map(({ firstMinute }) => firstMinute));
+  const startTime = getTimeAtMinute(serviceDate, startMinute);
+  return STATUS_REPLIES[lang].opening(formatTimeAndDay(startTime, now, lang));
 }
 
 function describeLastTrains(
@@ -93,15 +102,12 @@ function describeLastTrains(
     return replies.remainingTrains(name, formatDepartures(upcomingTrains, request, lang));
   }
 
-  const day =
-    serviceDate === getServiceDate(now)
-      ? replies.tonight
-      : formatRelativeDay(serviceDate, now, lang);
+  const night = formatRelativeNight(serviceDate, now, lang);
   const departures = summarizeDepartures(upcomingTrains, request, lang);
   const shortTrains = trainsByDirection.flatMap((trains) => trains.slice(1));
   return joinSentences(
     [
-      replies.lastTrains(name, day, departures, directions.length),
+      replies.lastTrains(name, night, departures, directions.length),
       shortTrains.length > 0 && replies.shortTrains(formatSpan(shortTrains, request)[1]),
     ],
     lang,

@@ -2,6 +2,7 @@ import { STAND_RADIUS_METERS } from '../../domain/taxi/taxiService.ts';
 import { isInSingapore } from '../../lib/singaporeBorder.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
+import { describeDistance } from '../describeDistance.ts';
 import { formatDistance } from '../formatDistance.ts';
 import { requestLocation } from '../locationRequest.ts';
 import { declineOutsideSingapore } from '../outsideSingapore.ts';
@@ -20,7 +21,7 @@ export async function answerTaxi(
 
   const [nearest] = stands;
   const lead = nearest
-    ? replies.nearestStand(nearest, formatDistance(nearest.distanceM, lang))
+    ? replies.nearestStand(nearest, describeDistance(nearest.distanceM, near, lang))
     : replies.noStand(formatDistance(STAND_RADIUS_METERS, lang));
   const vacancy =
     feedStatus === 'live' && vacantTaxiCount !== null

@@ -2,8 +2,8 @@ import type { TaxiStand } from '../../schemas/taxi.ts';
 import type { Localized } from '../answer.ts';
 
 const en = {
-  nearestStand: ({ kind, name, roadName }: TaxiStand, distance: string): string =>
-    `The nearest taxi ${kind} is ${distance} away: ${name}${roadName ? `, ${roadName}` : ''}.`,
+  nearestStand: ({ kind, name, roadName }: TaxiStand, howFar: string): string =>
+    `The nearest taxi ${kind} is ${howFar}: ${name}${roadName ? `, ${roadName}` : ''}.`,
   noStand: (radius: string): string =>
     `There's no taxi stand within ${radius}, so flag one down or book a ride.`,
   vacantTaxis: (count: number, radius: string): string =>
@@ -16,8 +16,8 @@ const en = {
 export const TAXI_REPLIES: Localized<typeof en> = {
   en,
   zh: {
-    nearestStand: ({ kind, name, roadName }, distance) =>
-      `最近的${kind === 'stand' ? '德士站' : '德士上下车点'}在 ${name}${roadName ? `（${roadName}）` : ''}，距离 ${distance}。`,
+    nearestStand: ({ kind, name, roadName }, howFar) =>
+      `最近的${kind === 'stand' ? '德士站' : '德士上下车点'}${howFar}：${name}${roadName ? `，${roadName}` : ''}。`,
     noStand: (radius) => `${radius}内没有德士站，可以在路边拦车或者叫车。`,
     vacantTaxis: (count, radius) =>
       count === 0 ? `${radius}内目前没有空德士。` : `${radius}内有 ${count} 辆空德士。`,

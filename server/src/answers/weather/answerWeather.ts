@@ -16,8 +16,9 @@ const WHOLE_DAY_TIME = '12:00';
 
 /** Returns `undefined` when the query's day is in the past or beyond the outlook. */
 function findTarget(query: ParsedQuery, now: Date): ForecastTarget | undefined {
-  if (!query.time)
+  if (!query.time) {
     return query.topic === 'outlook' ? { kind: 'outlook' } : { kind: 'instant', time: now };
+  }
 
   const time = new Date(query.time);
   const date = getCalendarDate(time);

@@ -5,12 +5,11 @@ import { isUserLocation } from '../../lib/userLocation.ts';
 import type { Lang } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Forecast, WeatherCard } from '../../schemas/weather.ts';
-import type { AnswerContext } from '../answer.ts';
+import type { AnswerContext, Sentences } from '../answer.ts';
 import { formatList, formatRelativeDay, formatTimeOfDay, getLocalName } from '../phrases.ts';
 import { WEATHER_REPLIES, type ForecastPhrases } from './weatherReplies.ts';
 
 type Weather = WeatherCard['payload'];
-type Sentences = [lead: string, detail?: string];
 
 const MAX_NAMED_AREA_COUNT = 3;
 

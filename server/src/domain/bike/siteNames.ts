@@ -1,6 +1,6 @@
 import type { BicycleRack } from '../../feeds/dataMall/bicycleParking.ts';
 import { toDisplayCase } from '../../lib/displayCase.ts';
-import type { BilingualName } from '../../schemas/weather.ts';
+import type { BilingualName } from '../../schemas/common.ts';
 import type { BusNetwork } from '../bus/busNetwork.ts';
 import type { Places } from '../places/loadPlaces.ts';
 import { STATIONS } from '../rail/stations.ts';

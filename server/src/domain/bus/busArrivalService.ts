@@ -9,6 +9,7 @@ import {
   type IsoDate,
 } from '../../lib/singaporeTime.ts';
 import type { BusArrivalsResponse, BusEstimate, StopService } from '../../schemas/bus.ts';
+import type { FeedStatus } from '../../schemas/common.ts';
 import type { DayType, ServiceCalendar } from '../calendar/serviceCalendar.ts';
 import type { BusNetwork } from './busNetwork.ts';
 import {
@@ -33,6 +34,15 @@ function formatWindow(window?: OperatingWindow): Pick<StopService, 'firstBus' | 
     firstBus: window ? formatClockTime(window.firstMinute) : null,
     lastBus: window ? formatClockTime(window.lastMinute) : null,
   };
+}
+
+/** A live feed may list a bus that is at the stop, but a stale one lists buses that have left. */
+export function listUpcomingBuses(
+  buses: BusEstimate[],
+  feedStatus: FeedStatus,
+  now: Date,
+): BusEstimate[] {
+  return feedStatus === 'live' ? buses : buses.filter(({ etaIso }) => new Date(etaIso) > now);
 }
 
 /** Joins the arrival feed with the timetable. The feed omits services that have no bus. */
@@ -65,8 +75,7 @@ export class BusArrivalService {
       .filter((bus) => serviceNo === undefined || bus.serviceNo === serviceNo)
       .flatMap((bus) => this.toEstimate(stopCode, bus) ?? [])
       .sort((left, right) => Date.parse(left.etaIso) - Date.parse(right.etaIso));
-    const upcoming =
-      feed.status === 'live' ? next : next.filter(({ etaIso }) => new Date(etaIso) > now);
+    const upcoming = listUpcomingBuses(next, feed.status, now);
     const dayType = this.calendar.getDayType(options.serviceDate ?? getServiceDate(now));
     const oppositeStop = findOppositeStop(this.network, stop);
 

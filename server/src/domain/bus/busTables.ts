@@ -7,7 +7,7 @@ export interface BusTables {
   berths: BusBerthRow[];
 }
 
-export interface PatternColumns {
+interface PatternColumns {
   service_no: string;
   direction: number;
 }

@@ -1,3 +1,5 @@
+import { minBy } from '../../lib/aggregates.ts';
+import { filterOrKeepAll } from '../../lib/collections.ts';
 import { getDistanceMeters } from '../../lib/geo.ts';
 import type { BusCall, BusPattern, BusStop } from './types.ts';
 
@@ -13,24 +15,34 @@ export function isTerminating({ pattern, position }: BusCall): boolean {
 
 /** Drops terminating arrivals, unless the service only terminates at this stop. */
 export function preferBoardableCalls(calls: readonly BusCall[]): readonly BusCall[] {
-  const boardableCalls = calls.filter((call) => !isTerminating(call));
-  return boardableCalls.length > 0 ? boardableCalls : calls;
+  return filterOrKeepAll([...calls], (call) => !isTerminating(call));
+}
+
+function findFarthestCall(calls: readonly BusCall[], terminus: BusStop): BusCall | undefined {
+  return minBy(calls, ({ stop }) => -getDistanceMeters(terminus, stop));
 }
 
 /** The turning point is the stop farthest from the terminus, on the loop's road if it has stops. */
-function getTurningPosition(pattern: BusPattern): number {
-  const terminus = getTerminus(pattern);
-  const loopRoadCalls = pattern.calls.filter(({ stop }) => stop.roadName === pattern.loopName);
-  const candidates = loopRoadCalls.length > 0 ? loopRoadCalls : pattern.calls;
-  const distances = candidates.map(({ stop }) => getDistanceMeters(terminus, stop));
-  return candidates[distances.indexOf(Math.max(...distances))]?.position ?? 0;
+function getNamedTurningPosition(pattern: BusPattern): number {
+  const { calls, loopName } = pattern;
+  if (loopName === null) return 0;
+  const candidates = filterOrKeepAll(calls, ({ stop }) => stop.roadName === loopName);
+  return findFarthestCall(candidates, getTerminus(pattern))?.position ?? 0;
 }
 
 /** Returns where a bus is heading after `call`: a loop's turning point, or else the terminus. */
 export function getDestinationName({ pattern, position }: BusCall): string {
-  return pattern.loopName !== null && position < getTurningPosition(pattern)
-    ? pattern.loopName
-    : getTerminus(pattern).name;
+  const { calls, loopName } = pattern;
+  const namedTurningPosition = getNamedTurningPosition(pattern);
+  if (loopName !== null && position < namedTurningPosition) return loopName;
+
+  // LTA leaves some loops unnamed, including the second loop of each figure-of-eight route.
+  const terminus = getTerminus(pattern);
+  const loopStart = calls
+    .slice(namedTurningPosition, position + 1)
+    .findLast(({ stop }) => stop.name === terminus.name);
+  const turningCall = loopStart && findFarthestCall(calls.slice(loopStart.position), terminus);
+  return turningCall && position < turningCall.position ? turningCall.stop.roadName : terminus.name;
 }
 
 /** Finds which of a service's `calls` at one stop a reported bus is about to make. */

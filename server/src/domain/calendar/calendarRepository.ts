@@ -3,7 +3,7 @@ import { replaceRows } from '../../db/replaceRows.ts';
 import type { IsoDate } from '../../lib/singaporeTime.ts';
 import { ServiceCalendar } from './serviceCalendar.ts';
 
-export interface HolidayRow {
+interface HolidayRow {
   date: IsoDate;
   name: string;
 }

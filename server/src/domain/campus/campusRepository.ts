@@ -3,7 +3,7 @@ import { replaceRows } from '../../db/replaceRows.ts';
 import { decodePolyline } from '../../lib/polyline.ts';
 import type { Coordinates } from '../../schemas/common.ts';
 
-export interface ShuttlePathRow {
+interface ShuttlePathRow {
   route_id: string;
   leg_polylines: string[];
 }

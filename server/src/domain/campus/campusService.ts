@@ -16,18 +16,19 @@ import { ASSUMED_SPEED_KMH, buildRoutePath, type RoutePath } from './shuttlePath
 import { SHUTTLE_ROUTES, SHUTTLE_STOPS } from './shuttleTable.ts';
 import type { ShuttleCall, ShuttleStop } from './types.ts';
 
-export interface CampusDependencies extends PublicBuses {
+interface CampusDependencies extends PublicBuses {
   calendar: ServiceCalendar;
   clock: Clock;
 }
 
 /** Orders services by their next bus, then those that operate without an estimate, then the rest. */
 function sortByNextBus(services: ShuttleService[]): ShuttleService[] {
-  const getRank = ({ etaIsos: [etaIso], status }: ShuttleService): number => {
-    if (etaIso) return Date.parse(etaIso);
-    return status === 'operating' ? Number.MAX_SAFE_INTEGER : Number.MAX_VALUE;
-  };
-  return services.toSorted((left, right) => getRank(left) - getRank(right));
+  const getEtaMs = ({ etaIsos: [etaIso] }: ShuttleService): number =>
+    etaIso ? Date.parse(etaIso) : Number.MAX_SAFE_INTEGER;
+  const getStatusRank = ({ status }: ShuttleService): number => (status === 'operating' ? 0 : 1);
+  return services.toSorted(
+    (left, right) => getEtaMs(left) - getEtaMs(right) || getStatusRank(left) - getStatusRank(right),
+  );
 }
 
 /** The NUS and NTU shuttles. Every time and position is estimated from the timetables. */

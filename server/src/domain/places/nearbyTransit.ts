@@ -1,8 +1,7 @@
-import { SpatialIndex } from '../../lib/geo.ts';
 import type { Coordinates } from '../../schemas/common.ts';
 import type { NearbyPlace } from '../../schemas/places.ts';
 import type { BusNetwork } from '../bus/busNetwork.ts';
-import { STATIONS } from '../rail/stations.ts';
+import { STATION_INDEX } from '../rail/stations.ts';
 
 const MAX_STATION_COUNT = 5;
 const MAX_STOP_COUNT = 12;
@@ -11,8 +10,6 @@ const WALKING_RADIUS_METERS = 500;
 /** This many stops are listed even when they are beyond walking distance. */
 const MIN_STOP_COUNT = 3;
 const MAX_STOP_RADIUS_METERS = 5000;
-
-const STATION_INDEX = new SpatialIndex(STATIONS);
 
 export function listNearestStations(center: Coordinates): NearbyPlace[] {
   return STATION_INDEX.listNearest(center, { maxCount: MAX_STATION_COUNT }).map(

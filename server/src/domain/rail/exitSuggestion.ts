@@ -1,3 +1,4 @@
+import { minBy } from '../../lib/aggregates.ts';
 import { getDistanceMeters } from '../../lib/geo.ts';
 import { normalizeText } from '../../nlu/text/normalize.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
@@ -30,7 +31,9 @@ function measureExits(exits: readonly StationExit[], destination?: NamedLocation
           ? Math.round(getDistanceMeters(exit.coordinates, destination))
           : null,
     }))
-    .sort((a, b) => (a.distanceM ?? Number.MAX_VALUE) - (b.distanceM ?? Number.MAX_VALUE));
+    .sort(
+      (left, right) => (left.distanceM ?? Number.MAX_VALUE) - (right.distanceM ?? Number.MAX_VALUE),
+    );
 }
 
 function findSignpostedExit(exits: MeasuredExit[], name: string): ExitSuggestion | undefined {
@@ -44,7 +47,7 @@ function findSignpostedExit(exits: MeasuredExit[], name: string): ExitSuggestion
     }),
   );
   // "Raffles City" should find the mall, not "Raffles City Convention Centre".
-  return matches.sort((a, b) => a.wordCount - b.wordCount)[0]?.suggestion;
+  return minBy(matches, ({ wordCount }) => wordCount)?.suggestion;
 }
 
 /** Prefers the exit that lists the destination, since the nearest one can be across a road. */

@@ -21,7 +21,7 @@ interface TrainRide extends RideTimes {
 
 export type FareRide = TrainRide | BusFareStage;
 
-export interface Fare extends DistanceFare {
+interface Fare extends DistanceFare {
   /** True when a rail distance is measured along the network instead of taken from LTA's table. */
   isEstimate: boolean;
 }

@@ -1,6 +1,6 @@
 import { railLineSchema, type RailLine } from '../../schemas/common.ts';
 
-export interface LineDetails {
+interface LineDetails {
   name: string;
   nameZh: string;
   /** The color on LTA's system map. */

@@ -25,13 +25,12 @@ export async function findCrowdReading(
   feeds: Feeds,
   code: string,
   time: Date,
-  isForecast: boolean,
+  kind: 'measurement' | 'forecast',
 ): Promise<CrowdReading | undefined> {
-  const kind = isForecast ? 'forecast' : 'measurement';
   const { value: readings = [] } = await readCrowdFeed(feeds, kind, getCrowdFeedLine(code));
   return readings.findLast(({ stationCode, timeIso }) => {
     if (normalizeStationCode(stationCode) !== code) return false;
     const ageMs = time.getTime() - Date.parse(timeIso);
-    return ageMs < MAX_READING_AGE_MS && (ageMs >= 0 || !isForecast);
+    return ageMs < MAX_READING_AGE_MS && (ageMs >= 0 || kind === 'measurement');
   });
 }

@@ -57,10 +57,10 @@ function getFullTripCall(calls: [Call, ...Call[]]): Call {
   const isLate = ({ lastMinute }: Call): boolean => lastMinute >= lateMinute;
   const isLoop = ({ codes, terminusCode }: Call): boolean => codes[0] === terminusCode;
   const [fullTripCall] = calls.sort(
-    (a, b) =>
-      Number(isLate(b)) - Number(isLate(a)) ||
-      b.codes.length - a.codes.length ||
-      Number(isLoop(b)) - Number(isLoop(a)),
+    (left, right) =>
+      Number(isLate(right)) - Number(isLate(left)) ||
+      right.codes.length - left.codes.length ||
+      Number(isLoop(right)) - Number(isLoop(left)),
   );
   return fullTripCall;
 }
@@ -69,7 +69,7 @@ function getFullTripCall(calls: [Call, ...Call[]]): Call {
 function listLaterTrains(calls: readonly Call[], lastMinute: number): ShortTrain[] {
   const laterCalls = calls
     .filter((call) => call.lastMinute > lastMinute)
-    .sort((a, b) => a.lastMinute - b.lastMinute);
+    .sort((left, right) => left.lastMinute - right.lastMinute);
   return laterCalls
     .filter(({ terminusCode }, index) =>
       laterCalls.slice(index + 1).every(({ codesAhead }) => !codesAhead.includes(terminusCode)),
@@ -97,7 +97,7 @@ export function listStationDirections(day: DayTimetable, station: Station): Stat
       String(codesAhead[0]),
     );
     return [...callsByNextCode]
-      .sort(([a], [b]) => a.localeCompare(b))
+      .sort(([left], [right]) => left.localeCompare(right))
       .map(([, calls]) => buildDirection(code, calls));
   });
 }

@@ -24,7 +24,7 @@ import type { Timetable } from './timetable.ts';
 
 const OPTIONAL_FEED_TIMEOUT_MS = 500;
 
-export interface StationRequest extends TimesRequest {
+interface StationRequest extends TimesRequest {
   topic: StationDetail['topic'];
   /** Crowd levels are current when this is absent. */
   forecastTime?: Date;
@@ -44,7 +44,10 @@ interface StationDependencies {
 }
 
 /** A slow feed delays only the answers that are about it. */
-function waitForFeed<Value>(read: Promise<Value>, isRequired: boolean): Promise<Value | undefined> {
+function waitForFeed<Value>(
+  read: Promise<Value>,
+  { isRequired }: { isRequired: boolean },
+): Promise<Value | undefined> {
   return isRequired ? read : waitAtMost(read, OPTIONAL_FEED_TIMEOUT_MS);
 }
 
@@ -62,7 +65,7 @@ export class StationService {
     const { code, name, nameZh, lat, lng } = station;
     checkTimetableExpiry();
     const [lifts, platforms, incidents] = await Promise.all([
-      waitForFeed(readLiftMaintenanceFeed(feeds), topic === 'lifts'),
+      waitForFeed(readLiftMaintenanceFeed(feeds), { isRequired: topic === 'lifts' }),
       Promise.all(station.codes.map((platformCode) => this.getCrowd(platformCode, request))),
       this.listIncidents(station),
     ]);
@@ -120,11 +123,12 @@ export class StationService {
     const time = forecastTime ?? clock.now();
     const platform = { line: getLineOfCode(code), code, isForecast: forecastTime !== undefined };
     // The feed keeps reporting levels, even high ones, while stations are shut.
-    if (!isLineOpen(timetable, platform.line, time))
+    if (!isLineOpen(timetable, platform.line, time)) {
       return { ...platform, level: 'closed', timeIso: null };
+    }
 
-    const read = findCrowdReading(feeds, code, time, platform.isForecast);
-    const reading = await waitForFeed(read, topic === 'crowd');
+    const read = findCrowdReading(feeds, code, time, forecastTime ? 'forecast' : 'measurement');
+    const reading = await waitForFeed(read, { isRequired: topic === 'crowd' });
     return { ...platform, level: reading?.level ?? 'unknown', timeIso: reading?.timeIso ?? null };
   }
 }

@@ -1,3 +1,4 @@
+import { filterOrKeepAll } from '../../lib/collections.ts';
 import {
   addDays,
   formatClockTime,
@@ -27,12 +28,11 @@ function selectAskedDirections(
   directions: StationDirection[],
   { line, towards }: TimesRequest,
 ): StationDirection[] {
-  const onLine = directions.filter(({ code }) => getLineOfCode(code) === line);
-  const candidates = onLine.length > 0 ? onLine : directions;
-  const reaching = candidates.filter(({ codesAhead }) =>
-    towards?.codes.some((code) => codesAhead.includes(code)),
+  const onLine = filterOrKeepAll(directions, ({ code }) => getLineOfCode(code) === line);
+  const towardsCodes = towards?.codes ?? [];
+  return filterOrKeepAll(onLine, ({ codesAhead }) =>
+    towardsCodes.some((code) => codesAhead.includes(code)),
   );
-  return reaching.length > 0 ? reaching : candidates;
 }
 
 export function listAskedDirections(

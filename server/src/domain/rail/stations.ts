@@ -34,7 +34,7 @@ const STATIONS_BY_CODE = new Map(
   STATIONS.flatMap((station) => station.codes.map((code) => [code, station] as const)),
 );
 
-const STATION_INDEX = new SpatialIndex(STATIONS);
+export const STATION_INDEX = new SpatialIndex(STATIONS);
 
 export function normalizeStationCode(code: string): string {
   const upperCaseCode = code.trim().toUpperCase();

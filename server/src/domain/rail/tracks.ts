@@ -3,7 +3,7 @@ import type { RailLine } from '../../schemas/common.ts';
 import { getStation, STATIONS, type Station } from './stations.ts';
 
 /** A stretch of a line in running order. Trains use it in both directions; a loop repeats a code. */
-export interface Track {
+interface Track {
   line: RailLine;
   codes: string[];
   stations: Station[];
@@ -13,7 +13,7 @@ export interface Track {
 function listCodes(prefix: string): string[] {
   return STATIONS.flatMap(({ codes }) => codes)
     .filter((code) => code.startsWith(prefix))
-    .sort((a, b) => Number(a.slice(prefix.length)) - Number(b.slice(prefix.length)));
+    .sort((left, right) => Number(left.slice(prefix.length)) - Number(right.slice(prefix.length)));
 }
 
 function createTrack(line: RailLine, codes: string[]): Track {

@@ -1,4 +1,4 @@
-import type { BilingualName } from '../../schemas/weather.ts';
+import type { BilingualName } from '../../schemas/common.ts';
 
 /** The Chinese names of the 47 areas of NEA's 2-hour forecast (2026). */
 const CHINESE_NAMES: Record<string, string> = {

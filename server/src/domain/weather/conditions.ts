@@ -35,12 +35,8 @@ function inferSymbol(text: string): WeatherSymbol {
 /** An unknown forecast string keeps its English text. */
 export function toWeatherCondition(forecastText: string): WeatherCondition {
   const text = forecastText.replace('&', 'and');
-  const name =
-    text.charAt(0) +
-    text
-      .slice(1)
-      .replace(/ \((Day|Night)\)$/, '')
-      .toLowerCase();
+  const title = text.replace(/ \((Day|Night)\)$/, '');
+  const name = title.charAt(0) + title.slice(1).toLowerCase();
   const [nameZh, symbol = inferSymbol(text)] = CONDITIONS.get(text) ?? [];
   return { name, nameZh, symbol };
 }

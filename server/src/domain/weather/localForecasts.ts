@@ -4,8 +4,8 @@ import type { AreaForecast, TwoHourForecast } from '../../feeds/dataGovSg/twoHou
 import { groupBy } from '../../lib/collections.ts';
 import { SpatialIndex } from '../../lib/geo.ts';
 import { formatIsoTime, getTimeAtMinute, MINUTES_PER_DAY } from '../../lib/singaporeTime.ts';
-import type { Coordinates } from '../../schemas/common.ts';
-import type { BilingualName, Forecast } from '../../schemas/weather.ts';
+import type { BilingualName, Coordinates } from '../../schemas/common.ts';
+import type { Forecast } from '../../schemas/weather.ts';
 import { toAreaName } from './areaNames.ts';
 import { hasRain, toWeatherCondition } from './conditions.ts';
 import { findRainTiming } from './rainTiming.ts';
@@ -25,7 +25,7 @@ function summarizePlaces(
 ): Pick<Forecast, 'condition' | 'limitedTo'> | undefined {
   const rainyPlaces = places.filter(({ text }) => hasRain(toWeatherCondition(text)));
   const groups = groupBy(rainyPlaces.length > 0 ? rainyPlaces : places, ({ text }) => text);
-  const [largestGroup] = [...groups.values()].sort((a, b) => b.length - a.length);
+  const [largestGroup] = [...groups.values()].sort((left, right) => right.length - left.length);
   if (!largestGroup) return undefined;
   return {
     condition: toWeatherCondition(largestGroup[0].text),

@@ -1,4 +1,4 @@
-import type { BilingualName } from '../../schemas/weather.ts';
+import type { BilingualName } from '../../schemas/common.ts';
 
 /** The parts of a day that NEA's outlook summaries name. The Chinese text is ours. */
 const DAY_PARTS: Record<string, string> = {

@@ -1,7 +1,6 @@
 import { SpatialIndex } from '../../lib/geo.ts';
-import type { Coordinates } from '../../schemas/common.ts';
+import type { BilingualName, Coordinates } from '../../schemas/common.ts';
 import type { Region } from '../../schemas/region.ts';
-import type { BilingualName } from '../../schemas/weather.ts';
 
 export const REGION_NAMES: Record<Region, BilingualName> = {
   north: { name: 'the north', nameZh: '北部' },

@@ -5,13 +5,13 @@ import { TWO_HOUR_FORECAST_FEED } from '../../feeds/dataGovSg/twoHourForecast.ts
 import type { FeedResult } from '../../feeds/feedCache.ts';
 import type { Feeds } from '../../feeds/feeds.ts';
 import type { Clock } from '../../lib/clock.ts';
-import type { Coordinates, FeedStatus, NamedLocation } from '../../schemas/common.ts';
 import type {
   BilingualName,
-  Forecast,
-  WeatherCard,
-  WeatherCondition,
-} from '../../schemas/weather.ts';
+  Coordinates,
+  FeedStatus,
+  NamedLocation,
+} from '../../schemas/common.ts';
+import type { Forecast, WeatherCard, WeatherCondition } from '../../schemas/weather.ts';
 import { toAreaName } from './areaNames.ts';
 import { hasRain, toWeatherCondition } from './conditions.ts';
 import {
@@ -22,7 +22,7 @@ import {
 } from './localForecasts.ts';
 import { coversTime, selectForecast, type ForecastTarget } from './selectForecast.ts';
 
-export interface RainForecast {
+interface RainForecast {
   area: BilingualName;
   condition: WeatherCondition;
   endIso: string;

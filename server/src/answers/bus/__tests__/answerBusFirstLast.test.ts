@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildBusContext } from '../../../../test/builders/bus.ts';
+import { buildArrivalSlot, buildBusContext } from '../../../../test/builders/bus.ts';
 import { answerBusFirstLast } from '../answerBusFirstLast.ts';
 
 const stopCodes = ['10001', '20001', '30001'];
@@ -21,7 +21,34 @@ describe('answerBusFirstLast', () => {
   it('gives the next first bus once the last bus has gone', async () => {
     const reply = await getReply({ firstOrLast: 'last' }, { time: '2027-01-09T00:20:00+08:00' });
 
-    expect(reply).toContain('It starts again at 05:45 today.');
+    expect(reply).toContain('The next bus is at 05:45 today.');
+  });
+
+  it('does not count down to a last bus that is due this minute', async () => {
+    const reply = await getReply({ firstOrLast: 'last' }, { time: '2027-01-09T00:00:20+08:00' });
+
+    expect(reply).toContain('at 00:00, about now');
+  });
+
+  it('reports a last bus that is running late', async () => {
+    const NextBus = buildArrivalSlot({ EstimatedArrival: '2027-01-09T00:06:00+08:00' });
+    const reply = await getReply(
+      { firstOrLast: 'last' },
+      { time: '2027-01-09T00:03:00+08:00', feedServices: [{ ServiceNo: '14', NextBus }] },
+    );
+
+    expect(reply).toContain('still on its way, due in 3 min');
+  });
+
+  it.each([
+    ['first', /^The first bus 14 .* 05:15/],
+    ['last', /^The last bus 30 .* 00:40/],
+  ])('gives the %s bus of any service when none is named', async (firstOrLast, expectedText) => {
+    const patterns = [pattern, { serviceNo: '30', stopCodes, weekday: ['06:00', '24:40'] }];
+
+    expect(await getReply({ firstOrLast, serviceNo: undefined }, { patterns })).toMatch(
+      expectedText,
+    );
   });
 
   it("gives the coming morning's first bus after midnight", async () => {
@@ -33,7 +60,7 @@ describe('answerBusFirstLast', () => {
   it('uses the timetable of the day in the question', async () => {
     const reply = await getReply({ firstOrLast: 'last', time: '2027-01-09T12:00:00+08:00' });
 
-    expect(reply).toContain('is at 00:30 tomorrow');
+    expect(reply).toContain('is at 00:30 tomorrow night');
   });
 
   it('states each direction of a service that calls in both', async () => {

@@ -14,8 +14,7 @@ function getStop(stopId) {
 
 async function getAnswer(slots, { location, ...options } = {}) {
   const context = buildBusContext({ patterns: [{ stopCodes: ['10001', '20001'] }], ...options });
-  const clock = { now: () => context.now };
-  const campus = new CampusService(new Map(), { ...context.services, clock });
+  const campus = new CampusService(new Map(), { ...context.services, clock: context.clock });
   const query = { intent: 'campusShuttle', ...slots };
   const answer = await answerCampusShuttle(query, {
     ...context,
@@ -56,6 +55,13 @@ describe('answerCampusShuttle', () => {
     expect(text).toBe(
       "The NUS shuttle isn't scheduled to run now. It starts again at about 07:04 today.",
     );
+  });
+
+  it("gives the coming morning's first shuttle after midnight", async () => {
+    const slots = { serviceNo: 'CR', firstOrLast: 'first' };
+    const { text } = await getAnswer(slots, { time: '2027-01-11T01:00:00+08:00' });
+
+    expect(text).toContain('start at about 07:30 today');
   });
 
   it('answers for the day that was asked about', async () => {

@@ -82,7 +82,9 @@ function buildReport(line: RailLine, section: string, sectionClauses: Clause[]):
   const clauses = sectionClauses
     .filter(({ lines }) => lines.includes(line))
     .map((clause) => ({ ...clause, stations: listSegmentStations(line, clause.text) }))
-    .sort((a, b) => CONDITIONS.indexOf(a.condition) - CONDITIONS.indexOf(b.condition));
+    .sort(
+      (left, right) => CONDITIONS.indexOf(left.condition) - CONDITIONS.indexOf(right.condition),
+    );
   const worstCondition = clauses[0]?.condition ?? 'notice';
   const segment = clauses.find(({ stations }) => stations.length > 0);
   // A delay that is given for another segment does not describe this one.

@@ -78,8 +78,8 @@ function buildLineStatus(
   const reportedIncident = latestReport && findReportedIncident(latestReport, hasRecovered);
   const incident = findSegmentIncident(segments, line, alerts.hasDisruption) ?? reportedIncident;
   const isResumed = latestReport?.condition === 'resumed';
-  // A message is shown only when it agrees with the status.
-  const report = Boolean(incident) === isResumed ? undefined : latestReport;
+  const agreesWithStatus = incident ? !isResumed : isResumed;
+  const report = agreesWithStatus ? latestReport : undefined;
 
   const toName = (station: Station): StationName => getStationName(getCodeOnLine(station, line));
   return {

@@ -9,7 +9,7 @@ import type { Timetable } from '../timetable.ts';
 import { listLineTracks } from '../tracks.ts';
 import { createLineStatus, listLineStatuses } from './lineStatuses.ts';
 
-export interface NetworkStatus {
+interface NetworkStatus {
   feedStatus: FeedStatus;
   sourceTime: Date;
   lines: LineStatus[];

@@ -1,0 +1,39 @@
+import { isUserLocation } from '../lib/userLocation.ts';
+import type { Lang, NamedLocation } from '../schemas/common.ts';
+import type { Localized } from './answer.ts';
+import { formatDistance } from './formatDistance.ts';
+import { getLocalName } from './phrases.ts';
+
+/** A shorter distance is within the error of the two positions. */
+const MIN_STATED_DISTANCE_METERS = 15;
+
+const en = {
+  distanceFrom: (distance: string, origin?: string): string =>
+    origin ? `${distance} from ${origin}` : `${distance} away`,
+  rightAt: (origin?: string): string => (origin ? `right at ${origin}` : 'right where you are'),
+};
+
+const DISTANCE_PHRASES: Localized<typeof en> = {
+  en,
+  zh: {
+    distanceFrom: (distance, origin = '你') => `离${origin} ${distance}`,
+    rightAt: (origin = '你身边') => `就在${origin}`,
+  },
+};
+
+/** Returns `undefined` for the user's own position, which a reply calls "you". */
+export function findOriginName(origin: NamedLocation, lang: Lang): string | undefined {
+  return isUserLocation(origin) ? undefined : getLocalName(origin, lang);
+}
+
+/** "120 m from Bedok", "120 m away" or "right at Bedok". */
+export function describeDistance(
+  distanceMeters: number,
+  origin: NamedLocation,
+  lang: Lang,
+): string {
+  const phrases = DISTANCE_PHRASES[lang];
+  const originName = findOriginName(origin, lang);
+  if (distanceMeters < MIN_STATED_DISTANCE_METERS) return phrases.rightAt(originName);
+  return phrases.distanceFrom(formatDistance(distanceMeters, lang), originName);
+}
