@@ -172,7 +172,9 @@ export class RaptorSearch<P extends Pattern> {
       const readyTime = boardingTimes[stop]!;
       if (trip !== NEVER) {
         const time = findArrivalTime(pattern, trip, position);
-        if (time < timeLimits[stop]! && time < rideTimes[stop]!) {
+        if (time >= timeLimits[stop]!) {
+          if (getDepartureTime(pattern, trip, position) >= timeLimits[stop]!) trip = NEVER;
+        } else if (time < rideTimes[stop]!) {
           this.recordRide(pattern, boardPosition, position, time);
         }
       }
