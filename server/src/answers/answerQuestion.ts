@@ -2,9 +2,27 @@ import type { Interpretation } from '../domain/language/interpretation.ts';
 import type { Services } from '../domain/services.ts';
 import { isInServiceArea } from '../lib/geo.ts';
 import type { AskRequest, AskResponse } from '../schemas/ask.ts';
+import type { ParsedQuery } from '../schemas/query.ts';
 import type { Answer, AnswerContext } from './answer.ts';
 import { answerQuery } from './answerQuery.ts';
 import { offerPlaces, offerStops, offerToSavePlace } from './conversation/clarifications.ts';
+import { CONVERSATION_REPLIES } from './conversation/conversationReplies.ts';
+import { joinSentences } from './phrases.ts';
+
+/** Answers "10 and 14 at Bedok" as one question for each service. */
+async function answerEachService(query: ParsedQuery, context: AnswerContext): Promise<Answer> {
+  if (!query.otherServiceNos || !query.stopCode) return answerQuery(query, context);
+  const answers = await Promise.all(
+    [query.serviceNo, ...query.otherServiceNos].map((serviceNo) =>
+      answerQuery({ ...query, serviceNo }, context),
+    ),
+  );
+  const texts = new Set(answers.map(({ text }) => text));
+  return {
+    text: joinSentences([...texts], context.lang),
+    cards: answers.flatMap(({ cards }) => cards),
+  };
+}
 
 function answerInterpretation(
   interpretation: Interpretation,
@@ -12,7 +30,7 @@ function answerInterpretation(
 ): Answer | Promise<Answer> {
   switch (interpretation.kind) {
     case 'resolved':
-      return answerQuery(interpretation.query, context);
+      return answerEachService(interpretation.query, context);
     case 'ambiguousStop':
       return offerStops(interpretation.stops, interpretation.query, context);
     case 'ambiguousPlace':
@@ -38,5 +56,7 @@ export async function answerQuestion(
     now: services.clock.now(),
     location,
   });
-  return { ...answer, lang, query: interpretation.query };
+  const { query, limitation } = interpretation;
+  const notice = limitation && CONVERSATION_REPLIES[lang][limitation];
+  return { ...answer, text: joinSentences([notice, answer.text], lang), lang, query };
 }

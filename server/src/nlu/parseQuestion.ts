@@ -1,10 +1,12 @@
-import { markLabels, markPersonalNouns } from './entities/labels.ts';
+import { markLabels } from './entities/labels.ts';
 import { listMentions, type Mention } from './entities/mentions.ts';
 import { markNegations } from './entities/negations.ts';
+import { markOrdinaryNames } from './entities/ordinaryNames.ts';
 import { markNumberedRoads } from './entities/roads.ts';
-import { markService } from './entities/services.ts';
+import { markServices } from './entities/services.ts';
 import { markStopOfService } from './entities/serviceStops.ts';
 import { extractTime, type TimeExpression } from './entities/times.ts';
+import { markPersonalNouns, markUnknownPlaces } from './entities/unknownPlaces.ts';
 import type { Gazetteer } from './gazetteer/gazetteer.ts';
 import { classifyIntent, type Classification } from './intents/classifyIntent.ts';
 import { collectFeatures, type Feature } from './intents/features.ts';
@@ -27,11 +29,18 @@ export interface Question extends Classification {
 }
 
 export function parseQuestion(text: string, { gazetteer, phraseIndex }: ParserIndexes): Question {
-  const phrases = markPersonalNouns(markNegations(matchPhrases(splitWords(text), phraseIndex)));
-  // Each stage claims the numbers that it recognizes, so the bus service is chosen last.
-  const addressedSpans = markNumberedRoads(markLabels(phrases, gazetteer), gazetteer);
-  const { spans: timedSpans, time } = extractTime(addressedSpans);
-  const spans = markStopOfService(markService(timedSpans, gazetteer), gazetteer);
+  let spans = matchPhrases(splitWords(text), phraseIndex);
+  spans = markNegations(spans);
+  spans = markPersonalNouns(spans);
+  spans = markOrdinaryNames(spans, gazetteer);
+  // Each stage claims the numbers that it recognizes, so bus services are chosen last.
+  spans = markLabels(spans, gazetteer);
+  spans = markNumberedRoads(spans, gazetteer);
+  const { spans: timedSpans, time } = extractTime(spans);
+  spans = markServices(timedSpans, gazetteer);
+  spans = markStopOfService(spans, gazetteer);
+  spans = markUnknownPlaces(spans);
+
   const mentions = listMentions(spans, gazetteer);
   const features = collectFeatures(spans, mentions, gazetteer);
   return { ...classifyIntent(features), spans, mentions, features, time };

@@ -11,6 +11,8 @@ import {
 } from './common.ts';
 import { placeCategorySchema } from './places.ts';
 
+export const MAX_OTHER_SERVICE_COUNT = 2;
+
 export const intentSchema = z
   .enum([
     'busArrival',
@@ -45,6 +47,11 @@ export const parsedQuerySchema = z
   .object({
     intent: intentSchema,
     serviceNo: serviceNoSchema.optional().meta({ description: 'A bus service or shuttle route' }),
+    otherServiceNos: z
+      .array(serviceNoSchema)
+      .max(MAX_OTHER_SERVICE_COUNT)
+      .optional()
+      .meta({ description: 'Further bus services at the same stop; each gets its own card' }),
     stopCode: stopCodeSchema.optional(),
     from: namedLocationSchema.optional(),
     to: namedLocationSchema.optional(),

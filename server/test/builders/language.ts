@@ -34,6 +34,8 @@ const NAMED_PLACES = [
   buildPlace('VivoCity', 'mall', 1.2644, 103.8222, { prominence: 0.9 }),
   buildPlace('Ang Mo Kio Avenue 10', 'road', 1.366, 103.855),
   buildPlace('Lorong 8 Toa Payoh', 'road', 1.339, 103.857),
+  buildPlace('Bestway Building', 'building', 1.274, 103.847),
+  buildPlace('Hotel Boss', 'building', 1.306, 103.86),
   buildPlace('Bethesda Chapel', 'landmark', 1.36, 103.89),
   buildPlace('Bethesda Chapel', 'landmark', 1.31, 103.76),
 ];

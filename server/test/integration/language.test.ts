@@ -19,6 +19,17 @@ describe('answers', () => {
     });
   });
 
+  it('gives each bus service of a question its own card', async () => {
+    expect((await ask('30 and 14 at bedok int')).cards).toMatchObject([
+      { payload: { serviceNo: '30' } },
+      { payload: { serviceNo: '14' } },
+    ]);
+  });
+
+  it('starts by saying what it cannot answer', async () => {
+    expect((await ask('next train at bedok')).text).toMatch(/^I don’t have live train arrivals/);
+  });
+
   it('names the default that a vague place resolves to', async () => {
     expect((await ask('bedok to changi')).text).toContain('Changi Airport');
   });

@@ -62,6 +62,8 @@ function continuesWithPlace(
   if (mention?.role === (subject === 'trip' ? 'from' : 'towards')) {
     return isBareLocation(question) || !changesSubject(question, previous);
   }
+  const givesAwaitedDestination = subject === 'trip' && !previous.to && mention?.role === 'to';
+  if (givesAwaitedDestination) return !changesSubject(question, previous);
   if (!isBareLocation(question)) return false;
   const asksForStops = question.intent === 'nearbyStops' && hasFeature(question, 'near');
   if (awaitsLocation(previous)) return !asksForStops;

@@ -1,4 +1,5 @@
 import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
+import { OTHER_SIDE_CONCEPTS } from '../../nlu/vocabulary/followUpCues.ts';
 import type { Intent, ParsedQuery } from '../../schemas/query.ts';
 import { findOppositeStop } from '../bus/oppositeStop.ts';
 import { continuesQuery } from './continuesQuery.ts';
@@ -11,15 +12,21 @@ function amendStopQuery(
   { busNetwork }: ResolutionContext,
 ): ParsedQuery {
   const stop = busNetwork.findStop(previous.stopCode ?? '');
-  const crossesRoad = stop && hasFeature(question, 'otherSide', 'opposite', 'reverse');
+  const crossesRoad = stop && hasFeature(question, ...OTHER_SIDE_CONCEPTS);
   const stopCode = (crossesRoad && findOppositeStop(busNetwork, stop)?.code) || previous.stopCode;
-  const serviceNo = hasFeature(question, 'allServices') ? undefined : previous.serviceNo;
+  const keepsServices = !hasFeature(question, 'allServices', 'service');
+  const slots = {
+    stopCode,
+    serviceNo: keepsServices ? previous.serviceNo : undefined,
+    otherServiceNos: keepsServices ? previous.otherServiceNos : undefined,
+  };
   if (hasFeature(question, 'first', 'last', 'hours')) {
-    return { intent: 'busFirstLast', serviceNo, stopCode, time: previous.time };
+    return { intent: 'busFirstLast', ...slots, time: previous.time };
   }
+  if (hasFeature(question, 'otherDay')) return { ...previous, intent: 'busFirstLast', ...slots };
   return hasFeature(question, 'next', 'arrival', 'howLong')
-    ? { intent: 'busArrival', serviceNo, stopCode }
-    : { ...previous, serviceNo, stopCode };
+    ? { intent: 'busArrival', ...slots }
+    : { ...previous, ...slots };
 }
 
 function getTripIntent(question: Question, previousIntent: Intent): Intent {

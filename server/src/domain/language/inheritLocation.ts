@@ -1,3 +1,4 @@
+import { isUserLocation } from '../../lib/userLocation.ts';
 import { hasFollowUpMarker } from '../../nlu/intents/fragments.ts';
 import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
@@ -33,6 +34,9 @@ export function inheritLocation(
     return hasFeature(question, 'destination') ? { intent, from: place } : { intent, to: place };
   }
   if (mentions.length > 0 || hasFeature(question, 'nearMe')) return { intent };
+  if (intent === 'route' || intent === 'drive') {
+    return { intent, to: place && isUserLocation(place) ? undefined : place };
+  }
   const refersBack =
     hasFeature(question, 'there') ||
     hasFollowUpMarker(question) ||

@@ -6,6 +6,7 @@ import type { Intent, ParsedQuery } from '../../schemas/query.ts';
 import type { BusNetwork } from '../bus/busNetwork.ts';
 import type { BusStop } from '../bus/types.ts';
 import type { Places } from '../places/loadPlaces.ts';
+import type { Limitation } from './limitations.ts';
 import type { StopFinder } from './stopFinder.ts';
 
 export const MAX_CHOICE_COUNT = 5;
@@ -28,7 +29,7 @@ export interface PlaceChoice {
 }
 
 /** With several readings, `query` holds the first. */
-export type Interpretation = { query: ParsedQuery } & (
+export type Interpretation = { query: ParsedQuery; limitation?: Limitation } & (
   | { kind: 'resolved' }
   | { kind: 'ambiguousStop'; stops: BusStop[] }
   | { kind: 'ambiguousPlace'; choices: PlaceChoice[] }

@@ -1,11 +1,11 @@
 import type { Clock } from '../../lib/clock.ts';
+import { findUnknownPlaceName } from '../../nlu/entities/unknownPlaces.ts';
 import type { Gazetteer } from '../../nlu/gazetteer/gazetteer.ts';
 import { buildLexicon } from '../../nlu/matching/lexicon.ts';
 import { PhraseIndex } from '../../nlu/matching/phraseIndex.ts';
-import { parseQuestion, type Question } from '../../nlu/parseQuestion.ts';
+import { hasFeature, parseQuestion, type Question } from '../../nlu/parseQuestion.ts';
 import { fillSlots } from '../../nlu/slots/fillSlots.ts';
 import { restoreSpelling } from '../../nlu/text/normalize.ts';
-import { checkpointIdSchema } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { BusNetwork } from '../bus/busNetwork.ts';
 import type { Places } from '../places/loadPlaces.ts';
@@ -17,8 +17,10 @@ import {
   type ResolutionContext,
   type UserContext,
 } from './interpretation.ts';
+import { findLimitation } from './limitations.ts';
 import { resolveArea } from './resolveArea.ts';
 import { resolveCampus } from './resolveCampus.ts';
+import { resolveCheckpoint } from './resolveCheckpoint.ts';
 import { resolveLineStation, resolveStation } from './resolveStation.ts';
 import { resolveStop } from './resolveStop.ts';
 import { resolveTrip } from './resolveTrip.ts';
@@ -39,16 +41,13 @@ export interface Interpreter {
   ) => Interpretation;
 }
 
-/** "Tuas jam?" names the checkpoint by its town. A question that names both asks about both. */
-function resolveCheckpoint(query: ParsedQuery, { spans }: Question): ParsedQuery {
-  const checkpoints = checkpointIdSchema.options.filter((id) =>
-    spans.some(
-      ({ slots, places }) =>
-        slots?.checkpoint === id || places?.[0]?.entry.name.toLowerCase().startsWith(id),
-    ),
-  );
-  if (checkpoints.length === 0) return query;
-  return { ...query, checkpoint: checkpoints.length === 1 ? checkpoints[0] : undefined };
+/** Finds the name of "food near home". A trip reports its unknown endpoints itself. */
+function findUnknownSubject({ intent }: ParsedQuery, question: Question): string | undefined {
+  const subject = SUBJECTS[intent];
+  if (subject !== 'stop' && subject !== 'station' && subject !== 'area') return undefined;
+  // The reply quotes the name, which could be part of an insult.
+  if (hasFeature(question, 'anyPlace', 'here', 'nearMe', 'rude')) return undefined;
+  return findUnknownPlaceName(question.spans);
 }
 
 function resolveSubject(
@@ -56,6 +55,8 @@ function resolveSubject(
   question: Question,
   context: ResolutionContext,
 ): Interpretation {
+  const name = findUnknownSubject(query, question);
+  if (name) return { kind: 'unknownName', query, name };
   switch (SUBJECTS[query.intent]) {
     case 'stop':
       return resolveStop(query, question, context);
@@ -96,7 +97,10 @@ export function createInterpreter({
       // The app saves the name and looks for it in the same text.
       return interpretation.kind === 'unknownName'
         ? { ...interpretation, name: restoreSpelling(interpretation.name, text) }
-        : interpretation;
+        : {
+            ...interpretation,
+            limitation: findLimitation(question, interpretation.query, previousQuery),
+          };
     },
   };
 }

@@ -1,5 +1,6 @@
+import { filterOrKeepAll } from '../../lib/collections.ts';
 import { toUserLocation } from '../../lib/userLocation.ts';
-import { hasPosition } from '../../nlu/entities/mentions.ts';
+import { hasPosition, isLocated } from '../../nlu/entities/mentions.ts';
 import type { Question } from '../../nlu/parseQuestion.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Interpretation, UserContext } from './interpretation.ts';
@@ -10,7 +11,7 @@ export function resolveArea(
   { mentions }: Question,
   context: UserContext,
 ): Interpretation {
-  const located = mentions.filter(hasPosition);
+  const located = filterOrKeepAll(mentions.filter(isLocated), hasPosition);
   // A taxi is boarded at the origin. Anything else is needed where the user is going.
   const candidates =
     query.intent === 'taxi'

@@ -1,14 +1,15 @@
-import { hasPosition, type Mention } from '../../nlu/entities/mentions.ts';
+import { getDistanceMeters } from '../../lib/geo.ts';
+import { hasPosition, splitMention, type Mention } from '../../nlu/entities/mentions.ts';
 import { hasConcept } from '../../nlu/matching/span.ts';
 import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
 import type { Coordinates, RailLine } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
-import { findNearestStation } from '../rail/stations.ts';
+import { findNearestStation, findStation } from '../rail/stations.ts';
 import type { UserContext } from './interpretation.ts';
 import { findLocation } from './resolveLocations.ts';
-import { splitMention } from './resolveTrip.ts';
 
 const MAX_STATION_DISTANCE_METERS = 5000;
+const EXIT_WALK_METERS = 500;
 
 export function findStationSlot(
   point: Coordinates | undefined,
@@ -50,33 +51,51 @@ function findLandmark([first, second]: (Mention | undefined)[]): Mention | undef
   return second ?? (isLandmark ? first : undefined);
 }
 
+function isWithinWalk(slot: ParsedQuery['station'], point: Coordinates | undefined): boolean {
+  const station = findStation(slot?.code ?? '');
+  return Boolean(station && point && getDistanceMeters(station, point) <= EXIT_WALK_METERS);
+}
+
+function resolveExit(query: ParsedQuery, mentions: Mention[], context: UserContext): ParsedQuery {
+  const [stationMention] = mentions;
+  const landmark = findLandmark(mentions);
+  const to = landmark && findLocation(landmark, context);
+  // The user's own station is meant, even when another is nearer to the landmark.
+  const keepsStation =
+    !stationMention || (stationMention === landmark && isWithinWalk(query.station, to));
+  return {
+    ...query,
+    station: keepsStation ? query.station : findStationSlot(findLocation(stationMention, context)),
+    to,
+    searchTerm: landmark?.parts.find(({ places }) => places)?.typedText ?? query.searchTerm,
+  };
+}
+
 export function resolveStation(
-  query: ParsedQuery,
+  baseQuery: ParsedQuery,
   question: Question,
   context: UserContext,
 ): ParsedQuery {
-  const located = question.mentions
+  const query = {
+    ...baseQuery,
+    station: baseQuery.station ?? findStationSlot(context.location, baseQuery.line),
+  };
+  const mentions = question.mentions
     .flatMap(splitMention)
     .filter(hasPosition)
     .sort((left, right) => scoreAsStation(right) - scoreAsStation(left));
-  const defaultStation = query.station ?? findStationSlot(context.location, query.line);
-  // "Last train to Pasir Ris" leaves from where the user is.
-  const isDirectionOnly = query.intent === 'trainFirstLast' && located.every(isDirection);
-  const [stationMention, other] =
-    isDirectionOnly && defaultStation ? [undefined, ...located] : located;
-  const station = stationMention
-    ? findStationSlot(findLocation(stationMention, context))
-    : defaultStation;
+  if (query.intent === 'stationExits') return resolveExit(query, mentions, context);
 
-  if (query.intent === 'stationExits') {
-    const landmark = findLandmark(located);
-    const searchTerm = landmark?.parts.find(({ places }) => places)?.typedText ?? query.searchTerm;
-    return { ...query, station, to: landmark && findLocation(landmark, context), searchTerm };
-  }
+  // "Last train to Pasir Ris" leaves from where the user is.
+  const isDirectionOnly = query.intent === 'trainFirstLast' && mentions.every(isDirection);
+  const [stationMention, other] =
+    isDirectionOnly && query.station ? [undefined, ...mentions] : mentions;
   const direction = query.intent === 'trainFirstLast' ? other : undefined;
   return {
     ...query,
-    station,
+    station: stationMention
+      ? findStationSlot(findLocation(stationMention, context))
+      : query.station,
     line: query.line ?? findLrtLine(question, stationMention),
     to: direction ? findLocation(direction, context) : query.to,
   };

@@ -1,7 +1,8 @@
 import { filterOrKeepAll } from '../../lib/collections.ts';
 import { toUserLocation } from '../../lib/userLocation.ts';
-import { isLocated, type Mention } from '../../nlu/entities/mentions.ts';
+import { isLocated, splitMention, type Mention } from '../../nlu/entities/mentions.ts';
 import { toAddressMatch } from '../../nlu/entities/placeMatches.ts';
+import { hasConcept } from '../../nlu/matching/span.ts';
 import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Interpretation, ResolutionContext } from './interpretation.ts';
@@ -19,20 +20,18 @@ function locateBranch(mention: Mention, { places }: ResolutionContext): Mention 
   return isInArea ? { ...mention, matches: [toAddressMatch(branch)] } : mention;
 }
 
-/** Separates the place names of a mention: "bugis suntec" can be one place or two. */
-export function splitMention(mention: Mention): Mention[] {
-  const placeParts = mention.parts.filter(({ places }) => places);
-  if (placeParts.length < 2 || mention.matches[0]?.entry.kind === 'address') return [mention];
-  return placeParts.map((part) => ({
-    ...mention,
-    text: part.typedText,
-    parts: [part],
-    matches: part.places ?? [],
-  }));
+/** Leaves out the later legs of "go to Clementi, then Holland Village". */
+function listFirstLegMentions({ spans, mentions }: Question): readonly Mention[] {
+  const getStart = ({ parts }: Mention): number => spans.findIndex((span) => span === parts[0]);
+  const destination = mentions.find((mention) => isLocated(mention) && mention.role === 'to');
+  if (!destination) return mentions;
+  const legEnd = getStart(destination) + destination.parts.length;
+  if (!hasConcept(spans[legEnd], 'afterwards')) return mentions;
+  return mentions.filter((mention) => getStart(mention) < legEnd || mention.role === 'from');
 }
 
 function listEndpointMentions(question: Question): readonly Mention[] {
-  const { mentions } = question;
+  const mentions = listFirstLegMentions(question);
   // In "going to work from Bedok to Bugis", the two known places are the endpoints.
   const located = mentions.filter(isLocated);
   if (located.length >= 2) return located;
@@ -48,7 +47,7 @@ function listEndpointMentions(question: Question): readonly Mention[] {
 
 function assignEndpoints(
   mentions: readonly Mention[],
-  isOriginAwaited: boolean,
+  query: ParsedQuery,
 ): [from?: Mention, to?: Mention] {
   const origin =
     mentions.findLast(({ role }) => role === 'from') ??
@@ -62,6 +61,7 @@ function assignEndpoints(
     others.findLast(({ role }) => role === 'to') ?? others.find(({ role }) => role === 'towards');
   if (origin) return [origin, destination ?? others[0]];
   if (destination) return [others.find((mention) => mention !== destination), destination];
+  const isOriginAwaited = query.to !== undefined && query.from === undefined;
   return others.length > 1 || isOriginAwaited ? [others[0], others[1]] : [undefined, others[0]];
 }
 
@@ -70,9 +70,8 @@ export function resolveTrip(
   question: Question,
   context: ResolutionContext,
 ): Interpretation {
-  const isOriginAwaited = query.to !== undefined && query.from === undefined;
   const mentions = listEndpointMentions(question).map((mention) => locateBranch(mention, context));
-  const [origin, destination] = assignEndpoints(mentions, isOriginAwaited);
+  const [origin, destination] = assignEndpoints(mentions, query);
   const from = query.from ?? (context.location && toUserLocation(context.location));
   return resolveLocations(
     { ...query, from },

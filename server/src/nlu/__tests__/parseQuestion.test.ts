@@ -47,6 +47,15 @@ describe('intents', () => {
   ])('finds the question beside %s', (_description, text, intent) => {
     expect(getQuery(text).intent).toBe(intent);
   });
+
+  it.each([
+    'lost my wallet on bus 30',
+    'what time does vivo close',
+    'where to buy an ezlink card',
+    'how many people live in singapore',
+  ])('declines "%s" despite its transport words', (text) => {
+    expect(getQuery(text).intent).toBe('outOfScope');
+  });
 });
 
 describe('damaged text', () => {
@@ -64,12 +73,17 @@ describe('damaged text', () => {
 describe('numbers', () => {
   it.each([
     ['a duration', 'waited 10 mins for 30 at dakota'],
+    ['a range', 'wait 10 or 14 mins for 30'],
     ['a clock time', '30 dakota at 10pm'],
     ['a block', 'blk 60 30'],
     ['a count', 'next two 30s at dakota'],
     ['a road', '宏茂桥10道的30号'],
   ])('tells the bus service from %s', (_description, text) => {
     expect(getQuery(text).serviceNo).toBe('30');
+  });
+
+  it('takes an unknown number at a place for a bus service', () => {
+    expect(getQuery('999 at bedok')).toMatchObject({ intent: 'busArrival', serviceNo: '999' });
   });
 
   it.each(['14E lucky plaza', 'fourteen e at lucky plaza'])('keeps the suffix of "%s"', (text) => {

@@ -36,19 +36,6 @@ function markStopCode(span: Span, previous: Span | undefined): Span {
   return { ...span, concepts: ['place', 'stopCode'], slots: { stopCode } };
 }
 
-/** "Grandma to Bedok" starts at her home. In "bring grandma to Bedok" she is a passenger. */
-export function markPersonalNouns(spans: readonly Span[]): Span[] {
-  return spans.map((span, index) => {
-    const [previous, next] = [spans[index - 1], spans[index + 1]];
-    const isEndpoint = next
-      ? next.text === 'to' && (!previous || hasConcept(previous, 'from'))
-      : previous?.text === 'to';
-    return isEndpoint && hasConcept(span, 'personalNoun')
-      ? { ...span, concepts: ['personalName'] }
-      : span;
-  });
-}
-
 /**
  * Joins "block" and "exit" with the number or letter that they label, in either order, and marks
  * stop codes. The numbers that remain can be times or bus services.

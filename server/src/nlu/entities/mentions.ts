@@ -3,7 +3,13 @@ import type { PlaceMatch } from '../gazetteer/types.ts';
 import { hasConcept, type Span } from '../matching/span.ts';
 import { joinTokens } from '../text/token.ts';
 import type { Concept } from '../vocabulary/concepts.ts';
-import { isBlock, isPostalCode, listCompoundMatches, listPartMatches } from './placeMatches.ts';
+import {
+  isBlock,
+  isPostalCode,
+  listCompoundMatches,
+  listPartMatches,
+  listShortenedStations,
+} from './placeMatches.ts';
 import { findRole, type Role } from './roles.ts';
 import { listRuns, type Run } from './runs.ts';
 
@@ -28,17 +34,30 @@ function isBarePersonalName(spans: readonly Span[], [name]: Span[]): boolean {
   return spans.every((span) => span === name || hasConcept(span, 'filler', 'self', 'at'));
 }
 
-/** Whether the run stands where only an endpoint can: after "go to", or before "to bedok". */
-function isEndpoint(spans: readonly Span[], { start, parts }: Run, role?: Role): boolean {
-  const isLocation = (span?: Span): boolean =>
-    hasConcept(span, 'place', 'commonWordPlace', 'placeholder', 'personalName', 'here', 'station');
+function isLocation(span: Span | undefined): boolean {
+  return hasConcept(
+    span,
+    'place',
+    'commonWordPlace',
+    'placeholder',
+    'personalName',
+    'here',
+    'station',
+  );
+}
+
+function precedesDestination(spans: readonly Span[], { start, parts }: Run): boolean {
   const end = start + parts.length;
+  return hasConcept(spans[end], 'to') && spans.slice(end + 1, end + 3).some(isLocation);
+}
+
+/** Whether the run stands where only an endpoint can: after "go to", or before "to bedok". */
+function isEndpoint(spans: readonly Span[], run: Run, role?: Role): boolean {
+  const { start, parts } = run;
   const isName = parts.some(
     (part) => isLocation(part) || hasConcept(part, 'unknownName', 'number', 'nameSuffix'),
   );
-  if (isName && hasConcept(spans[end], 'to') && spans.slice(end + 1, end + 3).some(isLocation)) {
-    return true;
-  }
+  if (isName && precedesDestination(spans, run)) return true;
   if (hasConcept(spans[start - 1], 'howToGo')) return !parts[0]?.startsClause;
   if (isBarePersonalName(spans, parts)) return true;
   if (role === undefined || role === 'at') return false;
@@ -71,6 +90,10 @@ function findMention(spans: readonly Span[], run: Run, gazetteer: Gazetteer): Me
   const isExpected = role !== undefined || isRouteEnd || lacksPlace(spans);
   if (hasPart('place') || (hasPart('commonWordPlace') && isExpected)) {
     return { ...mention, kind: 'place', matches: listPartMatches(parts) };
+  }
+  if (parts.length === 1 && (isRouteEnd || precedesDestination(spans, run))) {
+    const matches = parts.flatMap((part) => listShortenedStations(part, gazetteer));
+    if (matches.length > 0) return { ...mention, kind: 'place', matches };
   }
   const isUnknown =
     hasPart('personalName') ||
@@ -111,6 +134,18 @@ export function isLocated({ kind }: Mention): boolean {
 /** Unlike `isLocated`, false for a block that is in no known place. */
 export function hasPosition({ kind, matches }: Mention): boolean {
   return kind === 'placeholder' || matches.length > 0;
+}
+
+/** Separates the place names of a mention: "bugis suntec" can be one place or two. */
+export function splitMention(mention: Mention): Mention[] {
+  const placeParts = mention.parts.filter(({ places }) => places);
+  if (placeParts.length < 2 || mention.matches[0]?.entry.kind === 'address') return [mention];
+  return placeParts.map((part) => ({
+    ...mention,
+    text: part.typedText,
+    parts: [part],
+    matches: part.places ?? [],
+  }));
 }
 
 /** Leaves out the "MRT" of "Bedok MRT", which says nothing about the intent or the mode. */

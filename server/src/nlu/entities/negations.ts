@@ -1,7 +1,5 @@
-import { hasConcept, type Span } from '../matching/span.ts';
-import type { Concept } from '../vocabulary/concepts.ts';
-
-const MODES: Concept[] = ['bus', 'train', 'railLine', 'walk', 'drive', 'car', 'taxi', 'bicycle'];
+import { addConcept, hasConcept, type Span } from '../matching/span.ts';
+import { TRAVEL_MODES, type Concept } from '../vocabulary/concepts.ts';
 
 /** The words between a negation and its mode: "don't (want to take the) bus". */
 const LINKING_CONCEPTS: Concept[] = ['filler', 'find', 'travel', 'to', 'balance', 'clockPrefix'];
@@ -21,8 +19,8 @@ function isRuledOut(spans: readonly Span[], index: number): boolean {
 /** Adds `ruledOut` to each way of travelling that the user excludes: "no bus", "EWL is down". */
 export function markNegations(spans: readonly Span[]): Span[] {
   return spans.map((span, index) =>
-    hasConcept(span, ...MODES) && isRuledOut(spans, index)
-      ? { ...span, concepts: [...span.concepts, 'ruledOut'] }
+    hasConcept(span, ...TRAVEL_MODES) && isRuledOut(spans, index)
+      ? addConcept(span, 'ruledOut')
       : span,
   );
 }

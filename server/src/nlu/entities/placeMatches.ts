@@ -72,6 +72,16 @@ function listSearchMatches(parts: readonly Span[], gazetteer: Gazetteer): PlaceM
     .filter(({ entry }) => !isLoneWord || isLikely(entry));
 }
 
+/** Lists the stations whose name becomes the real word `span` by losing a letter: "bugs". */
+export function listShortenedStations(span: Span, gazetteer: Gazetteer): PlaceMatch[] {
+  const { text } = span;
+  if (!hasConcept(span, 'unknown') || text.length < MIN_PREFIX_LENGTH) return [];
+  return gazetteer.listMatches(text).filter(({ entry: { kind, name } }) => {
+    const hasSameInitial = name.toLowerCase().startsWith(text.charAt(0));
+    return kind === 'station' && hasSameInitial && name.length === text.length + 1;
+  });
+}
+
 /**
  * Looks up the whole text of several spans, or of words that are no known name: an address, a
  * building or part of a name. The less the position suggests a place, the less is tried.

@@ -9,10 +9,11 @@ const ROAD_NUMBER_PATTERN = /^\d{1,2}[a-z]?$/;
 
 function findRoad(parts: Span[], gazetteer: Gazetteer): Span | undefined {
   const type = parts.map(({ text }) => ROAD_TYPES.get(text)).find(Boolean);
+  if (!type) return undefined;
   const number = parts.find(({ text }) => ROAD_NUMBER_PATTERN.test(text))?.text;
   const town = [parts[0], parts.at(-1)].find((part) => hasConcept(part, 'place'));
   const townName = town?.places?.[0]?.entry.name;
-  if (!type || !number || !townName) return undefined;
+  if (!number || !townName) return undefined;
   // In "12 lor bedok", the number is a bus service and "lor" a particle.
   const typeIndex = parts.findIndex(({ text }) => text === type);
   if (typeIndex >= 0 && parts[typeIndex + 1]?.text !== number) return undefined;

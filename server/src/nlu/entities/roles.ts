@@ -1,4 +1,5 @@
 import { hasConcept, type Span } from '../matching/span.ts';
+import { TRAVEL_MODES } from '../vocabulary/concepts.ts';
 
 /** `towards` is a direction of travel, and `at` locates something without making it an endpoint. */
 export type Role = 'from' | 'to' | 'towards' | 'at';
@@ -20,6 +21,15 @@ function asksForNearest(spansBefore: readonly Span[]): boolean {
   return start >= 0 && spansBefore.slice(start).every(isFacilityName);
 }
 
+/** "Home" is a destination without a "to" in "drive home", but not in "drive home to Bedok". */
+function isHomeward(spans: readonly Span[], index: number): boolean {
+  return (
+    spans[index]?.text === 'home' &&
+    hasConcept(spans[index - 1], ...TRAVEL_MODES, 'homewardVerb') &&
+    !hasConcept(spans[index + 1], 'to')
+  );
+}
+
 function findRoleBefore(spans: readonly Span[], start: number): Role | undefined {
   const spansBefore = spans.slice(0, start);
   const markerIndex = spans[start]?.startsClause
@@ -29,6 +39,7 @@ function findRoleBefore(spans: readonly Span[], start: number): Role | undefined
   if (hasConcept(marker, 'from')) return 'from';
   if (hasConcept(marker, 'to')) return asksForNearest(spans.slice(0, markerIndex)) ? 'at' : 'to';
   if (hasConcept(marker, 'towards')) return 'towards';
+  if (isHomeward(spans, start)) return 'to';
   if (!hasConcept(marker, 'at', 'near')) return undefined;
   return marker?.startsClause ? 'at' : getRoleOfAt(spans.slice(0, markerIndex));
 }

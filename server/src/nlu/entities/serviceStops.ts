@@ -1,5 +1,5 @@
 import { uniqueBy } from '../../lib/collections.ts';
-import type { Gazetteer } from '../gazetteer/gazetteer.ts';
+import type { BusService, Gazetteer } from '../gazetteer/gazetteer.ts';
 import { isMistypedName } from '../gazetteer/nameSearch.ts';
 import { WELL_KNOWN_WEIGHT, type IndexedName } from '../gazetteer/types.ts';
 import { hasConcept, mergeSpans, type Span, type SpanRange } from '../matching/span.ts';
@@ -33,20 +33,23 @@ function listNameRanges(spans: Span[], serviceIndex: number): SpanRange[] {
   return uniqueBy(ranges, ({ start, end }) => `${start} ${end}`);
 }
 
-function markWholeName(spans: Span[], serviceIndex: number, stopNames: IndexedName[]): Span[] {
+/** Whether `span` already names a stop of the service, or a well-known place without a typo. */
+function isIdentified({ text, typedText, places = [] }: Span, serviceNo: string): boolean {
+  const isWellKnown = (places[0]?.weight ?? 0) > WELL_KNOWN_WEIGHT;
+  if (isWellKnown && text === typedText) return true;
+  return places.some(({ entry }) => entry.serviceNos?.includes(serviceNo));
+}
+
+function markWholeName(
+  spans: Span[],
+  serviceIndex: number,
+  { serviceNo, stopNames }: BusService,
+): Span[] {
   for (const { start, end } of listNameRanges(spans, serviceIndex)) {
     const parts = spans.slice(start, end);
-    const [first] = parts;
-    const isWellKnown = (first?.places?.[0]?.weight ?? 0) > WELL_KNOWN_WEIGHT;
-    if (parts.length === 1 && isWellKnown && first?.text === first?.typedText) return spans;
+    if (parts.length === 1 && parts.every((part) => isIdentified(part, serviceNo))) return spans;
     const places = listWholeNames(parts, stopNames);
-    if (places.length === 0) continue;
-    const isMatched = places.some(({ entry }) =>
-      first?.places?.some((match) => match.entry === entry),
-    );
-    return isMatched && parts.length === 1
-      ? spans
-      : mergeSpans(spans, start, end, { concepts: ['place'], places });
+    if (places.length > 0) return mergeSpans(spans, start, end, { concepts: ['place'], places });
   }
   return spans;
 }
@@ -65,13 +68,13 @@ function markPartialName(span: Span, stopNames: IndexedName[]): Span {
  */
 export function markStopOfService(spans: Span[], gazetteer: Gazetteer): Span[] {
   const serviceIndex = spans.findIndex((span) => hasConcept(span, 'service'));
-  const stopNames = gazetteer.findService(findServiceNo(spans) ?? '')?.stopNames;
-  if (!stopNames) return spans;
-  const marked = markWholeName(spans, serviceIndex, stopNames);
+  const service = gazetteer.findService(findServiceNo(spans) ?? '');
+  if (!service) return spans;
+  const marked = markWholeName(spans, serviceIndex, service);
   if (marked.some((span) => hasConcept(span, 'place'))) return marked;
   return spans.map((span, index) => {
     const isBesideService = Math.abs(index - serviceIndex) === 1;
     const isLocated = hasConcept(spans[index - 1], 'at', 'from', 'near', 'opposite', 'article');
-    return isBesideService || isLocated ? markPartialName(span, stopNames) : span;
+    return isBesideService || isLocated ? markPartialName(span, service.stopNames) : span;
   });
 }

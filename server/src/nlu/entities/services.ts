@@ -1,5 +1,6 @@
+import { MAX_OTHER_SERVICE_COUNT } from '../../schemas/query.ts';
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
-import { hasConcept, mergeSpans, type Span } from '../matching/span.ts';
+import { hasConcept, mergeSpans, type Span, type SpanRange } from '../matching/span.ts';
 import { isChinese } from '../text/token.ts';
 import type { Concept } from '../vocabulary/concepts.ts';
 import { SERVICE_SUFFIX_WORDS } from '../vocabulary/numberWords.ts';
@@ -9,6 +10,12 @@ const SERVICE_PATTERN = /^\d{1,3}[a-z]?$/;
 const PLURAL_SUFFIX = /s$/;
 
 const ENDPOINT_CONCEPTS: Concept[] = ['place', 'commonWordPlace', 'placeholder', 'personalName'];
+
+interface ServiceCandidate extends SpanRange {
+  serviceNo: string;
+  /** A word such as "bus" says that the number is a service. */
+  isMarked: boolean;
+}
 
 function isBlockOrRoad(span: Span | undefined): boolean {
   return span?.places?.[0]?.entry.kind === 'road' || (span?.text.startsWith('block') ?? false);
@@ -36,7 +43,11 @@ function hasBusWord(spans: readonly Span[], index: number): boolean {
 function hasOtherUse(spans: readonly Span[], index: number): boolean {
   const [previous, next] = [spans[index - 1], spans[index + 1]];
   if (hasConcept(previous, 'quantityPrefix')) return true;
+  // "Not 13, 52" corrects the number.
+  if (hasConcept(previous, 'negation') && hasConcept(next, 'number')) return true;
   if (hasConcept(next, 'unit') && !next?.startsClause) return true;
+  const startsRange = hasConcept(next, 'conjunction') && hasConcept(spans[index + 3], 'unit');
+  if (startsRange && hasConcept(spans[index + 2], 'number')) return true;
   if (hasConcept(previous, 'to') && hasConcept(next, 'place')) return true;
   // A Chinese numeral is often part of a word: 四马路.
   if (isChinese(spans[index]?.typedText ?? '') && hasConcept(next, 'unknown')) return true;
@@ -54,45 +65,87 @@ function findSpokenSuffix(spans: readonly Span[], index: number): string {
   return /^[a-z]$/.test(letter) && !isArticle ? letter : '';
 }
 
-function findService(
+/** "999 at Bedok" asks for a bus, even when no service has that number. */
+function precedesPlace(spans: readonly Span[], index: number): boolean {
+  return index === 0 && hasConcept(spans[1], 'at') && hasConcept(spans[2], 'place');
+}
+
+function findCandidate(
   spans: readonly Span[],
-  index: number,
+  start: number,
   gazetteer: Gazetteer,
-): { serviceNo: string; spanCount: number } | undefined {
-  const number = spans[index]?.text ?? '';
-  const suffix = findSpokenSuffix(spans, index);
+): ServiceCandidate | undefined {
+  const number = spans[start]?.text ?? '';
+  if (!hasConcept(spans[start], 'number') || !SERVICE_PATTERN.test(number)) return undefined;
+  if (hasOtherUse(spans, start)) return undefined;
+
+  const isMarked = hasBusWord(spans, start);
+  const suffix = findSpokenSuffix(spans, start);
   const suffixed = suffix ? gazetteer.findService(number + suffix) : undefined;
-  if (suffixed) return { serviceNo: suffixed.serviceNo, spanCount: 2 };
+  if (suffixed) return { serviceNo: suffixed.serviceNo, start, end: start + 2, isMarked };
   const service = gazetteer.findService(number.replace(PLURAL_SUFFIX, ''));
-  return service && { serviceNo: service.serviceNo, spanCount: 1 };
+  if (!service && !isMarked && !precedesPlace(spans, start)) return undefined;
+  return { serviceNo: service?.serviceNo ?? number.toUpperCase(), start, end: start + 1, isMarked };
+}
+
+function findLikeliestCandidate(
+  candidates: ServiceCandidate[],
+  spans: readonly Span[],
+  gazetteer: Gazetteer,
+): ServiceCandidate | undefined {
+  if (candidates.length <= 1) return candidates[0];
+  return (
+    candidates.find(({ isMarked }) => isMarked) ??
+    candidates.find(({ serviceNo }) =>
+      spans.some((span) => hasConcept(span, 'place') && gazetteer.isServed(serviceNo, span.places)),
+    ) ??
+    candidates.find(({ end }) => hasConcept(spans[end], 'serviceSuffix')) ??
+    candidates[0]
+  );
+}
+
+/** Groups the candidates that conjunctions or commas connect: "10, 14 and bus 16". */
+function groupIntoLists(
+  candidates: ServiceCandidate[],
+  spans: readonly Span[],
+): ServiceCandidate[][] {
+  const isConnected = (first: ServiceCandidate, second: ServiceCandidate): boolean => {
+    const between = spans
+      .slice(first.end, second.start)
+      .filter((span) => !hasConcept(span, 'servicePrefix', 'serviceSuffix', 'article'));
+    if (between.length === 0) return spans[second.start]?.startsClause ?? false;
+    return between.every((span) => hasConcept(span, 'conjunction'));
+  };
+  const lists: ServiceCandidate[][] = [];
+  for (const [index, candidate] of candidates.entries()) {
+    const previous = candidates[index - 1];
+    if (previous && isConnected(previous, candidate)) lists.at(-1)?.push(candidate);
+    else lists.push([candidate]);
+  }
+  return lists;
 }
 
 export function findServiceNo(spans: readonly Span[]): string | undefined {
   return spans.find((span) => hasConcept(span, 'service'))?.slots?.serviceNo;
 }
 
-/** Marks the one number that is most likely to be a bus service. */
-export function markService(inputSpans: readonly Span[], gazetteer: Gazetteer): Span[] {
+/** Marks the number, or the list of numbers, that is most likely to name bus services. */
+export function markServices(inputSpans: readonly Span[], gazetteer: Gazetteer): Span[] {
   const spans = inputSpans.map(markNumeralTo);
-  const candidates = spans.flatMap((span, index) => {
-    if (!hasConcept(span, 'number') || !SERVICE_PATTERN.test(span.text)) return [];
-    const isMarked = hasBusWord(spans, index);
-    const service = findService(spans, index, gazetteer);
-    if (!(service || isMarked) || hasOtherUse(spans, index)) return [];
-    return { serviceNo: span.text.toUpperCase(), spanCount: 1, ...service, index, isMarked };
-  });
-  const best =
-    candidates.find(({ isMarked }) => isMarked || candidates.length === 1) ??
-    candidates.find(({ serviceNo }) =>
-      spans.some((span) => hasConcept(span, 'place') && gazetteer.isServed(serviceNo, span.places)),
-    ) ??
-    candidates.find(({ index }) => hasConcept(spans[index + 1], 'serviceSuffix')) ??
-    candidates[0];
-  if (!best) return spans;
+  const candidates = spans.flatMap((_, index) => findCandidate(spans, index, gazetteer) ?? []);
+  const likeliest = findLikeliestCandidate(candidates, spans, gazetteer);
+  if (!likeliest) return spans;
 
-  const { serviceNo, spanCount, index, isMarked } = best;
-  return mergeSpans(spans, index, index + spanCount, {
-    concepts: isMarked ? ['service', 'markedService'] : ['service'],
-    slots: { serviceNo },
+  const [first = likeliest, ...others] =
+    groupIntoLists(candidates, spans).find((list) => list.includes(likeliest)) ?? [];
+  const otherServiceNos = others
+    .slice(0, MAX_OTHER_SERVICE_COUNT)
+    .map(({ serviceNo }) => serviceNo);
+  return mergeSpans(spans, first.start, (others.at(-1) ?? first).end, {
+    concepts: likeliest.isMarked ? ['service', 'markedService'] : ['service'],
+    slots: {
+      serviceNo: first.serviceNo,
+      otherServiceNos: others.length > 0 ? otherServiceNos : undefined,
+    },
   });
 }

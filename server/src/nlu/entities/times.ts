@@ -41,7 +41,10 @@ function getTimeMode(spans: Span[], { start, end }: SpanRange): Slots['timeMode'
   if (hasConcept(before.at(-2), 'leaveVerb') || hasConcept(spans[end], 'departs')) {
     return 'departAt';
   }
+  const isEventAtPlace =
+    hasConcept(before.at(-2), 'event') && hasConcept(before.at(-1), 'place', 'placeholder');
   const isDeadline =
+    isEventAtPlace ||
     hasConcept(before.at(-1), 'deadline', 'event') ||
     hasConcept(spans[end], 'deadlineSuffix', 'event');
   const isArrival =

@@ -18,7 +18,7 @@ interface SearchOptions {
   prefix?: boolean;
 }
 
-interface BusService {
+export interface BusService {
   serviceNo: string;
   stopNames: IndexedName[];
 }

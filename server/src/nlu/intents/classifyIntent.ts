@@ -11,8 +11,9 @@ type FeatureTest = (features: ReadonlySet<string>) => boolean;
 
 function compileCondition(condition: Condition): FeatureTest {
   if (Array.isArray(condition)) return (features) => condition.some((name) => features.has(name));
-  const name = condition.replace('!', '');
-  return (features) => features.has(name) === (name === condition);
+  if (!condition.startsWith('!')) return (features) => features.has(condition);
+  const absentName = condition.slice(1);
+  return (features) => !features.has(absentName);
 }
 
 const CUES_BY_WEIGHT = intentSchema.options

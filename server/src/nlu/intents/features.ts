@@ -94,6 +94,7 @@ const STRUCTURE_TESTS = {
     const vehicles = spans.filter((span) => hasConcept(span, 'drive', 'car', 'taxi', 'bicycle'));
     return vehicles.length > 0 && vehicles.every((span) => hasConcept(span, 'ruledOut'));
   },
+  otherDay: ({ spans }) => spans.some(({ dayPhrase = 'today' }) => dayPhrase !== 'today'),
   manyUnknown: ({ spans }) =>
     sumBy(
       spans.filter((span) => hasConcept(span, 'unknown')),

@@ -12,9 +12,7 @@ function listSpansOutsideNames({ spans, mentions }: Question): Span[] {
   const nameParts = mentions.flatMap(({ parts }) =>
     parts.filter((part) => parts.length === 1 || !hasConcept(part, 'category', 'unknown')),
   );
-  // A leading "ok" acknowledges the answer. A later one asks about a line: "circle line ok?".
-  const start = hasConcept(spans[0], 'closing') ? 1 : 0;
-  return spans.slice(start).filter((span) => !nameParts.includes(span));
+  return spans.filter((span) => !nameParts.includes(span));
 }
 
 /** Lists the spans that say more than a location and a time. */

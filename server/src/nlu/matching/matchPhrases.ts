@@ -2,7 +2,7 @@ import { mergeNumberWords } from '../text/numbers.ts';
 import { isChinese, type Token } from '../text/token.ts';
 import type { PhraseIndex } from './phraseIndex.ts';
 import { listSpellings, listSplits } from './repairs.ts';
-import { segment, type Segmentation } from './segment.ts';
+import { segmentTokens, type Segmentation } from './segment.ts';
 import { hasConcept, type Span } from './span.ts';
 
 /** These bound the time spent on text that is mostly noise. */
@@ -26,13 +26,13 @@ function isBetter(candidate: Segmentation, best: Segmentation): boolean {
 
 /** Finds the terms and place names in `words`. Only words that match nothing are repaired. */
 export function matchPhrases(words: Token[], index: PhraseIndex): Span[] {
-  const { spans } = segment(mergeNumberWords(words), index, new Map());
+  const { spans } = segmentTokens(mergeNumberWords(words), index, new Map());
   const doubtfulSpans = spans.filter(isDoubtful).slice(0, MAX_CORRECTED_WORD_COUNT);
   if (doubtfulSpans.length === 0) return spans;
 
   const corrections = new Map(doubtfulSpans.map((span) => [span.text, listSpellings(span, index)]));
   const segmentWords = (tokens: Token[]): Segmentation & { tokens: Token[] } => ({
-    ...segment(mergeNumberWords(tokens), index, corrections),
+    ...segmentTokens(mergeNumberWords(tokens), index, corrections),
     tokens,
   });
   const joinedWords = doubtfulSpans

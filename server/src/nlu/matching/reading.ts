@@ -21,6 +21,15 @@ export interface Reading {
   correctedWords: string[];
 }
 
+function isObscurePlace({ places }: Phrase): boolean {
+  return (places?.[0]?.weight ?? Infinity) < WELL_KNOWN_WEIGHT;
+}
+
+function isTerm({ text }: Token, index: PhraseIndex): boolean {
+  const phrase = index.findPhrase(text);
+  return phrase !== undefined && !phrase.places;
+}
+
 /** Two characters often sound like some place, so only a station is guessed from so few. */
 function isPlausibleHomophone({ tokens, correctedWords }: Reading, { places }: Phrase): boolean {
   const [place] = places ?? [];
@@ -38,10 +47,7 @@ function isPlausibleTypo(
   const [word = ''] = correctedWords;
   if (word === `${key}s` || LENGTHENED_WORD_PATTERN.test(word)) return true;
   if (hasConcept(phrase, 'offTopic', 'overseas')) return false;
-  const [place] = phrase.places ?? [];
-  const isObscure =
-    hasConcept(phrase, 'commonWordPlace') ||
-    (place !== undefined && place.weight < WELL_KNOWN_WEIGHT);
+  const isObscure = hasConcept(phrase, 'commonWordPlace') || isObscurePlace(phrase);
   if (isObscure && correctedWords.length > 1) return false;
   // A real word is taken for a typo only inside a long phrase: "circle lime".
   const hasRealWord = correctedWords.some(
@@ -49,15 +55,20 @@ function isPlausibleTypo(
   );
   const { term, wellKnownPlace, obscurePlace, realWord } = MIN_CORRECTED_KEY_LENGTHS;
   if (hasRealWord) return tokens.length > correctedWords.length && key.length >= realWord;
-  if (!place) return key.length >= term || hasConcept(phrase, 'bus', 'train', 'block');
+  if (!phrase.places) return key.length >= term || hasConcept(phrase, 'bus', 'train', 'block');
   return key.length >= (isObscure ? obscurePlace : wellKnownPlace);
 }
 
 /** Whether the user is likely to have meant `phrase`, whose key `reading` has. */
 export function isPlausible(reading: Reading, phrase: Phrase, index: PhraseIndex): boolean {
   const { key, tokens, correctedWords } = reading;
-  if (tokens.length > phrase.words.length && key.length < MIN_JOINED_KEY_LENGTH) {
+  const isJoined = tokens.length > phrase.words.length;
+  if (isJoined && key.length < MIN_JOINED_KEY_LENGTH) {
     return tokens.every(({ text }) => text.length === 1 || startsWithDigit(text));
+  }
+  // "Best way" is not Bestway Building.
+  if (isJoined && isObscurePlace(phrase) && tokens.every((token) => isTerm(token, index))) {
+    return false;
   }
   if (correctedWords.length === 0) return true;
   return isChinese(key)

@@ -87,7 +87,7 @@ function classifyUnmatchedToken({ text, typedText }: Token): Concept[] {
 }
 
 /** Divides `tokens` into the cheapest sequence of phrases and unmatched tokens. */
-export function segment(
+export function segmentTokens(
   tokens: Token[],
   index: PhraseIndex,
   corrections: Corrections,

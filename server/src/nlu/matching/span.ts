@@ -44,6 +44,10 @@ export function hasConcept(span: Meaning | undefined, ...concepts: Concept[]): b
   return span !== undefined && concepts.some((concept) => span.concepts.includes(concept));
 }
 
+export function addConcept(span: Span, concept: Concept): Span {
+  return { ...span, concepts: [...span.concepts, concept] };
+}
+
 /** Replaces the spans from `start` up to `end` with one span. */
 export function mergeSpans(
   spans: readonly Span[],

@@ -8,8 +8,8 @@ import { findSlotValue } from './slotValues.ts';
 
 /** The slots that words can fill for each intent. Place names are resolved later. */
 const SLOT_NAMES: Partial<Record<Intent, (keyof Slots)[]>> = {
-  busArrival: ['serviceNo', 'stopCode', 'topic'],
-  busFirstLast: ['serviceNo', 'stopCode', 'firstOrLast', 'time'],
+  busArrival: ['serviceNo', 'otherServiceNos', 'stopCode', 'topic'],
+  busFirstLast: ['serviceNo', 'otherServiceNos', 'stopCode', 'firstOrLast', 'time'],
   campusShuttle: ['campus', 'firstOrLast', 'time'],
   nearbyStops: ['category'],
   route: ['time', 'mode', 'preference', 'firstOrLast', 'avoidLine'],

@@ -46,7 +46,8 @@ function findFirstOrLast(spans: readonly Span[], intent: Intent): Slots['firstOr
   const explicit = spans.filter(
     (span, index) => hasConcept(span, 'first', 'last') && isAboutDeparture(span, index),
   );
-  const implied = intent === 'route' ? [] : spans.filter((span) => span.slots?.firstOrLast);
+  const asksForHour = intent !== 'route' && includesConcept(spans, 'when', 'dayPart');
+  const implied = asksForHour ? spans.filter((span) => span.slots?.firstOrLast) : [];
   const values = new Set(
     (explicit.length > 0 ? explicit : implied).map(({ slots }) => slots?.firstOrLast),
   );
@@ -64,8 +65,9 @@ function findSearchTerm(spans: readonly Span[]): string | undefined {
   if (includesConcept(spans, 'rude') || categories.some((category) => category !== 'food')) {
     return undefined;
   }
-  const unknownSpans = spans.filter((span) =>
-    hasConcept(span, categories.length > 0 ? 'unknownName' : 'unknown'),
+  const unknownConcept = categories.length > 0 ? 'unknownName' : 'unknown';
+  const unknownSpans = spans.filter(
+    (span) => hasConcept(span, unknownConcept) && !hasConcept(span, 'unknownPlace'),
   );
   return joinTokens(unknownSpans).typedText.slice(0, MAX_SEARCH_TERM_LENGTH) || undefined;
 }

@@ -23,16 +23,22 @@ export const CONCEPT_TERMS = {
 type ValueConcept =
   | 'railLine' | 'checkpointName' | 'campusName' | 'campusRoute' | 'properName'
   | 'first' | 'last' | 'opens' | 'closes' | 'preference' | 'berth' | 'lift' | 'stepFree'
-  | 'weather' | 'raining' | 'climateWord' | 'air' | 'airWord' | 'category' | 'searchTerm' | 'day' | 'dayPart'
-  | 'duration' | 'minutePrefix' | 'minuteSuffix';
+  | 'weather' | 'raining' | 'climateWord' | 'air' | 'airWord' | 'category' | 'searchTerm'
+  | 'day' | 'dayPart' | 'duration' | 'minutePrefix' | 'minuteSuffix';
 
 /** The concepts that the parser assigns to spans. */
 // prettier-ignore
 type EntityConcept =
   | 'place' | 'commonWordPlace' | 'placeholder' | 'stopCode' | 'number' | 'service'
-  | 'markedService' | 'exitName' | 'unknown' | 'unknownName' | 'clock' | 'ruledOut';
+  | 'markedService' | 'exitName' | 'unknown' | 'unknownName' | 'unknownPlace'
+  | 'clock' | 'ruledOut';
 
 export type Concept = keyof typeof CONCEPT_TERMS | ValueConcept | EntityConcept;
+
+// prettier-ignore
+export const TRAVEL_MODES: Concept[] = [
+  'bus', 'train', 'railLine', 'walk', 'drive', 'car', 'taxi', 'bicycle',
+];
 
 export type Slots = Omit<ParsedQuery, 'intent'>;
 

@@ -50,12 +50,13 @@ export const CONVERSATION_TERMS = {
     辛苦, 辛苦了, 麻烦你了, 有心, 帮了大忙, 帮大忙, 很有用, 很有帮助, 太好了, 太棒了, 真棒, 好棒,
     厉害, 多亏, 有劳, 费心, 麻烦了, 帮到我, 好用, 很棒, 你真好, 你最棒, 给力, 靠谱, 赶上了,
     搭到了, 上车了, 点赞`,
-  /** Praise or a goodbye, which gets the reply for thanks when it stands alone. */
+  /** Praise, an apology or a goodbye, which gets the reply for thanks when it stands alone. */
   closing: `ok, okay, okie, k, noted, got it, alright, great, nice, perfect, awesome, cool,
     excellent, brilliant, wonderful, amazing, shiok, steady, swee, solid, power, bye, goodbye,
     byebye, see you, see ya, good night, okok, oki, okies, okey, can can, orh, roger, understood,
     i see, gotcha, sweet, superb, fantastic, lovely, yay, thats all, thats it, all good, nvm,
-    never mind, cya, gtg, take care, 好的, 好吧, 明白, 了解, 知道了, 收到, 不错, 赞, 棒, 再见,
+    never mind, cya, gtg, take care, sorry, paiseh,
+    对不起, 好的, 好吧, 明白, 了解, 知道了, 收到, 不错, 赞, 棒, 再见,
     拜拜, 晚安, 好啦, 好滴, 可以了, 懂了, 明白了, 算了, 就这样, 下次见, 回头见, 掰掰`,
   help: `what can you do, what can u do, what you can do, what u can do, wat can u do,
     you can do what, u can do what, can do what, what do you do, what else can you, what can you,

@@ -15,6 +15,7 @@ export const LOCATING_CONCEPTS: Concept[] = [
 export const NEUTRAL_CONCEPTS: Concept[] = [
   'filler', 'article', 'self', 'at', 'near', 'from', 'there', 'negation', 'find', 'check', 'which',
   'when', 'how', 'travel', 'clockPrefix', 'deadlineSuffix', 'fromNow', 'departs', 'expletive',
+  'closing',
 ];
 
 /** Concepts that ask any question again, possibly for another time. */
@@ -27,19 +28,21 @@ export const REPEATING_CONCEPTS: Concept[] = [
   'clock',
 ];
 
+export const OTHER_SIDE_CONCEPTS: Concept[] = ['otherSide', 'opposite', 'reverse'];
+
 const SCHEDULE: Concept[] = ['first', 'last', 'hours'];
 
 // prettier-ignore
 const STOP: Concept[] = [
   ...SCHEDULE, 'service', 'servicePrefix', 'serviceSuffix', 'allServices', 'bus', 'vehicle', 'stop',
-  'next', 'arrival', 'howLong', 'busDetail', 'crowd', 'stepFree', 'berth', 'passesBy', 'opposite',
-  'otherSide', 'reverse', 'exitName', 'towards', 'after',
+  'next', 'arrival', 'howLong', 'busDetail', 'crowd', 'stepFree', 'berth', 'passesBy', 'exitName',
+  'towards', 'after', ...OTHER_SIDE_CONCEPTS,
 ];
 
 // prettier-ignore
 const TRIP: Concept[] = [
   'to', 'bus', 'train', 'walk', 'drive', 'car', 'ruledOut', 'preference', 'stepFree', 'transfer',
-  'howLong', 'howToGo', 'price', 'reverse', 'arriveVerb',
+  'howLong', 'howToGo', 'price', 'reverse', 'arriveVerb', 'alternative',
 ];
 
 /** For each intent, the concepts that change a slot of the previous question. */

@@ -38,6 +38,14 @@ export const GRAMMAR_TERMS = {
     this area, closer, neighbouring, round here, within walking distance, not far, 附近, 最近,
     周围, 周边, 旁边, 靠近, 最靠近, 就近, 一带, 邻近, 左近, 四周, 近, 这一带, 不远, 隔壁, 附件,
     付近, 周遭`,
+  /** The phrases of `at`, `near` and `from` that only a place can follow. */
+  placePreposition: `at, in, from, near, near to, close to, next to, beside, around`,
+  placePostposition: `附近, 周围, 周边, 旁边, 一带, 那边, 楼下`,
+  /** "Home" follows one of these without a "to". */
+  homewardVerb: `get, getting, ride, travel, trip, rush, rushing`,
+  /** Starts a later leg of a trip. */
+  afterwards: `then, 再, 然后`,
+  conjunction: `and, or, n, 和, 跟, 与, 或, 或者, 还是`,
   /** The "to" that follows one of these names no destination. */
   nearest: `nearest, closest, nearer, closer`,
   /** Also means "nearest". */

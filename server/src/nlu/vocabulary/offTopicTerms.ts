@@ -1,3 +1,5 @@
+import { combinePhrases } from './phrases.ts';
+
 /** Subjects that Ding cannot help with, even when the question names a place or a number. */
 export const OFF_TOPIC_TERMS = {
   offTopic: `recipe, cook, cooking, bake, calories, calorie, diet, lose weight, how to make, joke,
@@ -33,7 +35,8 @@ export const OFF_TOPIC_TERMS = {
     meaning of life, dating, tinder, breakup, divorce, love you, zodiac, fengshui, lucky number,
     lucky numbers, psf, valuation, en bloc, hiring, internship, who, teach me to make,
     best school, good school, best primary school, place to live, better than, visiting hours,
-    how to say, become, job opening, job openings, 食谱, 怎么煮, 怎么做, 怎样煮, 怎样做, 做法, 煮,
+    how to say, become, job opening, job openings, people live, how many people live,
+    食谱, 怎么煮, 怎么做, 怎样煮, 怎样做, 做法, 煮,
     卡路里, 热量, 减肥, 笑话, 诗, 唱, 歌, 音乐, 故事, 作文, 功课, 作业, 翻译, 意思, 英文, 写,
     代码, 数学, 等于, 乘以, 除以, 密码, 电影, 电视, 电视剧, 连续剧, 世界杯, 多多, 万字, 马票,
     彩票, 开奖, 星座, 运势, 算命, 股票, 股价, 股市, 比特币, 投资, 汇率, 马币, 金价, 利率, 利息,
@@ -48,6 +51,9 @@ export const OFF_TOPIC_TERMS = {
     韩剧, 动漫, 政治, 战争, 宇宙, 恐龙, 发明, 建成, 哪一年, 人生, 恋爱, 分手, 离婚, 爱你, 生肖,
     风水, 幸运号码, 组屋价格, 公寓价格, 楼价, 尺价, 招聘, 教我做, 教我煮, 如何做, 名校, 怎么说,
     探病时间`,
+  /** Matters for the operator, which often name a bus service or a station. */
+  customerService: `lost and found, lost property, complaint, complain about, 失物, 失物招领, 投诉,
+    ${combinePhrases('lost my, left my, dropped my', 'wallet, phone, bag, keys, passport')}`,
   housing: `hdb, condo, apartment, house, houses, housing, room, 组屋, 公寓, 屋子, 房, 洋房`,
   overseas: `tokyo, japan, osaka, korea, seoul, bangkok, thailand, taiwan, taipei, hong kong,
     china, beijing, shanghai, london, paris, france, europe, new york, america, usa, australia,

@@ -135,7 +135,7 @@ export const PLACE_ALIASES: string[] = [
   'CHIJMES, 赞美广场',
   'Golden Mile Food Centre, 黄金熟食中心',
   'Kong Meng San Phor Kark See Monastery, kong meng san, bright hill temple, 光明山普觉寺',
-  'Kwan Im Thong Hood Cho Temple, kwan im temple, waterloo temple, 四马路, 四马路观音堂, 四马路观音庙',
+  'Kwan Im Thong Hood Cho Temple, kwan im temple, waterloo temple, 四马路, 观音堂, 四马路观音堂, 四马路观音庙',
   'Mount Faber, mount faber park, 花柏山',
 
   // Malls

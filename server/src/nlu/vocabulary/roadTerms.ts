@@ -8,7 +8,8 @@ export const ROAD_TERMS = {
     走高速, 开我的车`,
   driveTime: `drive time, driving time, driving duration, 车程`,
   /** Only a driver asks about these. */
-  roadWord: `expressway, erp, cte, kpe, sle, tpe, bke, kje, mce, 高速公路, 快速公路, 开到`,
+  roadWord: `expressway, erp, cte, kpe, sle, tpe, bke, kje, mce, traffic, 高速公路, 快速公路, 开到,
+    路况`,
   car: `car, cars, vehicle, motorbike, motorcycle, van, motor, lorry, truck, ev, 车子, 汽车,
     摩托车, 电单车, 轿车, 私家车, 我的车, 货车, 罗厘`,
   vehicle: `车`,

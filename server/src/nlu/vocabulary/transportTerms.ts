@@ -81,6 +81,7 @@ export const TRANSPORT_TERMS = {
     which hours, 首末班, 首末班车, 首尾班车, 头尾班车, 首末车, 运营时间, 营运时间, 服务时间,
     运行时间, 首班车和末班车, 首班和末班, 头班车和尾班车, 首尾班, 头尾班, 营业时间, 运作时间,
     行驶时间, 头班和尾班, 第一班和最后一班, 通宵, 几点到几点`,
+  operates: `operate, operates`,
   /** With a late hour, asks about the last departure. */
   stillRuns: `still running, still run, still runs, still got, still have, still has, still operating,
     still available, still open, still catch, still take, still a, still any, no more, too late,
@@ -97,6 +98,7 @@ export const TRANSPORT_TERMS = {
   travel: `take, taking, ride, catch, travel, travelling, traveling, transport, lost, direct,
     takes, took, riding, hop on, sit, board, 搭, 坐, 乘, 搭乘, 乘坐, 搭车, 坐车, 乘车, 迷路, 走,
     转搭, 改搭, 搭到, 坐到`,
+  lost: `lost, where am i, 迷路`,
   transfer: `transfer, transfers, change train, change trains, change line, change lines,
     change bus, how many stops, how many stations, transferring, changing trains, changing lines,
     switch lines, switch trains, where to change, change where, change at, need to change,

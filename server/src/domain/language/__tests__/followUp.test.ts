@@ -16,6 +16,8 @@ describe('a fragment', () => {
     ['30 at 81181', 'how long more', '30 at 81181'],
     ['30 at 81181', 'all buses', '81181'],
     ['30 at 81181', 'what about bedok int', '30 bedok int'],
+    ['30 at 81181', 'how about tomorrow', '30 at 81181 tomorrow'],
+    ['30 and 10 at 81181', 'and the 10?', '10 at 81181'],
     ['30 dakota', 'exit a', '30 at 81181'],
     ['bedok to bugis', 'how much?', 'fare bedok to bugis'],
     ['bedok to bugis', 'by bus instead', 'bedok to bugis by bus'],
@@ -26,6 +28,7 @@ describe('a fragment', () => {
     ['bedok to bugis at 6pm', 'tomorrow?', 'bedok to bugis tomorrow 6pm'],
     ['bedok to bugis at 6pm', 'leave now', 'bedok to bugis'],
     ['chicken rice near bedok', 'atm?', 'atm near bedok'],
+    ['parking at vivo', 'and by mrt?', 'to vivo by mrt'],
     ['last train bishan', 'and bugis?', 'last train bugis'],
     ['causeway jam?', '大士呢', 'tuas jam?'],
   ])('after "%s", "%s" means "%s"', (previousText, text, fullText) => {
@@ -38,6 +41,8 @@ describe('the answer to a clarification', () => {
     ['chicken rice near me', 'bedok', 'chicken rice near bedok'],
     ['附近有什么吃的', '我在勿洛', '勿洛附近有什么吃的'],
     ['how to go bugis', 'bedok', 'bedok to bugis'],
+    ['drive from bedok', 'to bugis', 'drive bedok to bugis'],
+    ['food near home', 'bedok', 'food near bedok'],
     ['bus 30', '81181', '30 at 81181'],
     ['last train', 'bishan', 'last train bishan'],
   ])('after "%s", "%s" means "%s"', (previousText, text, fullText) => {

@@ -3,6 +3,8 @@ import { AT_BEDOK, buildTestLanguage } from '../../../../test/builders/language.
 
 const { interpret, getQuery } = buildTestLanguage();
 
+const AT_DAKOTA_EXIT_B = { lat: 1.3081, lng: 103.8885 };
+
 describe('stops', () => {
   it.each([
     ['a stop code', '30 at 81181', '81181'],
@@ -27,7 +29,19 @@ describe('stops', () => {
   });
 
   it('uses the nearest stop at which the service calls', () => {
-    expect(getQuery('10 coming?', { location: AT_BEDOK }).stopCode).toBe('81181');
+    expect(getQuery('10 coming?', { location: AT_DAKOTA_EXIT_B }).stopCode).toBe('81181');
+  });
+
+  it('uses the nearest stop when the service calls nowhere near the user', () => {
+    expect(getQuery('10 coming?', { location: AT_BEDOK }).stopCode).toBe('84009');
+  });
+
+  it('takes a destination for the direction when the position is known', () => {
+    expect(getQuery('30 to bedok', { location: AT_DAKOTA_EXIT_B }).stopCode).toBe('81181');
+  });
+
+  it('offers no choice between stops at which the service does not call', () => {
+    expect(interpret('bus 14 at dakota').kind).toBe('resolved');
   });
 });
 
@@ -53,6 +67,17 @@ describe('trips', () => {
       expect(getQuery(`${address} to bugis`).from).toMatchObject({ lat: 1.3665, lng: 103.857 });
     },
   );
+
+  it.each(['best way to bugis', 'go to bugis then orchard'])('finds no origin in "%s"', (text) => {
+    expect(getQuery(text)).toEqual(getQuery('to bugis'));
+  });
+
+  it.each([
+    ['a name made of vocabulary terms', 'bedok to hotel boss', 'Hotel Boss'],
+    ['a typo that is a real word', 'bedok to bugs', 'Bugis'],
+  ])('resolves %s', (_description, text, name) => {
+    expect(getQuery(text).to?.name).toBe(name);
+  });
 
   it('accepts the words of a numbered road in another order', () => {
     expect(getQuery('bugis to toa payoh lor 8').to?.name).toBe('Lorong 8 Toa Payoh');
@@ -92,9 +117,21 @@ describe('saved places', () => {
     ['grandma to bedok', 'grandma'],
     ["bugis to Mum's place", "Mum's place"],
     ['bedok to zorblax', 'zorblax'],
-  ])('reports the unknown endpoint of "%s"', (text, name) => {
+    ['drive home', 'home'],
+    ['food near my office', 'office'],
+    ['我家附近有什么吃的', '家'],
+    ['bus 14 at zorblax', 'zorblax'],
+    ['last train from zorblax', 'zorblax'],
+  ])('reports the unknown name in "%s"', (text, name) => {
     expect(interpret(text, { location: AT_BEDOK })).toMatchObject({ kind: 'unknownName', name });
   });
+
+  it.each(['im at work, nearest atm', 'just got off from work, any taxi', 'nearest gym'])(
+    'searches from the position for "%s"',
+    (text) => {
+      expect(getQuery(text, { location: AT_BEDOK }).near).toMatchObject(AT_BEDOK);
+    },
+  );
 
   it('needs no saved place for a name that the question locates', () => {
     expect(getQuery('bedok to my office at bugis').to?.name).toBe('Bugis');
@@ -124,4 +161,25 @@ describe('stations and lines', () => {
       expect(getQuery(text).line).toBe('SKLRT');
     },
   );
+});
+
+describe('limitations', () => {
+  it.each([
+    ['30 at 81181 at 6pm', 'noLaterArrivals'],
+    ['next train at bedok', 'noTrainArrivals'],
+    ['how much is a taxi to bugis', 'noTaxiFares'],
+    ['how much is parking at vivo', 'noParkingRates'],
+    ['no taxi, how much to bugis', undefined],
+  ])('reports for "%s": %s', (text, limitation) => {
+    expect(interpret(text, { location: AT_BEDOK }).limitation).toBe(limitation);
+  });
+
+  it.each([
+    ['84009', 'noOppositeStop'],
+    ['81181', undefined],
+  ])('reports for the other side of stop %s: %s', (stopCode, limitation) => {
+    const previousQuery = getQuery(`30 at ${stopCode}`);
+
+    expect(interpret('other side', { previousQuery }).limitation).toBe(limitation);
+  });
 });
