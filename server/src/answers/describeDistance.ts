@@ -10,14 +10,14 @@ const MIN_STATED_DISTANCE_METERS = 15;
 const en = {
   distanceFrom: (distance: string, origin?: string): string =>
     origin ? `${distance} from ${origin}` : `${distance} away`,
-  rightAt: (origin?: string): string => (origin ? `right at ${origin}` : 'right where you are'),
+  noDistance: (origin?: string): string => (origin ? 'right there' : 'right where you are'),
 };
 
 const DISTANCE_PHRASES: Localized<typeof en> = {
   en,
   zh: {
     distanceFrom: (distance, origin = '你') => `离${origin} ${distance}`,
-    rightAt: (origin = '你身边') => `就在${origin}`,
+    noDistance: (origin) => (origin ? '就在那里' : '就在你身边'),
   },
 };
 
@@ -26,7 +26,7 @@ export function findOriginName(origin: NamedLocation, lang: Lang): string | unde
   return isUserLocation(origin) ? undefined : getLocalName(origin, lang);
 }
 
-/** "120 m from Bedok", "120 m away" or "right at Bedok". */
+/** "120 m from Bedok", "120 m away" or "right there". */
 export function describeDistance(
   distanceMeters: number,
   origin: NamedLocation,
@@ -34,6 +34,6 @@ export function describeDistance(
 ): string {
   const phrases = DISTANCE_PHRASES[lang];
   const originName = findOriginName(origin, lang);
-  if (distanceMeters < MIN_STATED_DISTANCE_METERS) return phrases.rightAt(originName);
+  if (distanceMeters < MIN_STATED_DISTANCE_METERS) return phrases.noDistance(originName);
   return phrases.distanceFrom(formatDistance(distanceMeters, lang), originName);
 }

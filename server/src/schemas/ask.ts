@@ -31,7 +31,6 @@ export type AskRequest = z.infer<typeof askRequestSchema>;
 const pickerOptionSchema = z
   .object({ label: z.string(), detail: z.string(), query: parsedQuerySchema })
   .meta({ id: 'PickerOption' });
-export type PickerOption = z.infer<typeof pickerOptionSchema>;
 
 const clarificationSchema = z
   .discriminatedUnion('kind', [
@@ -40,7 +39,6 @@ const clarificationSchema = z
     z.object({ kind: z.literal('savedPlace'), name: z.string() }),
   ])
   .meta({ id: 'Clarification' });
-export type Clarification = z.infer<typeof clarificationSchema>;
 
 export const askResponseSchema = z
   .object({

@@ -70,7 +70,7 @@ export const parsedQuerySchema = z
     category: placeCategorySchema.optional(),
     searchTerm: nameSchema.optional().meta({ description: 'A dish, a shop or an exit landmark' }),
     topic: z
-      .enum(['berth', 'lift', 'rain', 'temperature', 'outlook', 'pm25'])
+      .enum(['berth', 'lift', 'rain', 'temperature', 'outlook', 'weekend', 'pm25'])
       .optional()
       .meta({ description: 'The detail that the reply sentence leads with' }),
   })

@@ -171,6 +171,11 @@ describe('first and last trains', () => {
     );
   });
 
+  it('mentions short trains only when one leaves after every full train', async () => {
+    expect((await askTrains('last', { station: BISHAN })).text).toContain('Later trains');
+    expect((await askTrains('last', { station: DAKOTA })).text).not.toContain('Later trains');
+  });
+
   it('gives the date of a day that is a week or more ahead', async () => {
     expect((await askTrains('first', { time: getIsoTime('12:00', 7) })).text).toMatch(
       /from Dakota on \d+ \w+:/,

@@ -57,6 +57,18 @@ describe('a weather question', () => {
     );
   });
 
+  it('speaks for the whole of a dry day', async () => {
+    const slots = { near: CLEMENTI, topic: 'rain', time: getIsoTime('12:00') };
+
+    expect(await askWeatherAt('08:10', slots)).toBe('No rain is forecast around Clementi today.');
+  });
+
+  it('covers only Saturday and Sunday for the weekend', async () => {
+    expect(await askWeatherAt('08:10', { topic: 'weekend' })).toMatch(
+      /^Thundery showers in Singapore tomorrow, in the afternoon\. [^.]+ on Sunday\.$/,
+    );
+  });
+
   it('uses the outlook for a later day', async () => {
     expect(
       await askWeatherAt('08:10', { topic: 'temperature', time: getIsoTime('12:00', 3) }),

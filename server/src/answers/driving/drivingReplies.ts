@@ -37,7 +37,7 @@ const en = {
     `I can't find a way to drive to ${destination} from there. Try a nearby address or landmark.`,
   alreadyThere: "That's just a short walk, so there's no need to drive.",
   nearestCarPark: (name: string, distance: string, lotCount: number): string =>
-    `For parking, ${name} (${distance} away) has ${formatEnglishLots(lotCount)} free.`,
+    `You can park at ${name} (${distance} away), which has ${formatEnglishLots(lotCount)} free.`,
   alternativeCarPark: (name: string, distance: string, lotCount: number): string =>
     `The nearest car park is full, but ${name} (${distance} away) has ${formatEnglishLots(lotCount)} free.`,
   allFull: 'The car parks I can see around there are all full.',

@@ -104,11 +104,11 @@ function describeLastTrains(
 
   const night = formatRelativeNight(serviceDate, now, lang);
   const departures = summarizeDepartures(upcomingTrains, request, lang);
-  const shortTrains = trainsByDirection.flatMap((trains) => trains.slice(1));
+  const [, lastFullTime] = formatSpan(upcomingTrains, request);
   return joinSentences(
     [
       replies.lastTrains(name, night, departures, directions.length),
-      shortTrains.length > 0 && replies.shortTrains(formatSpan(shortTrains, request)[1]),
+      endTime !== lastFullTime && replies.shortTrains(endTime),
     ],
     lang,
   );

@@ -1,6 +1,12 @@
+import { getWeekendDate } from '../../domain/calendar/serviceCalendar.ts';
 import { hasRain } from '../../domain/weather/conditions.ts';
-import { getStartDate, listOutlookDays } from '../../domain/weather/selectForecast.ts';
-import { getCalendarDate } from '../../lib/singaporeTime.ts';
+import {
+  getStartDate,
+  listOutlookDays,
+  selectForecast,
+  type ForecastTarget,
+} from '../../domain/weather/selectForecast.ts';
+import { addDays, getCalendarDate, type IsoDate } from '../../lib/singaporeTime.ts';
 import { isUserLocation } from '../../lib/userLocation.ts';
 import type { Lang } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
@@ -75,7 +81,7 @@ function describeRainAdvice(weather: Weather, context: AnswerContext): string | 
   return weather.near ? replies.laterRain(phrases) : replies.laterIslandRain(phrases);
 }
 
-export function describeForecast(
+function describeForecast(
   weather: Weather,
   topic: ParsedQuery['topic'],
   context: AnswerContext,
@@ -95,7 +101,7 @@ export function describeForecast(
   return [hasRain(selected.condition) ? replies.rain(phrases) : replies.noRain(phrases), advice];
 }
 
-export function describeOutlook({ forecasts }: Weather, context: AnswerContext): Sentences {
+function describeOutlook({ forecasts }: Weather, context: AnswerContext): Sentences {
   const replies = WEATHER_REPLIES[context.lang];
   const days = listOutlookDays(forecasts, context.now);
   const rainyDays = days
@@ -111,4 +117,50 @@ export function describeOutlook({ forecasts }: Weather, context: AnswerContext):
       high: Math.max(...temperatures.map(({ high }) => high)),
     }),
   ];
+}
+
+/** `weather.selected` is the forecast of `date`. Sunday follows a Saturday, if it is forecast yet. */
+function describeWeekend(weather: Weather, date: IsoDate, context: AnswerContext): Sentences {
+  const replies = WEATHER_REPLIES[context.lang];
+  const nextDate = addDays(date, 1);
+  const sunday =
+    getWeekendDate(nextDate) === nextDate
+      ? selectForecast(weather.forecasts, { kind: 'day', date: nextDate }, context.now)
+      : undefined;
+  return [
+    replies.forecast(toPhrases(weather.selected, weather, context)),
+    sunday && replies.forecast(toPhrases(sunday, weather, context)),
+  ];
+}
+
+/** A day selects its first rainy period, so a dry selection means that all of today's are dry. */
+function isRestOfDayDry({ selected, forecasts }: Weather, date: IsoDate, now: Date): boolean {
+  return (
+    date === getCalendarDate(now) &&
+    !hasRain(selected.condition) &&
+    forecasts.some(({ horizon }) => horizon === 'twentyFourHour')
+  );
+}
+
+export function describeWeather(
+  weather: Weather,
+  target: ForecastTarget,
+  topic: ParsedQuery['topic'],
+  context: AnswerContext,
+): Sentences {
+  const { lang, now } = context;
+  const { selected } = weather;
+  if (target.kind === 'outlook') return describeOutlook(weather, context);
+  if (target.kind === 'instant') {
+    // The outlook covers a whole day, so it cannot confirm rain at one time of that day.
+    const isUnconfirmed = topic === 'rain' && selected.horizon === 'fourDay';
+    return describeForecast(weather, isUnconfirmed ? undefined : topic, context);
+  }
+
+  if (topic === 'weekend') return describeWeekend(weather, target.date, context);
+  if (topic === 'rain' && isRestOfDayDry(weather, target.date, now)) {
+    const when = formatRelativeDay(target.date, now, lang);
+    return [WEATHER_REPLIES[lang].noRain({ ...toPhrases(selected, weather, context), when })];
+  }
+  return describeForecast(weather, topic, context);
 }

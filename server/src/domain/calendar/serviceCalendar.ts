@@ -1,10 +1,16 @@
-import { getWeekdayIndex, type IsoDate } from '../../lib/singaporeTime.ts';
+import { addDays, getWeekdayIndex, type IsoDate } from '../../lib/singaporeTime.ts';
 
 /** Public holidays use the `sunday` timetable. */
 export type DayType = 'weekday' | 'saturday' | 'sunday';
 
 const SUNDAY_INDEX = 0;
 const SATURDAY_INDEX = 6;
+
+/** Returns `date` when it is a Saturday or a Sunday, and otherwise the next Saturday. */
+export function getWeekendDate(date: IsoDate): IsoDate {
+  const weekdayIndex = getWeekdayIndex(date);
+  return weekdayIndex === SUNDAY_INDEX ? date : addDays(date, SATURDAY_INDEX - weekdayIndex);
+}
 
 export class ServiceCalendar {
   private readonly holidays: ReadonlySet<IsoDate>;

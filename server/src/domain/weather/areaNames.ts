@@ -52,5 +52,5 @@ const CHINESE_NAMES: Record<string, string> = {
 };
 
 export function toAreaName(name: string): BilingualName {
-  return { name, nameZh: CHINESE_NAMES[name] };
+  return { name: name === 'City' ? 'City Centre' : name, nameZh: CHINESE_NAMES[name] };
 }
