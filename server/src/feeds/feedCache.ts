@@ -5,11 +5,11 @@ import type { Logger } from '../lib/logger.ts';
 import { MINUTE_MS, SECOND_MS } from '../lib/singaporeTime.ts';
 import { waitAtMost } from '../lib/timeout.ts';
 import type { FeedEntry, FeedStore } from './feedStore.ts';
-import { UpstreamError } from './upstream.ts';
+import { DEFAULT_TIMEOUT_MS, UpstreamError } from './upstream.ts';
 
-// A read takes at most two store timeouts and one upstream timeout: 5 s of the app's 8 s.
 const STORE_TIMEOUT_MS = SECOND_MS;
-const UPSTREAM_TIMEOUT_MS = 3 * SECOND_MS;
+/** Allows two store queries and one upstream request: 5 s of the app's 8 s. */
+const READ_TIMEOUT_MS = 2 * STORE_TIMEOUT_MS + DEFAULT_TIMEOUT_MS;
 
 const FAILURE_BACKOFF_MS = 5 * SECOND_MS;
 const QUOTA_BACKOFF_MS = MINUTE_MS;
@@ -29,7 +29,7 @@ export interface FeedRequest<Value> {
   maxAgeMs?: number;
   /** Keeps the value out of the store. Any other value must survive a JSON round trip. */
   isMemoryOnly?: boolean;
-  fetchValue: (signal: AbortSignal) => Promise<Value>;
+  fetchValue: () => Promise<Value>;
 }
 
 /** `sourceTime` is when the value was fetched, or the current time when there is no value. */
@@ -52,7 +52,7 @@ export class FeedCache {
 
   async read<Value>(request: FeedRequest<Value>): Promise<FeedResult<Value>> {
     if (!this.isFresh(request) && !this.isBackingOff(request.key)) {
-      await this.refreshOnce(request);
+      await this.waitForRefresh(request);
     }
     const entry = this.entries.get(request.key);
     if (!entry || this.getAgeMs(entry) > (request.maxAgeMs ?? Infinity)) {
@@ -62,16 +62,20 @@ export class FeedCache {
     return { status, value: entry.value as Value, sourceTime: entry.fetchedAt };
   }
 
-  private refreshOnce(request: FeedRequest<unknown>): Promise<void> {
-    let refresh = this.pendingRefreshes.get(request.key);
-    if (!refresh) {
-      refresh = this.refresh(request).finally(() => this.pendingRefreshes.delete(request.key));
-      this.pendingRefreshes.set(request.key, refresh);
-    }
+  /** The refresh of a paged feed can outlast `READ_TIMEOUT_MS`. It then serves a later read. */
+  private waitForRefresh(request: FeedRequest<unknown>): Promise<void> {
+    const pendingRefresh = this.pendingRefreshes.get(request.key);
+    if (pendingRefresh) return pendingRefresh;
+
+    const refresh = waitAtMost(
+      this.refreshEntry(request).finally(() => this.pendingRefreshes.delete(request.key)),
+      READ_TIMEOUT_MS,
+    );
+    this.pendingRefreshes.set(request.key, refresh);
     return refresh;
   }
 
-  private async refresh(request: FeedRequest<unknown>): Promise<void> {
+  private async refreshEntry(request: FeedRequest<unknown>): Promise<void> {
     if (!request.isMemoryOnly) await this.loadStoredEntry(request.key);
     if (this.isFresh(request)) return;
 
@@ -97,11 +101,12 @@ export class FeedCache {
     const { quotaGroup, fetchValue } = request;
     if (this.isBackingOff(quotaGroup)) return undefined;
     try {
-      const value = await fetchValue(AbortSignal.timeout(UPSTREAM_TIMEOUT_MS));
+      const value = await fetchValue();
       return { value, fetchedAt: this.clock.now() };
     } catch (error) {
-      if (error instanceof UpstreamError && error.kind === 'quota')
+      if (error instanceof UpstreamError && error.kind === 'quota') {
         this.pauseQuotaGroup(quotaGroup);
+      }
       this.logger.warn({ quotaGroup, reason: getErrorMessage(error) }, 'Feed request failed');
       return undefined;
     }

@@ -16,10 +16,16 @@ export interface Feeds extends UpstreamClients {
   cache: FeedCache;
 }
 
-export function createUpstreamClients(config: UpstreamConfig, clock?: Clock): UpstreamClients {
+/** `timeoutMs` applies to each request. */
+export function createUpstreamClients(
+  config: UpstreamConfig,
+  clock: Clock,
+  timeoutMs?: number,
+): UpstreamClients {
+  const { DATAMALL_URL, LTA_ACCOUNT_KEY, DATA_GOV_SG_URL, DATA_GOV_SG_API_KEY } = config;
   return {
-    dataMall: new DataMallClient(config.DATAMALL_URL, config.LTA_ACCOUNT_KEY, clock),
-    dataGovSg: new DataGovSgClient(config.DATA_GOV_SG_URL, config.DATA_GOV_SG_API_KEY, clock),
+    dataMall: new DataMallClient(DATAMALL_URL, LTA_ACCOUNT_KEY, clock, timeoutMs),
+    dataGovSg: new DataGovSgClient(DATA_GOV_SG_URL, DATA_GOV_SG_API_KEY, clock, timeoutMs),
   };
 }
 

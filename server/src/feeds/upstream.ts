@@ -1,7 +1,10 @@
 import type { z } from 'zod';
+import { SECOND_MS } from '../lib/singaporeTime.ts';
+
+export const DEFAULT_TIMEOUT_MS = 3 * SECOND_MS;
 
 /** The largest recorded JSON response is under 1 MB. */
-const MAX_TEXT_BYTES = 20_000_000;
+const DEFAULT_MAX_BYTE_COUNT = 20_000_000;
 
 /** A failed upstream call. Its message never quotes the response, which can hold the account key. */
 export class UpstreamError extends Error {
@@ -13,17 +16,26 @@ export class UpstreamError extends Error {
   }
 }
 
-export interface UpstreamResponse {
+interface UpstreamResponse {
   status: number;
   body: string;
 }
 
+interface RequestOptions {
+  headers?: Record<string, string>;
+  timeoutMs?: number;
+  maxByteCount?: number;
+}
+
 export async function fetchBytes(
   url: URL,
-  headers: Record<string, string>,
-  signal: AbortSignal,
-  maxByteCount: number,
+  {
+    headers,
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+    maxByteCount = DEFAULT_MAX_BYTE_COUNT,
+  }: RequestOptions,
 ): Promise<{ status: number; bytes: Buffer }> {
+  const signal = AbortSignal.timeout(timeoutMs);
   try {
     // Following a redirect would send the key in `headers` to another host.
     const response = await fetch(url, { headers, signal, redirect: 'error' });
@@ -45,12 +57,8 @@ export async function fetchBytes(
   }
 }
 
-export async function fetchText(
-  url: URL,
-  headers: Record<string, string>,
-  signal: AbortSignal,
-): Promise<UpstreamResponse> {
-  const { status, bytes } = await fetchBytes(url, headers, signal, MAX_TEXT_BYTES);
+export async function fetchText(url: URL, options: RequestOptions): Promise<UpstreamResponse> {
+  const { status, bytes } = await fetchBytes(url, options);
   return { status, body: new TextDecoder().decode(bytes) };
 }
 

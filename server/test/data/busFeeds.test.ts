@@ -11,7 +11,7 @@ import { getReferencePath, listSamplePaths, readReferenceJson } from '../islandF
 import { createTemporaryDirectory } from '../temporaryFiles.ts';
 import { startSharedTestServer } from '../testServer.ts';
 
-const { simulator, close } = await startSharedTestServer();
+const { simulator, clock, close } = await startSharedTestServer();
 afterAll(close);
 
 /** Writes the rows of every recorded page as a data directory. */
@@ -37,9 +37,9 @@ describe('recorded bus responses', () => {
     const recording = readReferenceJson(path);
     const Services = recording.payload ?? recording.Services;
     simulator.state.bodyOverrides.set('/datamall/v3/BusArrival', { Services });
-    const { dataMall } = createUpstreamClients(simulator.environment);
+    const { dataMall } = createUpstreamClients(simulator.environment, clock);
 
-    const buses = await fetchReportedBuses(dataMall, '01012', AbortSignal.timeout(10_000));
+    const buses = await fetchReportedBuses(dataMall, '01012');
 
     const recordedTimes = Services.flatMap((row) => [row.NextBus, row.NextBus2, row.NextBus3])
       .map((slot) => slot.EstimatedArrival)

@@ -33,7 +33,7 @@ afterAll(() => server.close());
 
 function createUncachedFeeds() {
   const cache = new FeedCache(createMemoryFeedStore(), clock, silentLogger);
-  return { ...createUpstreamClients(simulator.environment), cache };
+  return { ...createUpstreamClients(simulator.environment, clock), cache };
 }
 
 /** Serves a recorded body at `upstreamPath` and reads it with the production client. */

@@ -43,7 +43,7 @@ describe('readBicycleParkingFeed', () => {
     const property = fc.asyncProperty(points, async (point) => {
       const fetchRows = vi.fn().mockResolvedValue([]);
       await readRacks(fetchRows, point);
-      const { Lat, Long, Dist } = fetchRows.mock.lastCall[2];
+      const { Lat, Long, Dist } = fetchRows.mock.lastCall[1];
       const offsetMeters = getDistanceMeters(point, { lat: Number(Lat), lng: Number(Long) });
 
       expect(offsetMeters + RACK_COVERAGE_RADIUS_METERS).toBeLessThanOrEqual(Number(Dist) * 1000);

@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createTestClock } from '../../../test/testDoubles.ts';
 import { startHttpServer } from '../../lib/httpServer.ts';
 import { DataGovSgClient } from '../dataGovSg/client.ts';
@@ -6,7 +6,6 @@ import { DataMallClient } from '../dataMall/client.ts';
 import { fetchBytes } from '../upstream.ts';
 
 const BODY = '{"code":0,"data":"reading"}';
-const { signal } = new AbortController();
 
 async function startUpstream() {
   const requests = [];
@@ -33,7 +32,7 @@ describe('DataGovSgClient', () => {
     const requestCounts = [];
     for (const delayMs of [0, 9999, 1]) {
       clock.advance(delayMs);
-      await repeatRequest(8, () => client.fetchRealTimeData('psi', signal));
+      await repeatRequest(8, () => client.fetchRealTimeData('psi'));
       requestCounts.push(requests.length);
     }
 
@@ -42,20 +41,24 @@ describe('DataGovSgClient', () => {
 
   it('sends the optional key', async () => {
     const { url, requests } = await startUpstream();
-    await new DataGovSgClient(url, 'test-key').fetchRealTimeData('psi', signal);
+    await new DataGovSgClient(url, 'test-key', createTestClock()).fetchRealTimeData('psi');
 
     expect(requests[0].headers['x-api-key']).toBe('test-key');
   });
 });
 
 describe('DataMallClient', () => {
-  it('sends only bus arrival requests once the other feeds have used their hourly share', async () => {
-    const { url } = await startUpstream();
-    const client = new DataMallClient(url, 'test-key', createTestClock());
-    await repeatRequest(1500, () => client.fetchBody('TrafficIncidents', AbortSignal.abort()));
+  it('sends only bus arrival and train alert requests after the hourly share of the others', async () => {
+    const fetchMock = vi
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation(async () => new Response(BODY));
+    onTestFinished(() => fetchMock.mockRestore());
+    const client = new DataMallClient('http://datamall.test', 'test-key', createTestClock());
+    await repeatRequest(1500, () => client.fetchBody('TrafficIncidents'));
 
-    await expect(client.fetchBody('EstTravelTimes', signal)).rejects.toThrow('reserved');
-    await expect(client.fetchBody('v3/BusArrival', signal)).resolves.toEqual(JSON.parse(BODY));
+    await expect(client.fetchBody('EstTravelTimes')).rejects.toThrow('reserved');
+    await expect(client.fetchBody('v3/BusArrival')).resolves.toEqual(JSON.parse(BODY));
+    await expect(client.fetchBody('TrainServiceAlerts')).resolves.toEqual(JSON.parse(BODY));
   });
 });
 
@@ -63,6 +66,8 @@ describe('fetchBytes', () => {
   it('rejects a body longer than maxByteCount', async () => {
     const { url } = await startUpstream();
 
-    await expect(fetchBytes(new URL(url), {}, signal, 10)).rejects.toThrow('exceeded 10 bytes');
+    await expect(fetchBytes(new URL(url), { maxByteCount: 10 })).rejects.toThrow(
+      'exceeded 10 bytes',
+    );
   });
 });

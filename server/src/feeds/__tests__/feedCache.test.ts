@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   createMemoryFeedStore,
   createTestClock,
@@ -55,6 +55,18 @@ describe('FeedCache', () => {
       value: 'first',
       sourceTime: new Date(FRIDAY_NOON),
     });
+  });
+
+  it('keeps the result of a fetch that outlasts its read', async () => {
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
+    const { fetchValue, readFeed } = setUpCache();
+    fetchValue.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 9000, 'late')));
+    const firstRead = readFeed();
+    await vi.advanceTimersByTimeAsync(9000);
+
+    expect((await firstRead).status).toBe('unavailable');
+    expect((await readFeed()).value).toBe('late');
   });
 
   it('does not retry a failed key immediately', async () => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { systemClock } from '../../lib/clock.ts';
+import type { Clock } from '../../lib/clock.ts';
 import { SECOND_MS } from '../../lib/singaporeTime.ts';
 import { RequestWindow } from '../requestWindow.ts';
 import { fetchText, parseBody, parseJsonResponse, UpstreamError } from '../upstream.ts';
@@ -19,8 +19,9 @@ export class DataGovSgClient {
 
   constructor(
     private readonly baseUrl: string,
-    private readonly apiKey?: string,
-    clock = systemClock,
+    private readonly apiKey: string | undefined,
+    clock: Clock,
+    private readonly timeoutMs?: number,
   ) {
     this.realTimeWindow = new RequestWindow(
       MAX_REAL_TIME_REQUEST_COUNT,
@@ -30,17 +31,18 @@ export class DataGovSgClient {
   }
 
   /** Returns the latest reading of the real-time feed `feedName`. */
-  async fetchRealTimeData(feedName: string, signal: AbortSignal): Promise<unknown> {
+  async fetchRealTimeData(feedName: string): Promise<unknown> {
     if (!this.realTimeWindow.tryAcquire()) {
       throw new UpstreamError('unavailable', `${feedName} would exceed the data.gov.sg rate limit`);
     }
-    return this.fetchData(`v2/real-time/api/${feedName}`, signal);
+    return this.fetchData(`v2/real-time/api/${feedName}`);
   }
 
   /** Returns the `data` member of the response envelope. */
-  async fetchData(path: string, signal: AbortSignal): Promise<unknown> {
+  async fetchData(path: string): Promise<unknown> {
     const url = new URL(`${this.baseUrl}/${path}`);
-    const response = await fetchText(url, this.apiKey ? { 'x-api-key': this.apiKey } : {}, signal);
+    const headers = this.apiKey ? { 'x-api-key': this.apiKey } : undefined;
+    const response = await fetchText(url, { headers, timeoutMs: this.timeoutMs });
     // The rate-limit code also arrives under status 200.
     const { code, data } =
       response.status === 429

@@ -19,6 +19,6 @@ export function readRealTimeFeed<Value>(
     key: name,
     quotaGroup: 'dataGovSg',
     timeToLiveMs: TIME_TO_LIVE_MS,
-    fetchValue: async (signal) => parseData(await dataGovSg.fetchRealTimeData(name, signal)),
+    fetchValue: async () => parseData(await dataGovSg.fetchRealTimeData(name)),
   });
 }

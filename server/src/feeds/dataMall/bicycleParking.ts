@@ -47,25 +47,20 @@ async function fetchCellRows(
   client: DataMallClient,
   path: string,
   query: CellQuery,
-  signal: AbortSignal,
 ): Promise<unknown[]> {
   const rows: unknown[] = [];
   let page: unknown[];
   do {
-    page = await client.fetchRows(path, signal, { ...query, $skip: String(rows.length) });
+    page = await client.fetchRows(path, { ...query, $skip: String(rows.length) });
     rows.push(...page);
   } while (page.length === PAGE_ROW_COUNT);
   return rows;
 }
 
-async function fetchRacks(
-  client: DataMallClient,
-  query: CellQuery,
-  signal: AbortSignal,
-): Promise<BicycleRack[]> {
-  const rows = await fetchCellRows(client, PATH, query, signal).catch((error: unknown) => {
+async function fetchRacks(client: DataMallClient, query: CellQuery): Promise<BicycleRack[]> {
+  const rows = await fetchCellRows(client, PATH, query).catch((error: unknown) => {
     if (!(error instanceof UpstreamError) || error.kind !== 'notFound') throw error;
-    return fetchCellRows(client, LEGACY_PATH, query, signal);
+    return fetchCellRows(client, LEGACY_PATH, query);
   });
   return parseRows(PATH, rackSchema, rows);
 }
@@ -84,6 +79,6 @@ export function readBicycleParkingFeed(
     key: `bicycleParking:${query.Lat},${query.Long}`,
     quotaGroup: 'dataMall',
     timeToLiveMs: DAY_MS,
-    fetchValue: (signal) => fetchRacks(dataMall, query, signal),
+    fetchValue: () => fetchRacks(dataMall, query),
   });
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SECOND_MS } from '../../lib/singaporeTime.ts';
+import { HOUR_MS, SECOND_MS } from '../../lib/singaporeTime.ts';
 import { busDeckSchema, busLoadSchema, type BusEstimate } from '../../schemas/bus.ts';
 import { isoTimeSchema } from '../../schemas/common.ts';
 import type { FeedResult } from '../feedCache.ts';
@@ -66,9 +66,8 @@ function toReportedBus(
 export async function fetchReportedBuses(
   client: DataMallClient,
   stopCode: string,
-  signal: AbortSignal,
 ): Promise<ReportedBus[]> {
-  const body = await client.fetchBody(PATH, signal, { BusStopCode: stopCode });
+  const body = await client.fetchBody(PATH, { BusStopCode: stopCode });
   const services = parseRows(PATH, serviceSchema, parseBody(PATH, bodySchema, body).Services);
   return services.flatMap(({ ServiceNo, NextBus, NextBus2, NextBus3 }) =>
     [NextBus, NextBus2, NextBus3]
@@ -85,6 +84,7 @@ export function readBusArrivalFeed(
     key: `busArrival:${stopCode}`,
     quotaGroup: 'busArrival',
     timeToLiveMs: TIME_TO_LIVE_MS,
-    fetchValue: (signal) => fetchReportedBuses(dataMall, stopCode, signal),
+    maxAgeMs: HOUR_MS,
+    fetchValue: () => fetchReportedBuses(dataMall, stopCode),
   });
 }

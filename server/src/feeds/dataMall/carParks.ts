@@ -40,11 +40,8 @@ function toCarPark(row: z.infer<typeof rowSchema>): ReportedCarPark {
   };
 }
 
-export async function fetchCarParks(
-  client: DataMallClient,
-  signal: AbortSignal,
-): Promise<ReportedCarPark[]> {
-  const rows = parseRows(PATH, rowSchema, await client.fetchAllPages(PATH, signal));
+export async function fetchCarParks(client: DataMallClient): Promise<ReportedCarPark[]> {
+  const rows = parseRows(PATH, rowSchema, await client.fetchAllPages(PATH));
   // The island always has car parks, so an empty response must not replace the last good one.
   if (rows.length === 0) throw new UpstreamError('unavailable', `${PATH} returned no rows`);
   const carParks = rows.filter(({ LotType }) => LotType === CAR_LOT_TYPE).map(toCarPark);
@@ -60,6 +57,6 @@ export function readCarParkFeed({
     quotaGroup: 'dataMall',
     timeToLiveMs: MINUTE_MS,
     maxAgeMs: 2 * HOUR_MS,
-    fetchValue: (signal) => fetchCarParks(dataMall, signal),
+    fetchValue: () => fetchCarParks(dataMall),
   });
 }

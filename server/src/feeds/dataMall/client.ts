@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { systemClock } from '../../lib/clock.ts';
+import type { Clock } from '../../lib/clock.ts';
 import { HOUR_MS } from '../../lib/singaporeTime.ts';
 import { RequestWindow } from '../requestWindow.ts';
 import { fetchText, parseBody, parseJsonResponse, UpstreamError } from '../upstream.ts';
@@ -8,9 +8,9 @@ import { fetchText, parseBody, parseJsonResponse, UpstreamError } from '../upstr
 const MAX_ROW_COUNT = 200_000;
 
 // A key is reported to get about 4,000 calls an hour. The other feeds share this many, which
-// leaves the rest to bus arrivals.
+// leaves the rest to `PRIORITY_PATHS`.
 const MAX_SECONDARY_REQUESTS_PER_HOUR = 1500;
-const PRIORITY_PATH = 'v3/BusArrival';
+const PRIORITY_PATHS = ['v3/BusArrival', 'TrainServiceAlerts'];
 
 const pageSchema = z.object({ value: z.array(z.unknown()) });
 
@@ -23,25 +23,23 @@ export class DataMallClient {
   constructor(
     private readonly baseUrl: string,
     private readonly accountKey: string,
-    clock = systemClock,
+    clock: Clock,
+    private readonly timeoutMs?: number,
   ) {
     this.secondaryWindow = new RequestWindow(MAX_SECONDARY_REQUESTS_PER_HOUR, HOUR_MS, clock);
   }
 
-  async fetchBody(
-    path: string,
-    signal: AbortSignal,
-    query: QueryParameters = {},
-  ): Promise<unknown> {
-    if (path !== PRIORITY_PATH && !this.secondaryWindow.tryAcquire()) {
-      throw new UpstreamError('quota', `${path} would use the quota reserved for bus arrivals`);
+  async fetchBody(path: string, query: QueryParameters = {}): Promise<unknown> {
+    if (!PRIORITY_PATHS.includes(path) && !this.secondaryWindow.tryAcquire()) {
+      throw new UpstreamError('unavailable', `${path} would use the reserved DataMall quota`);
     }
     const url = new URL(`${this.baseUrl}/${path}`);
     // URLSearchParams would escape the "$" of "$skip".
     url.search = Object.entries(query)
       .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
       .join('&');
-    const response = await fetchText(url, { AccountKey: this.accountKey }, signal);
+    const headers = { AccountKey: this.accountKey };
+    const response = await fetchText(url, { headers, timeoutMs: this.timeoutMs });
     // DataMall reports an exhausted quota as status 500 with a rate-limit error code.
     if (response.status === 429 || (response.status === 500 && /ratelimit/.test(response.body))) {
       throw new UpstreamError('quota', `${path} exceeded the DataMall quota`);
@@ -52,15 +50,15 @@ export class DataMallClient {
     return parseJsonResponse(url, response);
   }
 
-  async fetchRows(path: string, signal: AbortSignal, query?: QueryParameters): Promise<unknown[]> {
-    return parseBody(path, pageSchema, await this.fetchBody(path, signal, query)).value;
+  async fetchRows(path: string, query?: QueryParameters): Promise<unknown[]> {
+    return parseBody(path, pageSchema, await this.fetchBody(path, query)).value;
   }
 
   /** Reads until an empty page, because the page size is not fixed and there is no total. */
-  async fetchAllPages(path: string, signal: AbortSignal): Promise<unknown[]> {
+  async fetchAllPages(path: string): Promise<unknown[]> {
     const rows: unknown[] = [];
     while (rows.length < MAX_ROW_COUNT) {
-      const page = await this.fetchRows(path, signal, { $skip: String(rows.length) });
+      const page = await this.fetchRows(path, { $skip: String(rows.length) });
       if (page.length === 0) return rows;
       rows.push(...page);
     }

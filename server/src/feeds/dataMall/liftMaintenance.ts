@@ -23,7 +23,6 @@ export function readLiftMaintenanceFeed({
     quotaGroup: 'dataMall',
     timeToLiveMs: TIME_TO_LIVE_MS,
     maxAgeMs: DAY_MS,
-    fetchValue: async (signal) =>
-      parseRows(PATH, liftSchema, await dataMall.fetchRows(PATH, signal)),
+    fetchValue: async () => parseRows(PATH, liftSchema, await dataMall.fetchRows(PATH)),
   });
 }

@@ -63,8 +63,8 @@ export function readCrowdFeed(
     key: `stationCrowd:${kind}:${trainLine}`,
     quotaGroup: 'dataMall',
     timeToLiveMs,
-    fetchValue: async (signal) => {
-      const rows = await dataMall.fetchRows(path, signal, { TrainLine: trainLine });
+    fetchValue: async () => {
+      const rows = await dataMall.fetchRows(path, { TrainLine: trainLine });
       return parseRows<CrowdReading[]>(path, rowSchema, rows).flat();
     },
   });

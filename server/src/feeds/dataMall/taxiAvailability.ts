@@ -16,7 +16,6 @@ export function readVacantTaxiFeed({ cache, dataMall }: Feeds): Promise<FeedResu
     quotaGroup: 'dataMall',
     timeToLiveMs: MINUTE_MS,
     maxAgeMs: 30 * MINUTE_MS,
-    fetchValue: async (signal) =>
-      parseRows(PATH, taxiSchema, await dataMall.fetchAllPages(PATH, signal)),
+    fetchValue: async () => parseRows(PATH, taxiSchema, await dataMall.fetchAllPages(PATH)),
   });
 }

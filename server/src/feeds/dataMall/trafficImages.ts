@@ -25,13 +25,12 @@ export function readCameraLinkFeed({ cache, dataMall }: Feeds): Promise<FeedResu
     maxAgeMs: LINK_LIFETIME_MS,
     // A link is signed, so it is a credential.
     isMemoryOnly: true,
-    fetchValue: async (signal) =>
-      parseRows(PATH, cameraLinkSchema, await dataMall.fetchRows(PATH, signal)),
+    fetchValue: async () => parseRows(PATH, cameraLinkSchema, await dataMall.fetchRows(PATH)),
   });
 }
 
-async function fetchImage({ cameraId, url }: CameraLink, signal: AbortSignal): Promise<Buffer> {
-  const { status, bytes } = await fetchBytes(new URL(url), {}, signal, MAX_IMAGE_BYTES);
+async function fetchImage({ cameraId, url }: CameraLink): Promise<Buffer> {
+  const { status, bytes } = await fetchBytes(new URL(url), { maxByteCount: MAX_IMAGE_BYTES });
   if (status !== 200 || !bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
     throw new UpstreamError('malformed', `cameraId=${cameraId} returned no JPEG, status ${status}`);
   }
@@ -48,6 +47,6 @@ export function readCameraImageFeed(
     timeToLiveMs: MINUTE_MS,
     maxAgeMs: LINK_LIFETIME_MS,
     isMemoryOnly: true,
-    fetchValue: (signal) => fetchImage(link, signal),
+    fetchValue: () => fetchImage(link),
   });
 }

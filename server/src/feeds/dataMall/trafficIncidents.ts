@@ -39,7 +39,6 @@ export function readTrafficIncidentFeed({
     quotaGroup: 'dataMall',
     timeToLiveMs: 2 * MINUTE_MS,
     maxAgeMs: 30 * MINUTE_MS,
-    fetchValue: async (signal) =>
-      parseRows(PATH, incidentSchema, await dataMall.fetchRows(PATH, signal)),
+    fetchValue: async () => parseRows(PATH, incidentSchema, await dataMall.fetchRows(PATH)),
   });
 }

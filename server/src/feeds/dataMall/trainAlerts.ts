@@ -67,6 +67,6 @@ export function readTrainAlertsFeed({ cache, dataMall }: Feeds): Promise<FeedRes
     quotaGroup: 'dataMall',
     timeToLiveMs: TIME_TO_LIVE_MS,
     maxAgeMs: HOUR_MS,
-    fetchValue: async (signal) => parseTrainAlerts(await dataMall.fetchBody(PATH, signal)),
+    fetchValue: async () => parseTrainAlerts(await dataMall.fetchBody(PATH)),
   });
 }

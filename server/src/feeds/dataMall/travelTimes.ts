@@ -20,7 +20,6 @@ export function readTravelTimeFeed({
     quotaGroup: 'dataMall',
     timeToLiveMs: 2 * MINUTE_MS,
     maxAgeMs: 2 * HOUR_MS,
-    fetchValue: async (signal) =>
-      parseRows(PATH, segmentSchema, await dataMall.fetchRows(PATH, signal)),
+    fetchValue: async () => parseRows(PATH, segmentSchema, await dataMall.fetchRows(PATH)),
   });
 }

@@ -17,6 +17,7 @@ import {
   downloadUrl,
 } from './downloaders.ts';
 
+const API_REQUEST_TIMEOUT_MS = MINUTE_MS;
 const FILE_TIMEOUT_MS = 15 * MINUTE_MS;
 
 export const HOLIDAYS_DATASET_ID = 'd_8ef23381f9417e4d4254ee8b4dcdb176';
@@ -40,7 +41,7 @@ export async function downloadData(
   clock: Clock,
   logger: Logger,
 ): Promise<void> {
-  const clients = createUpstreamClients(config);
+  const clients = createUpstreamClients(config, clock, API_REQUEST_TIMEOUT_MS);
   await mkdir(config.DATA_DIRECTORY, { recursive: true });
   const stagingDirectory = await mkdtemp(join(config.DATA_DIRECTORY, '.download-'));
   try {
@@ -51,7 +52,9 @@ export async function downloadData(
       try {
         await downloadFile({ ...clients, config, clock, outputPath, signal });
       } catch (error) {
-        throw new DataFileError(fileName, `download failed: ${getErrorMessage(error)}`);
+        // `fetch` reports every network error as "fetch failed", with the reason as its cause.
+        const cause = error instanceof Error ? error.cause : undefined;
+        throw new DataFileError(fileName, `download failed: ${getErrorMessage(cause ?? error)}`);
       }
     }
     for (const fileName of Object.keys(DOWNLOADERS)) {

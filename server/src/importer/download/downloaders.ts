@@ -22,12 +22,12 @@ export async function downloadUrl(url: string, context: DownloadContext): Promis
 }
 
 export async function downloadPagedRows(path: string, context: DownloadContext): Promise<void> {
-  const rows = await context.dataMall.fetchAllPages(path, context.signal);
+  const rows = await context.dataMall.fetchAllPages(path);
   await writeRows(path, rows, context);
 }
 
 export async function downloadUnpagedRows(path: string, context: DownloadContext): Promise<void> {
-  await writeRows(path, await context.dataMall.fetchRows(path, context.signal), context);
+  await writeRows(path, await context.dataMall.fetchRows(path), context);
 }
 
 async function writeRows(path: string, rows: unknown[], context: DownloadContext): Promise<void> {
@@ -37,14 +37,14 @@ async function writeRows(path: string, rows: unknown[], context: DownloadContext
 
 export async function downloadTrainSchedule(context: DownloadContext): Promise<void> {
   const path = 'GTFSScheduleTrain';
-  const [row] = await context.dataMall.fetchRows(path, context.signal);
+  const [row] = await context.dataMall.fetchRows(path);
   await downloadUrl(parseBody(path, gtfsLinkSchema, row).link, context);
 }
 
-/** Calls a data set endpoint, and waits out the rate limit until the signal aborts. */
+/** Calls a data set endpoint, and retries after a rate-limit error until the signal aborts. */
 async function callDatasetEndpoint(path: string, context: DownloadContext): Promise<unknown> {
   try {
-    return await context.dataGovSg.fetchData(path, context.signal);
+    return await context.dataGovSg.fetchData(path);
   } catch (error) {
     if (!(error instanceof UpstreamError) || error.kind !== 'quota') throw error;
     await sleep(DATASET_POLL_INTERVAL_MS, undefined, { signal: context.signal });
