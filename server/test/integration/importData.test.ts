@@ -36,6 +36,16 @@ describe('importData', () => {
     await expect(importing).rejects.toThrow('bus-routes.json, row 1: WD_FirstBus: expected HHmm');
   });
 
+  it('names a spreadsheet as the cause of a rewritten holiday date', async () => {
+    const importing = importEditedSample({
+      'public-holidays.csv': (text) => text.replace('2027-02-06', '6/2/2027'),
+    });
+
+    await expect(importing).rejects.toThrow(
+      /holidays.csv, row 3: date: .*spreadsheet.*"6\/2\/2027"/,
+    );
+  });
+
   it('names the row at which a file is cut off', async () => {
     const importing = importEditedSample({
       'bus-stops.json': (text) => text.split('\n', 4).join('\n').slice(0, -10),

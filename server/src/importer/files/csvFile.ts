@@ -4,7 +4,7 @@ import { CsvError, parse, type Options } from 'csv-parse/sync';
 import type { z } from 'zod';
 import { minBy } from '../../lib/aggregates.ts';
 import { DataFileError, parseFileRow } from './dataFileError.ts';
-import { readTextFile } from './textFile.ts';
+import { readTextFile } from './dataFile.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 

@@ -23,7 +23,6 @@ export function parseFileRow<Row>(
   rowNumber: number,
 ): Row {
   const result = schema.safeParse(row);
-  if (!result.success)
-    throw new DataFileError(fileName, formatRowError(result.error, row), rowNumber);
-  return result.data;
+  if (result.success) return result.data;
+  throw new DataFileError(fileName, formatRowError(result.error, row), rowNumber);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { formatZodError, getErrorMessage } from '../../lib/errors.ts';
 import { DataFileError, parseFileRow } from './dataFileError.ts';
-import { readTextFile } from './textFile.ts';
+import { readTextFile } from './dataFile.ts';
 
 const collectionSchema = z.object({ features: z.array(z.unknown()).min(1) });
 

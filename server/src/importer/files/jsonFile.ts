@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { getErrorMessage } from '../../lib/errors.ts';
 import { DataFileError, parseFileRow } from './dataFileError.ts';
-import { readTextFile } from './textFile.ts';
+import { readTextFile } from './dataFile.ts';
 
 /** Rows are flat objects, so the count of "{" before the error position is the row number. */
 function getErrorRowNumber(text: string, errorMessage: string): number {

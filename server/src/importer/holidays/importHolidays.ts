@@ -9,7 +9,9 @@ import type { ImportContext } from '../importContext.ts';
 const FILE_NAME = 'public-holidays.csv';
 
 const rowSchema = z.object({
-  date: z.iso.date('expected a date as YYYY-MM-DD'),
+  date: z.iso.date(
+    'expected YYYY-MM-DD; a spreadsheet rewrites dates when it saves, so give the column that format',
+  ),
   holiday: z.string().min(1, 'expected a name'),
 });
 

@@ -1,8 +1,8 @@
 import { createReadStream } from 'node:fs';
-import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
 import { getErrorMessage } from '../../lib/errors.ts';
+import { getDataFilePath } from '../files/dataFile.ts';
 import { DataFileError } from '../files/dataFileError.ts';
 
 export const OSM_FILE_NAME = 'singapore.osm.pbf';
@@ -33,7 +33,7 @@ export interface OsmRelation {
 
 export type OsmElement = OsmNode | OsmWay | OsmRelation;
 
-/** Each call is one pass over all nodes, then all ways, then all relations. */
+/** Each call is one pass over all nodes in id order, then all ways, then all relations. */
 export type OsmSource = (visitElement: (element: OsmElement) => void) => Promise<void>;
 
 export function createPbfSource(dataDirectory: string): OsmSource {
@@ -44,11 +44,12 @@ export function createPbfSource(dataDirectory: string): OsmSource {
         for (const item of block) if ('type' in item) visitElement(item as OsmElement);
       }
     }
-    const file = createReadStream(join(dataDirectory, OSM_FILE_NAME));
+    const file = createReadStream(getDataFilePath(dataDirectory, OSM_FILE_NAME));
     try {
-      await pipeline(file, new OSMTransform(), visitBlocks);
+      // The parser throws synchronously, which `pipeline` catches only when it reads an iterator.
+      await pipeline(file[Symbol.asyncIterator](), new OSMTransform(), visitBlocks);
     } catch (error) {
-      throw new DataFileError(OSM_FILE_NAME, getErrorMessage(error));
+      throw new DataFileError(OSM_FILE_NAME, `truncated or invalid PBF: ${getErrorMessage(error)}`);
     }
   };
 }

@@ -1,9 +1,9 @@
-import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { parse } from 'csv-parse';
 import yauzl from 'yauzl';
 import type { z } from 'zod';
 import { getErrorMessage } from '../../lib/errors.ts';
+import { getDataFilePath } from '../files/dataFile.ts';
 import { DataFileError, parseFileRow } from '../files/dataFileError.ts';
 
 export const GTFS_FILE_NAME = 'train-gtfs.zip';
@@ -39,7 +39,11 @@ export async function readOptionalGtfsRows<Row>(
   rowSchema: z.ZodType<Row>,
 ): Promise<Row[]> {
   try {
-    return await readEntryRows(join(dataDirectory, GTFS_FILE_NAME), tableName, rowSchema);
+    return await readEntryRows(
+      getDataFilePath(dataDirectory, GTFS_FILE_NAME),
+      tableName,
+      rowSchema,
+    );
   } catch (error) {
     if (error instanceof DataFileError) throw error;
     throw new DataFileError(GTFS_FILE_NAME, `cannot read ${tableName}: ${getErrorMessage(error)}`);
@@ -52,7 +56,8 @@ export async function readGtfsRows<Row>(
   rowSchema: z.ZodType<Row>,
 ): Promise<Row[]> {
   const rows = await readOptionalGtfsRows(dataDirectory, tableName, rowSchema);
-  if (rows.length === 0)
+  if (rows.length === 0) {
     throw new DataFileError(GTFS_FILE_NAME, `${tableName} is missing or empty`);
+  }
   return rows;
 }

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { FileSource, PMTiles } from 'pmtiles';
 import type { Tile } from '../../domain/map/tileRepository.ts';
 import { getErrorMessage } from '../../lib/errors.ts';
+import { getDataFilePath } from '../files/dataFile.ts';
 import { DataFileError } from '../files/dataFileError.ts';
 import { readIslandTiles } from './islandTiles.ts';
 
@@ -25,8 +25,9 @@ async function openArchive(path: string): Promise<PMTiles> {
 
 export function createPmtilesSource(dataDirectory: string): TileSource {
   return async () => {
+    const path = getDataFilePath(dataDirectory, FILE_NAME);
     try {
-      return await readIslandTiles(await openArchive(join(dataDirectory, FILE_NAME)));
+      return await readIslandTiles(await openArchive(path));
     } catch (error) {
       throw new DataFileError(FILE_NAME, getErrorMessage(error));
     }

@@ -42,9 +42,15 @@ describe('readCsvRows', () => {
     await expect(readRows('stop_code,lat\n01012,1,3\n')).rejects.toThrow('row 2: 3 cells');
   });
 
-  it('rejects a file that is not UTF-8', async () => {
+  it('names the first row that is not UTF-8', async () => {
     await expect(readRows(Buffer.from('stop_code,lat\né', 'latin1'))).rejects.toThrow(
-      /stops.csv: .*utf-8/,
+      'stops.csv, row 2: the text is not UTF-8',
+    );
+  });
+
+  it('names the command that fetches a missing file', async () => {
+    await expect(readCsvRows(createTemporaryDirectory(), 'stops.csv', rowSchema)).rejects.toThrow(
+      /stops.csv: not in DATA_DIRECTORY=.*data:download/,
     );
   });
 });
