@@ -1,6 +1,7 @@
 import { isInServiceArea } from '../../lib/geo.ts';
 import { toPoint } from '../../routing/streets/plane.ts';
 import type { Vertex, Way } from '../../routing/streets/streetGraph.ts';
+import { NodePositions } from '../osm/nodePositions.ts';
 import type { OsmSource, OsmTags } from '../osm/osmSource.ts';
 import type { Profile } from './profiles.ts';
 
@@ -15,17 +16,24 @@ export interface Highway {
 }
 
 export async function readHighways(readOsmElements: OsmSource): Promise<Highway[]> {
-  const nodesById = new Map<number, HighwayNode>();
+  const nodePositions = new NodePositions();
+  const barrierTagsByNodeId = new Map<number, OsmTags>();
   const highways: Highway[] = [];
+
+  function findNode(id: number): HighwayNode | undefined {
+    const position = nodePositions.findPosition(id);
+    if (!position || !isInServiceArea(position)) return undefined;
+    const { x, y } = toPoint(position);
+    return { id, x, y, barrierTags: barrierTagsByNodeId.get(id) };
+  }
+
   await readOsmElements((element) => {
     const { id, tags } = element;
     if (element.type === 'node') {
-      const coordinates = { lat: element.lat, lng: element.lon };
-      if (!isInServiceArea(coordinates)) return;
-      const { x, y } = toPoint(coordinates);
-      nodesById.set(id, { id, x, y, barrierTags: tags?.barrier ? tags : undefined });
+      nodePositions.addNode(element);
+      if (tags?.barrier) barrierTagsByNodeId.set(id, tags);
     } else if (element.type === 'way' && tags?.highway) {
-      highways.push({ tags, nodes: element.refs.map((ref) => nodesById.get(ref)) });
+      highways.push({ tags, nodes: element.refs.map(findNode) });
     }
   });
   return highways;

@@ -27,16 +27,21 @@ function getLineMeters(line: Point[]): number {
 }
 
 function buildGeometry(lines: Point[][]): Geometry {
-  const edgePointOffsets = new Uint32Array(lines.length + 1);
-  lines.forEach(
-    (line, edge) => (edgePointOffsets[edge + 1] = edgePointOffsets[edge]! + line.length),
-  );
-  const points = lines.flat();
+  const edgePointOffsets = [0];
+  const pointXs: number[] = [];
+  const pointYs: number[] = [];
+  for (const line of lines) {
+    for (const { x, y } of line) {
+      pointXs.push(x);
+      pointYs.push(y);
+    }
+    edgePointOffsets.push(pointXs.length);
+  }
   return {
     edgeMeters: Float32Array.from(lines, (line) => Math.max(MIN_EDGE_METERS, getLineMeters(line))),
-    edgePointOffsets,
-    pointXs: Float32Array.from(points, ({ x }) => x),
-    pointYs: Float32Array.from(points, ({ y }) => y),
+    edgePointOffsets: new Uint32Array(edgePointOffsets),
+    pointXs: new Float32Array(pointXs),
+    pointYs: new Float32Array(pointYs),
   };
 }
 

@@ -14,18 +14,18 @@ function findPlace(tags) {
 describe('readOsmFeatures', () => {
   const tags = { name: 'Jem' };
   const corners = [
-    { type: 'node', id: 2 ** 33, lat: 1.3, lon: 103.8 },
-    { type: 'node', id: 2, lat: 1.302, lon: 103.804 },
+    { type: 'node', id: 2, lat: 1.3, lon: 103.8 },
+    { type: 'node', id: 2 ** 33, lat: 1.302, lon: 103.804 },
   ];
   const outline = { type: 'way', id: 2, refs: [2 ** 33, 2, 404] };
 
-  it('places a way at the center of those nodes that the extract has', async () => {
+  it('positions a way at the center of those nodes that the extract has', async () => {
     expect(await readElements(...corners, { ...outline, tags })).toEqual([
       { tags, lat: 1.301, lng: 103.802 },
     ]);
   });
 
-  it('places a relation at the center of its ways', async () => {
+  it('positions a relation at the center of its ways', async () => {
     const relation = { type: 'relation', id: 1, members: [{ type: 'way', ref: 2 }], tags };
 
     expect(await readElements(...corners, outline, relation)).toEqual([
