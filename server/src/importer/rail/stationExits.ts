@@ -1,8 +1,10 @@
+import type { Place } from '../../domain/places/types.ts';
 import type { StationExitRow } from '../../domain/rail/railTables.ts';
 import { STATIONS } from '../../domain/rail/stations.ts';
+import { minBy } from '../../lib/aggregates.ts';
 import { groupBy, uniqueBy } from '../../lib/collections.ts';
 import { getDistanceMeters, SpatialIndex } from '../../lib/geo.ts';
-import type { Coordinates, NamedLocation } from '../../schemas/common.ts';
+import type { Coordinates } from '../../schemas/common.ts';
 import type { ImportSources } from '../importContext.ts';
 import {
   listGtfsExits,
@@ -37,32 +39,31 @@ function findStepFreeAccess(
   return entrance?.item.isStepFree;
 }
 
-/** Lists the nearby landmarks for which `exit` is the nearest of `stationExits`. */
-function listNearestLandmarks(
+/** Lists the most prominent nearby landmarks for which `exit` is the nearest of `stationExits`. */
+function listExitLandmarks(
   exit: StationExitRow,
   stationExits: readonly StationExitRow[],
-  landmarks: SpatialIndex<NamedLocation>,
+  landmarks: SpatialIndex<Place>,
 ): string[] {
   if (!isLocated(exit)) return [];
-  const neighbors = landmarks.listNearest(exit, {
-    maxCount: MAX_LANDMARK_COUNT,
-    radiusMeters: LANDMARK_RADIUS_METERS,
-    filter: (landmark) =>
-      stationExits
-        .filter(isLocated)
-        .every((other) => getDistanceMeters(exit, landmark) <= getDistanceMeters(other, landmark)),
-  });
-  return [...new Set(neighbors.map(({ item }) => item.name))];
+  const locatedExits = stationExits.filter(isLocated);
+  const names = landmarks
+    .listNearest(exit, { radiusMeters: LANDMARK_RADIUS_METERS })
+    .map(({ item }) => item)
+    .filter((place) => minBy(locatedExits, (other) => getDistanceMeters(other, place)) === exit)
+    .sort((left, right) => right.prominence - left.prominence)
+    .map(({ name }) => name);
+  return [...new Set(names)].slice(0, MAX_LANDMARK_COUNT);
 }
 
 /**
  * Takes each station's exits from the first source that has any: the operator's file, the GTFS
- * entrances, then OpenStreetMap. A station without listed landmarks gets the nearest ones.
+ * entrances, then OpenStreetMap. A station without listed landmarks gets nearby places.
  */
 export async function readStationExits(
   { dataDirectory, readOsmElements }: Pick<ImportSources, 'dataDirectory' | 'readOsmElements'>,
   stops: readonly GtfsStop[],
-  landmarks: readonly NamedLocation[],
+  landmarks: readonly Place[],
 ): Promise<StationExitRow[]> {
   const fileExits = await readExitFile(dataDirectory);
   const entrances = await readOsmEntrances(readOsmElements);
@@ -79,7 +80,7 @@ export async function readStationExits(
     return exits.map((exit) => ({
       ...exit,
       is_step_free: findStepFreeAccess(exit, entranceIndex) ?? null,
-      landmarks: hasLandmarks ? exit.landmarks : listNearestLandmarks(exit, exits, landmarkIndex),
+      landmarks: hasLandmarks ? exit.landmarks : listExitLandmarks(exit, exits, landmarkIndex),
     }));
   });
 }

@@ -68,6 +68,16 @@ describe('readStationExits', () => {
     ]);
   });
 
+  it('lists a prominent landmark before a nearer one', async () => {
+    const landmarks = [
+      { name: 'Hostel', lat: 1.3078, lng: 103.8885, prominence: 0.3 },
+      { name: 'Mall', lat: 1.307, lng: 103.8885, prominence: 0.6 },
+    ];
+    const [, southExit] = await readExits({ stops: gtfsEntrances, landmarks });
+
+    expect(southExit.landmarks).toEqual(['Mall', 'Hostel']);
+  });
+
   it('falls back to OpenStreetMap when the GTFS has no entrances', async () => {
     const features = [buildOsmEntrance(NORTH_OF_DAKOTA, { ref: 'A', wheelchair: 'yes' })];
 
