@@ -1,3 +1,4 @@
+import pretty from 'pino-pretty';
 import { z } from 'zod';
 import { bundleMapPage } from '../scripts/bundleMapPage.ts';
 import type { Clock } from '../src/lib/clock.ts';
@@ -25,7 +26,7 @@ function createClockFrom(startTime: Date): Clock {
 await runCommand(async () => {
   const { environment, databaseUrl, dataDirectory, logLevel } = readDevEnvironment();
   const clock = createClockFrom(parseConfig(clockConfigSchema, environment).DEV_START_TIME);
-  const logger = createLogger(logLevel);
+  const logger = createLogger(logLevel, pretty({ singleLine: true, sync: true }));
 
   await bundleMapPage();
   await prepareDatabase({ databaseUrl, dataDirectory, clock, logger });
