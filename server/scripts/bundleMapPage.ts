@@ -6,6 +6,8 @@ import { MAP_PAGE_DIRECTORY } from '../src/lib/mapPageDirectory.ts';
 export async function bundleMapPage(): Promise<void> {
   await build({
     absWorkingDir: fileURLToPath(new URL('../mapPage', import.meta.url)),
+    // Otherwise esbuild also reads the app's tsconfig.json, which needs the app's packages.
+    tsconfig: 'tsconfig.json',
     entryPoints: {
       index: './index.html',
       style: './style.css',
