@@ -10,7 +10,7 @@ const ZOOM_TOLERANCE = 1;
 const SIDE_MARGIN_PX = 48;
 const VERTICAL_MARGIN_FRACTION = 0.18;
 
-function getBounds({ points, polylines }: MapScene['camera']): LngLatBounds {
+export function getContentBounds({ points, polylines }: MapScene['camera']): LngLatBounds {
   const bounds = new LngLatBounds();
   for (const point of [...points, ...polylines.flatMap(decodePolyline)]) bounds.extend(point);
   return bounds;
@@ -45,10 +45,10 @@ export class Camera {
     if (camera.key !== this.key || (isResized && this.state === 'fitted')) this.state = 'unfitted';
     this.key = camera.key;
     this.insets = insets;
-    this.bounds = getBounds(camera);
+    this.bounds = getContentBounds(camera);
 
-    if (this.state === 'unfitted' || (this.state === 'fitted' && !this.isFramed()))
-      this.fitContent();
+    if (this.state === 'panned') return;
+    if (this.state === 'unfitted' || !this.isFramed()) this.fitContent();
   }
 
   private fitContent(): void {

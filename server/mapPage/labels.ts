@@ -5,6 +5,9 @@ import type { SymbolLayerSpecification } from 'maplibre-gl';
 export const REGULAR_FONT = ['Inter'];
 const MEDIUM_FONT = ['Inter Medium', 'Inter'];
 
+/** How far a label extends past its point towards the nearer edge. Less than the camera's margin. */
+const LABEL_OVERHANG_PX = 32;
+
 const REGULAR_CSS_FONT = '14px Inter';
 export const MEDIUM_CSS_FONT = `500 ${REGULAR_CSS_FONT}`;
 
@@ -31,5 +34,39 @@ export function getPointLabelLayout(
     'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
     'text-radial-offset': offsetPx / fontSize,
     'text-justify': 'auto',
+  };
+}
+
+/**
+ * Lays out the `label` property so that it extends towards the middle of the scene, as the
+ * `isOnLeft` property tells. MapLibre itself lets a label cross the edge of the screen.
+ */
+export function getInwardLabelLayout(
+  fontSize: number,
+  offsets: { belowPx: number; abovePx: number; besidePx: number },
+): SymbolLayerSpecification['layout'] {
+  const overhang = LABEL_OVERHANG_PX / fontSize;
+  const below = offsets.belowPx / fontSize;
+  const above = offsets.abovePx / fontSize;
+  const beside = offsets.besidePx / fontSize;
+  const rightwardOffsets = {
+    'top-left': [-overhang, below],
+    'bottom-left': [-overhang, -above],
+    left: [beside, 0],
+  };
+  const leftwardOffsets = {
+    'top-right': [overhang, below],
+    'bottom-right': [overhang, -above],
+    right: [-beside, 0],
+  };
+  return {
+    ...getPointLabelLayout(fontSize, 0),
+    'text-justify': 'center',
+    'text-variable-anchor-offset': [
+      'case',
+      ['get', 'isOnLeft'],
+      ['literal', Object.entries(rightwardOffsets).flat()],
+      ['literal', Object.entries(leftwardOffsets).flat()],
+    ],
   };
 }

@@ -2,9 +2,10 @@ import type { ExpressionSpecification, SymbolLayerSpecification } from 'maplibre
 import { decodePolyline } from '../src/lib/polyline.ts';
 import type { MapPath, MapPin, MapScene } from '../src/schemas/mapProtocol.ts';
 import type { StylePart } from './basemapStyle.ts';
+import { getContentBounds } from './camera.ts';
 import { createPointSource } from './geoJson.ts';
 import { getIconId, type Icon } from './icons.ts';
-import { getLabelPaint, getPointLabelLayout } from './labels.ts';
+import { getInwardLabelLayout, getLabelPaint, getPointLabelLayout } from './labels.ts';
 import { getLineColor, PALETTES, WHITE } from './palettes.ts';
 
 type PinKind = MapPin['kind'];
@@ -34,12 +35,6 @@ const MARKER_COLLISION_LAYER: SymbolLayerSpecification = {
     'icon-padding': [0, 4],
   },
   paint: { 'icon-opacity': 0 },
-};
-
-/** Below the tip of the pin, or else above its head. */
-const DESTINATION_LABEL_LAYOUT: SymbolOptions['layout'] = {
-  ...getPointLabelLayout(14, 0),
-  'text-variable-anchor-offset': ['top', [0, 0.75], 'bottom', [0, -3.75]],
 };
 
 function listPathPins({ kind, polyline, color, startPin, endPin }: MapPath): MapPin[] {
@@ -90,7 +85,7 @@ function listLabelLayers(scene: MapScene): SymbolLayerSpecification[] {
   const paint = getLabelPaint(text, surface);
   const boardingOptions: SymbolOptions = {
     layout: {
-      ...getPointLabelLayout(12, 21),
+      ...getInwardLabelLayout(12, { belowPx: 21, abovePx: 21, besidePx: 21 }),
       'text-max-width': 12,
       'icon-image': ['get', 'plateId'],
       'icon-text-fit': 'both',
@@ -99,22 +94,27 @@ function listLabelLayers(scene: MapScene): SymbolLayerSpecification[] {
     },
     paint: { 'text-color': ['get', 'labelColor'] },
   };
+  const endpointLayout = getInwardLabelLayout(12, { belowPx: 18, abovePx: 18, besidePx: 18 });
+  // A destination's point is the tip of its pin.
+  const destinationLayout = getInwardLabelLayout(14, { belowPx: 10, abovePx: 52, besidePx: 24 });
   const labels: [PinKind, SymbolOptions][] = [
     ['waypoint', { minzoom: STREET_ZOOM, layout: getPointLabelLayout(11, 13), paint }],
     ['stop', { minzoom: STREET_ZOOM, layout: getPointLabelLayout(11, 19), paint }],
     ['place', { minzoom: getPlaceMinZoom(scene), layout: getPointLabelLayout(12, 21), paint }],
-    ['endpoint', { layout: getPointLabelLayout(12, 18), paint }],
-    ['destination', { layout: DESTINATION_LABEL_LAYOUT, paint }],
+    ['endpoint', { layout: endpointLayout, paint }],
+    ['destination', { layout: destinationLayout, paint }],
     ['boarding', boardingOptions],
   ];
   return labels.map(([kind, options]) => createSymbolLayer(`${kind}-labels`, kind, options));
 }
 
 export function createPinStyle(scene: MapScene): StylePart {
+  const bounds = getContentBounds(scene.camera);
   const pins = [...scene.pins, ...scene.paths.flatMap(listPathPins)].map((pin, index) => {
     const shape = ICON_SHAPES[pin.kind];
     const plateId = getIconId({ shape: 'plate', color: pin.color });
-    return { ...pin, index, iconId: shape && getIconId({ ...pin, shape }), plateId };
+    const isOnLeft = !bounds.isEmpty() && pin.lng < bounds.getCenter().lng;
+    return { ...pin, index, iconId: shape && getIconId({ ...pin, shape }), plateId, isOnLeft };
   });
   const markers = [...scene.vehicles, ...(scene.userLocation ? [scene.userLocation] : [])];
   return {
