@@ -1,12 +1,11 @@
 import type { Position } from 'geojson';
+import { METERS_PER_DEGREE } from '../src/lib/geo.ts';
 import type { Coordinates } from '../src/schemas/common.ts';
 import type { MapScene } from '../src/schemas/mapProtocol.ts';
 import type { StylePart } from './basemapStyle.ts';
 import { PALETTES } from './palettes.ts';
 
 const SEGMENT_COUNT = 96;
-/** Near the equator, this holds for longitude as well as latitude. */
-const METERS_PER_DEGREE = 111_195;
 
 function listCirclePositions({ lat, lng }: Coordinates, radiusMeters: number): Position[] {
   const radiusDegrees = radiusMeters / METERS_PER_DEGREE;

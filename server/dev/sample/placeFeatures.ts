@@ -1,9 +1,9 @@
 import { STATIONS, type Station } from '../../src/domain/rail/stations.ts';
 import type { OsmTags } from '../../src/importer/osm/osmSource.ts';
+import { METERS_PER_DEGREE } from '../../src/lib/geo.ts';
 import type { OsmFeature } from './featureOsmSource.ts';
 import { SAMPLE_PLACE_GROUPS } from './namedPlaces.ts';
 
-const METERS_PER_DEGREE = 111_000;
 const FIRST_AMENITY_DISTANCE_METERS = 60;
 const AMENITY_SPACING_METERS = 15;
 const GOLDEN_ANGLE_RADIANS = 2.4;

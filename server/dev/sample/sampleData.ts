@@ -4,7 +4,7 @@ import type { ImportSources } from '../../src/importer/importContext.ts';
 import { listCampusFeatures } from './campusFeatures.ts';
 import { createFeatureOsmSource } from './featureOsmSource.ts';
 import { listPlaceFeatures } from './placeFeatures.ts';
-import { createSampleTileSource } from './sampleTiles.ts';
+import { listSampleTiles } from './sampleTiles.ts';
 import { listStreetFeatures } from './streetFeatures.ts';
 import { writeBusFiles } from './writeBusFiles.ts';
 import { writeRailFiles } from './writeRailFiles.ts';
@@ -21,6 +21,6 @@ export async function createSampleSources(dataDirectory: string): Promise<Import
   return {
     dataDirectory,
     readOsmElements: createFeatureOsmSource(features),
-    readTiles: createSampleTileSource(dataDirectory),
+    readTiles: () => Promise.resolve(listSampleTiles(features)),
   };
 }

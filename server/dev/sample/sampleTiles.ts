@@ -1,12 +1,9 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { Feature } from 'geojson';
 import GeoJsonVt from 'geojson-vt';
 import type { Tile } from '../../src/domain/map/tileRepository.ts';
 import { listIslandTileAddresses } from '../../src/importer/tiles/islandTiles.ts';
-import type { TileSource } from '../../src/importer/tiles/tileSource.ts';
 import { CENTRAL_CATCHMENT, MAIN_ISLAND, SENTOSA, type LngLat } from './coastline.ts';
 import type { OsmFeature } from './featureOsmSource.ts';
 import { OUTLYING_LAND } from './outlyingLand.ts';
@@ -58,15 +55,11 @@ function sliceTiles(featuresByLayer: Record<string, Feature[]>): Tile[] {
 }
 
 /** Stands in for the PMTiles file, with tiles drawn from the sample's coastline and streets. */
-export function createSampleTileSource(dataDirectory: string): TileSource {
-  return async () => {
-    const geoJson = await readFile(join(dataDirectory, 'osm-features.geojson'), 'utf8');
-    const { features } = JSON.parse(geoJson) as { features: OsmFeature[] };
-    const landRings = [MAIN_ISLAND, SENTOSA, ...Object.values(OUTLYING_LAND)];
-    return sliceTiles({
-      earth: landRings.map((ring) => toArea('earth', ring)),
-      landuse: [toArea('nature_reserve', CENTRAL_CATCHMENT)],
-      roads: listRoads(features),
-    });
-  };
+export function listSampleTiles(features: OsmFeature[]): Tile[] {
+  const landRings = [MAIN_ISLAND, SENTOSA, ...Object.values(OUTLYING_LAND)];
+  return sliceTiles({
+    earth: landRings.map((ring) => toArea('earth', ring)),
+    landuse: [toArea('nature_reserve', CENTRAL_CATCHMENT)],
+    roads: listRoads(features),
+  });
 }

@@ -63,20 +63,15 @@ export class StreetGrid {
     const northEast = getCell([SERVICE_AREA.east, SERVICE_AREA.north]);
     const columns = listIntegers(southWest.column, northEast.column);
     const rows = listIntegers(southWest.row, northEast.row);
-    return [
-      ...rows.flatMap((row) =>
-        this.listStretches(
-          row,
-          columns.map((column) => ({ column, row })),
-        ),
-      ),
-      ...columns.flatMap((column) =>
-        this.listStretches(
-          column,
-          rows.map((row) => ({ column, row })),
-        ),
-      ),
-    ];
+    const rowLines = rows.flatMap((row) => {
+      const cells = columns.map((column) => ({ column, row }));
+      return this.listStretches(row, cells);
+    });
+    const columnLines = columns.flatMap((column) => {
+      const cells = rows.map((row) => ({ column, row }));
+      return this.listStretches(column, cells);
+    });
+    return [...rowLines, ...columnLines];
   }
 
   private listStretches(index: number, cells: Cell[]): GridLine[] {

@@ -2,7 +2,6 @@ import { Router } from 'express';
 import { formatTimeOfDay } from '../../src/answers/phrases.ts';
 import { getCalendarDate } from '../../src/lib/singaporeTime.ts';
 import type { SimulatorContext, SimulatorState } from './simulatorContext.ts';
-import { createStationCrowdRouter } from './stationCrowdFeeds.ts';
 import { ALERT_SCENARIOS, type ScenarioName } from './trainAlertScenarios.ts';
 
 const LIFTS_UNDER_MAINTENANCE = [
@@ -43,5 +42,5 @@ export function createRailFeedsRouter(context: SimulatorContext, state: Simulato
   router.get('/datamall/v2/FacilitiesMaintenance', (_request, response) => {
     response.json({ value: LIFTS_UNDER_MAINTENANCE });
   });
-  return router.use(createStationCrowdRouter(context));
+  return router;
 }

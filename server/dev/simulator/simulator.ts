@@ -5,13 +5,18 @@ import { loadServiceCalendar } from '../../src/domain/calendar/calendarRepositor
 import type { Environment } from '../../src/lib/config.ts';
 import { startHttpServer } from '../../src/lib/httpServer.ts';
 import type { DatabaseOptions } from '../database.ts';
+import { createAirFeedsRouter } from './airFeeds.ts';
+import { createBicycleParkingFeedRouter } from './bicycleParkingFeed.ts';
 import { createBusArrivalFeedRouter } from './busArrivalFeed.ts';
 import { createCarParkFeedRouter } from './carParkFeed.ts';
+import { createCheckpointFeedsRouter } from './checkpointFeeds.ts';
 import { createDownloadsRouter } from './downloads.ts';
 import { applyFault } from './faults.ts';
-import { createInfoFeedsRouter } from './infoFeeds.ts';
 import { createRailFeedsRouter } from './railFeeds.ts';
 import type { SimulatorState } from './simulatorContext.ts';
+import { createStationCrowdRouter } from './stationCrowdFeeds.ts';
+import { createTaxiFeedRouter } from './taxiFeed.ts';
+import { createWeatherFeedsRouter } from './weatherFeeds.ts';
 
 export const SIMULATOR_ACCOUNT_KEY = 'simulator-account-key';
 
@@ -61,7 +66,12 @@ export async function startSimulator(options: DatabaseOptions): Promise<Simulato
     createBusArrivalFeedRouter(context),
     createRailFeedsRouter(context, state),
     createCarParkFeedRouter(context),
-    createInfoFeedsRouter(context),
+    createStationCrowdRouter(context),
+    createWeatherFeedsRouter(context),
+    createAirFeedsRouter(context),
+    createCheckpointFeedsRouter(context),
+    createTaxiFeedRouter(context),
+    createBicycleParkingFeedRouter(context),
   );
   if (dataDirectory) app.use(createDownloadsRouter(dataDirectory));
 

@@ -3,7 +3,7 @@ import { joinAddressParts } from '../../domain/places/formatAddress.ts';
 import type { Place } from '../../domain/places/types.ts';
 import { SpatialIndex } from '../../lib/geo.ts';
 import { readGeoJsonFeatures } from '../files/geoJsonFile.ts';
-import { absorbDuplicate } from './mergePlaces.ts';
+import { mergeDuplicate } from './mergePlaces.ts';
 import { isGenericName } from './names.ts';
 
 const HAWKER_CENTRE_PROMINENCE = 0.55;
@@ -77,7 +77,7 @@ export function mergeHawkerCentres(centres: Place[], osmPlaces: Place[]): Place[
     else if (place.kind) copiesByCentre.get(nearest.item)?.push(place);
   }
   const mergedCentres = Array.from(copiesByCentre, ([centre, copies]) =>
-    copies.reduce(absorbDuplicate, replaceBlockName(centre, copies[0]?.name)),
+    copies.reduce(mergeDuplicate, replaceBlockName(centre, copies[0]?.name)),
   );
   return [...mergedCentres, ...otherPlaces];
 }

@@ -24,7 +24,7 @@ const MIN_SHARED_KEY_LENGTH = 3;
 
 /** A name that is this prominent in one place means that place alone. */
 const DOMINANT_PROMINENCE = 0.5;
-const MAX_NAMESAKE_COUNT = 2;
+const MAX_SAME_NAME_COUNT = 2;
 
 interface KeyedPlace {
   place: Place;
@@ -33,7 +33,7 @@ interface KeyedPlace {
 }
 
 /** Adds to `place` the names, keywords and address that only `duplicate` has. */
-export function absorbDuplicate(place: Place, duplicate: Place): Place {
+export function mergeDuplicate(place: Place, duplicate: Place): Place {
   const nameZh = place.nameZh ?? duplicate.nameZh;
   const mainNames = [place.name, nameZh ?? []].flat();
   const names = [
@@ -54,7 +54,7 @@ export function absorbDuplicate(place: Place, duplicate: Place): Place {
 }
 
 /** Sources disagree on whether a shop is a cafe, a restaurant or a hawker centre. */
-function getTrade({ category }: Place): Place['category'] {
+function getCategoryGroup({ category }: Place): Place['category'] {
   return category === 'cafe' || category === 'hawker' ? 'food' : category;
 }
 
@@ -69,13 +69,13 @@ function isDuplicate(original: KeyedPlace, candidate: KeyedPlace): boolean {
   if (!extendsName(original, candidate) && !extendsName(candidate, original)) return false;
   const { place, key } = candidate;
   const distanceMeters = getDistanceMeters(original.place, place);
-  const isSameTrade = getTrade(original.place) === getTrade(place);
+  const isSameGroup = getCategoryGroup(original.place) === getCategoryGroup(place);
   if (!original.place.kind || !place.kind) {
-    return isSameTrade && distanceMeters <= SAME_SHOP_RADIUS_METERS;
+    return isSameGroup && distanceMeters <= SAME_SHOP_RADIUS_METERS;
   }
   return (
     key === original.key &&
-    (isSameTrade || !place.category) &&
+    (isSameGroup || !place.category) &&
     distanceMeters <= SAME_PLACE_RADIUS_METERS[original.place.kind]
   );
 }
@@ -84,7 +84,7 @@ function mergeCandidates(candidates: KeyedPlace[]): KeyedPlace[] {
   const originals: KeyedPlace[] = [];
   for (const candidate of candidates) {
     const original = originals.find((other) => isDuplicate(other, candidate));
-    if (original) original.place = absorbDuplicate(original.place, candidate.place);
+    if (original) original.place = mergeDuplicate(original.place, candidate.place);
     else originals.push(candidate);
   }
   return originals;
@@ -94,9 +94,9 @@ function mergeCandidates(candidates: KeyedPlace[]): KeyedPlace[] {
 function listAmbiguousPlaces(namedPlaces: KeyedPlace[]): Place[] {
   const placesByKey = groupBy(namedPlaces, ({ key }) => key);
   return [...placesByKey.values()]
-    .flatMap((namesakes) => {
-      if (namesakes[0].place.prominence >= DOMINANT_PROMINENCE) return namesakes.slice(1);
-      return namesakes.length > MAX_NAMESAKE_COUNT ? namesakes : [];
+    .flatMap((sameNamePlaces) => {
+      if (sameNamePlaces[0].place.prominence >= DOMINANT_PROMINENCE) return sameNamePlaces.slice(1);
+      return sameNamePlaces.length > MAX_SAME_NAME_COUNT ? sameNamePlaces : [];
     })
     .map(({ place }) => place);
 }

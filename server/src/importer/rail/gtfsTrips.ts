@@ -8,11 +8,11 @@ import { GTFS_FILE_NAME, readGtfsRows } from './gtfsArchive.ts';
 import type { GtfsStop } from './gtfsStops.ts';
 
 interface StopTime {
-  trip_id: string;
+  tripId: string;
   stationCode: string;
-  stop_sequence: number;
-  arrival_time: number;
-  departure_time: number;
+  sequence: number;
+  arrivalSeconds: number;
+  departureSeconds: number;
 }
 
 interface Trip {
@@ -43,19 +43,19 @@ function createLookupSchema(valuesById: Map<string, string>): z.ZodType<string, 
 function buildTrip(scheduleId: string, stopTimes: readonly StopTime[]): Trip | undefined {
   const calls = stopTimes
     .filter((call) => findStation(call.stationCode))
-    .sort((a, b) => a.stop_sequence - b.stop_sequence);
+    .sort((a, b) => a.sequence - b.sequence);
   const [origin, ...laterCalls] = calls;
   if (!origin || laterCalls.length === 0) return undefined;
 
-  const startSeconds = origin.departure_time;
+  const startSeconds = origin.departureSeconds;
   return {
     startSeconds,
     profile: {
       schedule_id: scheduleId,
       station_codes: [origin.stationCode, ...laterCalls.map((call) => call.stationCode)],
       // The layover before the first departure varies, and would split otherwise equal trips.
-      arrival_offsets: [0, ...laterCalls.map((call) => call.arrival_time - startSeconds)],
-      departure_offsets: calls.map((call) => call.departure_time - startSeconds),
+      arrival_offsets: [0, ...laterCalls.map((call) => call.arrivalSeconds - startSeconds)],
+      departure_offsets: calls.map((call) => call.departureSeconds - startSeconds),
     },
   };
 }
@@ -80,11 +80,17 @@ export async function readTripGroups(
       arrival_time: timeSchema,
       departure_time: timeSchema,
     })
-    .transform((row) => ({ ...row, stationCode: row.stop_id }));
+    .transform((row): StopTime => ({
+      tripId: row.trip_id,
+      stationCode: row.stop_id,
+      sequence: row.stop_sequence,
+      arrivalSeconds: row.arrival_time,
+      departureSeconds: row.departure_time,
+    }));
   const tripRows = await readGtfsRows(dataDirectory, 'trips.txt', tripSchema);
   const stopTimes = await readGtfsRows(dataDirectory, 'stop_times.txt', stopTimeSchema);
 
-  const stopTimesByTrip = groupBy(stopTimes, (stopTime) => stopTime.trip_id);
+  const stopTimesByTrip = groupBy(stopTimes, (stopTime) => stopTime.tripId);
   const trips = tripRows.flatMap(
     (row) => buildTrip(row.service_id, stopTimesByTrip.get(row.trip_id) ?? []) ?? [],
   );

@@ -56,9 +56,10 @@ const CAR_BARRIERS = new Set([
   'cycle_barrier',
 ]);
 
-function isAccessDenied(tags: OsmTags, keys: string[], isDeniedByDefault = false): boolean {
+/** Returns `undefined` when none of `keys` is tagged. */
+function findAccessDenial(tags: OsmTags, keys: string[]): boolean | undefined {
   const value = keys.map((key) => tags[key]).find(Boolean);
-  return value ? DENIED_ACCESS_VALUES.has(value) : isDeniedByDefault;
+  return value ? DENIED_ACCESS_VALUES.has(value) : undefined;
 }
 
 function isOneWay({ oneway, junction, highway }: OsmTags): boolean {
@@ -81,19 +82,19 @@ function getRoadNames(tags: OsmTags): Pick<Road, 'name' | 'nameZh'> {
 export const WALK_PROFILE: Profile = {
   findRoad(tags) {
     if (!WALKABLE_HIGHWAYS.has(tags.highway ?? '')) return undefined;
-    if (isAccessDenied(tags, FOOT_ACCESS_KEYS, tags.motorroad === 'yes')) return undefined;
-    return { costPerMeter: 1 };
+    const isClosed = findAccessDenial(tags, FOOT_ACCESS_KEYS) ?? tags.motorroad === 'yes';
+    return isClosed ? undefined : { costPerMeter: 1 };
   },
   isBlocked: (tags) =>
-    isAccessDenied(tags, FOOT_ACCESS_KEYS, FOOT_BARRIERS.has(tags.barrier ?? '')),
+    findAccessDenial(tags, FOOT_ACCESS_KEYS) ?? FOOT_BARRIERS.has(tags.barrier ?? ''),
 };
 
 export const DRIVE_PROFILE: Profile = {
   findRoad(tags) {
     const speedKmh = SPEEDS_KMH.get(tags.highway ?? '');
     if (!speedKmh || tags.area === 'yes') return undefined;
-    if (isAccessDenied(tags, CAR_ACCESS_KEYS, tags.service === 'emergency_access'))
-      return undefined;
+    const isClosed = findAccessDenial(tags, CAR_ACCESS_KEYS) ?? tags.service === 'emergency_access';
+    if (isClosed) return undefined;
     return {
       costPerMeter: 3600 / (speedKmh * 1000),
       isOneWay: isOneWay(tags),
@@ -101,5 +102,6 @@ export const DRIVE_PROFILE: Profile = {
       ...getRoadNames(tags),
     };
   },
-  isBlocked: (tags) => isAccessDenied(tags, CAR_ACCESS_KEYS, CAR_BARRIERS.has(tags.barrier ?? '')),
+  isBlocked: (tags) =>
+    findAccessDenial(tags, CAR_ACCESS_KEYS) ?? CAR_BARRIERS.has(tags.barrier ?? ''),
 };

@@ -1,3 +1,4 @@
+import { sumBy } from '../../lib/aggregates.ts';
 import { HOUR_MS, MINUTE_MS } from '../../lib/singaporeTime.ts';
 import { FIRST_BAND_METERS, getBandCents, type FareTable } from './fareTables.ts';
 
@@ -64,8 +65,7 @@ function getChargedMeters(stage: FareStage): number {
 
 function getJourneyCents(table: FareTable, journey: readonly FareStage[]): number {
   if (journey.length === 0) return 0;
-  const chargedMeters = journey.reduce((total, stage) => total + getChargedMeters(stage), 0);
-  return getBandCents(table, chargedMeters);
+  return getBandCents(table, sumBy(journey, getChargedMeters));
 }
 
 /** A stage costs what its distance adds to the fare of the `journey` that it continues. */

@@ -19,7 +19,8 @@ function listPostOrder(topology: Topology, isOpen: ArcFilter): number[] {
         order.push(stack.pop()!);
         continue;
       }
-      const arc = outArcs[nextOffsets[node]!++]!;
+      const arc = outArcs[nextOffsets[node]!]!;
+      nextOffsets[node]! += 1;
       const head = arcHeads[arc]!;
       if (isVisited[head] || !isOpen(arc)) continue;
       isVisited[head] = 1;

@@ -1,13 +1,13 @@
+import { METERS_PER_DEGREE } from '../../lib/geo.ts';
 import type { Coordinates } from '../../schemas/common.ts';
 
-/** Meters east and north of the island's center. So near the equator, the error is under 0.1%. */
+/** Meters east and north of the island's center. */
 export interface Point {
   x: number;
   y: number;
 }
 
 const ORIGIN = { lat: 1.35, lng: 103.82 };
-const METERS_PER_DEGREE = 111_195;
 
 export function toPoint({ lat, lng }: Coordinates): Point {
   return { x: (lng - ORIGIN.lng) * METERS_PER_DEGREE, y: (lat - ORIGIN.lat) * METERS_PER_DEGREE };

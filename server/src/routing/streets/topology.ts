@@ -43,6 +43,9 @@ export function buildTopology(nodeCount: number, arcHeads: Uint32Array): Topolog
 
   const outArcs = new Uint32Array(arcHeads.length);
   const nextOffsets = outArcOffsets.slice();
-  arcTails.forEach((tail, arc) => (outArcs[nextOffsets[tail]!++] = arc));
+  arcTails.forEach((tail, arc) => {
+    outArcs[nextOffsets[tail]!] = arc;
+    nextOffsets[tail]! += 1;
+  });
   return { arcHeads, outArcOffsets, outArcs };
 }

@@ -48,7 +48,7 @@ describe('mergePlaces', () => {
     expect(places).toMatchObject([{ kind: 'hospital', nameZh: '亚历山大医院' }]);
   });
 
-  it('gives a name to its prominent bearer alone', () => {
+  it('keeps only the prominent one of two places with the same name', () => {
     const places = mergePlaces([
       buildPlace('Chinatown', { kind: 'building', distanceMeters: 9000 }),
       buildPlace('Chinatown', { kind: 'town', prominence: 0.6 }),

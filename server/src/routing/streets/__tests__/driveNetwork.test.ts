@@ -62,7 +62,7 @@ describe('findPath', () => {
     expect(findCost(network, [100, 40], [0, 0])).toBeCloseTo(100);
   });
 
-  it('does not start on an expressway that passes the door', () => {
+  it('does not start on an expressway, even when it is the nearest road', () => {
     // prettier-ignore
     const network = buildDriveNetwork([
       buildWay([[0, 0], [500, 0]]),
