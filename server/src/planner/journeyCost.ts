@@ -5,7 +5,7 @@ import type { Journey, Pattern, TimedRide, Timing, Walk } from './types.ts';
 
 // What a rider would give, in seconds of travel time, to avoid each inconvenience.
 const BOARDING_COST_SECONDS = 300;
-const TRAIN_CHANGE_COST_SECONDS = 120;
+const TRAIN_CHANGE_COST_SECONDS = 240;
 export const EXTRA_FARE_COST_SECONDS = 480;
 const COST_PER_BUS_SECOND = 0.1;
 const COST_PER_WALK_METER = 0.4;

@@ -46,7 +46,7 @@ const BALANCED_PROFILE: SearchProfile = {
 const ALTERNATIVE_PROFILES: SearchProfile[] = [
   BALANCED_PROFILE,
   { ...BALANCED_PROFILE, transferPenaltySeconds: 300, walkPenaltySecondsPerMeter: 3 },
-  { ...BALANCED_PROFILE, mode: 'mrt', transferPenaltySeconds: 90 },
+  { ...BALANCED_PROFILE, mode: 'mrt' },
   { ...BALANCED_PROFILE, mode: 'bus', maxRideCount: 2 },
 ];
 

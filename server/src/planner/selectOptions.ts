@@ -10,6 +10,7 @@ import {
 import type { Journey, Pattern, TimedRide, Timing } from './types.ts';
 
 const MAX_OPTION_COUNT = 3;
+const MAX_EXTRA_RIDE_COUNT = 1;
 
 /** An alternative may cost this much more than the best option, plus a share of its duration. */
 const MAX_EXTRA_COST_SECONDS = 480;
@@ -90,12 +91,14 @@ export function selectOptions<J extends AnyJourney>(
   if (!cheapest) return [];
 
   const maxExtraCost = MAX_EXTRA_COST_SECONDS + MAX_EXTRA_COST_RATIO * getTravelSeconds(cheapest);
+  const maxRideCount = cheapest.rides.length + MAX_EXTRA_RIDE_COUNT;
   // A journey with an extra fare is offered only when it would be the best without that fare.
   const listWithin = (extraCost: number): J[] =>
     ranked.filter(
       (journey) =>
+        journey.rides.length <= maxRideCount &&
         getCost(journey) - getCost(cheapest) <=
-        (hasExtraFare(journey) ? EXTRA_FARE_COST_SECONDS : extraCost),
+          (hasExtraFare(journey) ? EXTRA_FARE_COST_SECONDS : extraCost),
     );
   const preferred =
     preference && findPreferred(listWithin(maxExtraCost * PREFERENCE_COST_FACTOR), preference);

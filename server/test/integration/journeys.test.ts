@@ -3,6 +3,7 @@ import { parse } from 'csv-parse/sync';
 import { describe, expect, it } from 'vitest';
 import { getStation } from '../../src/domain/rail/stations.ts';
 import { MINUTE_MS } from '../../src/lib/singaporeTime.ts';
+import { toUserLocation } from '../../src/lib/userLocation.ts';
 import { routeCardSchema } from '../../src/schemas/journey.ts';
 import { setUpColdFeedServer } from '../coldFeedServer.ts';
 import { expectValidRoute } from '../routeChecks.ts';
@@ -148,6 +149,12 @@ describe('the time of a route', () => {
     );
   });
 
+  it('names the night of a last connection on another day', async () => {
+    const slots = { firstOrLast: 'last', time: getIsoTime('12:00', 2) };
+
+    expect((await askRoute(BUGIS, BEDOK, slots)).text).toContain('on Sunday night');
+  });
+
   it('gives the first journey of the morning when nothing runs', async () => {
     server.clock.setTime(getIsoTime('02:30', 1));
 
@@ -171,6 +178,12 @@ describe('a fare question', () => {
 
     expect(route.timing).toBe('nextMorning');
     expect(rides).toMatchObject([{ line: 'EWL' }]);
+  });
+
+  it('starts "from here" at the user location, and spaces a Latin name in Chinese', async () => {
+    const query = { intent: 'fare', from: toUserLocation(BUGIS), to: BEDOK_BLOCK };
+
+    expect((await server.askQuery(query, { lang: 'zh' })).text).toMatch(/^从这里到 Blk 201，/);
   });
 
   it('explains the pre-peak discount', async () => {

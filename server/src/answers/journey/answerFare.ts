@@ -1,4 +1,5 @@
 import { findStationAt } from '../../domain/journey/endpointFinder.ts';
+import { isUserLocation } from '../../lib/userLocation.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
 import { joinSentences } from '../phrases.ts';
@@ -14,10 +15,17 @@ function getMode({ from, to, mode }: ParsedQuery): ParsedQuery['mode'] {
 
 export function answerFare(query: ParsedQuery, context: AnswerContext): Promise<Answer> {
   const replies = ROUTE_REPLIES[context.lang];
-  return answerWithRoute({ ...query, mode: getMode(query) }, context, (phrases, _route, option) => {
-    const { fareCents, prePeakDiscountCents } = option;
+  const mode = getMode(query);
+  return answerWithRoute({ ...query, mode }, context, (phrases, { from }, option) => {
+    const { fareCents, prePeakDiscountCents, transfers } = option;
+    const describeFare = isUserLocation(from) ? replies.fareFromHere : replies.fare;
+    const describeTime =
+      mode === 'mrt' && transfers > 0 ? replies.shortestRideTime : replies.rideTime;
     const standardFare = formatFare(fareCents + prePeakDiscountCents);
     const discountSentence = prePeakDiscountCents > 0 && replies.prePeakFare(standardFare);
-    return joinSentences([replies.fare(phrases), discountSentence], context.lang);
+    return joinSentences(
+      [describeFare(phrases), discountSentence, describeTime(phrases)],
+      context.lang,
+    );
   });
 }

@@ -1,11 +1,16 @@
 import { LINES } from '../../domain/rail/lines.ts';
-import { getCalendarDate } from '../../lib/singaporeTime.ts';
+import { getCalendarDate, getServiceDate } from '../../lib/singaporeTime.ts';
 import type { Lang } from '../../schemas/common.ts';
 import type { BusLeg, Route, RouteOption, TrainLeg } from '../../schemas/journey.ts';
 import type { AnswerContext } from '../answer.ts';
 import { formatDistance } from '../formatDistance.ts';
 import { formatDuration } from '../formatDuration.ts';
-import { formatRelativeDay, formatTimeOfDay, getLocalName } from '../phrases.ts';
+import {
+  formatRelativeDay,
+  formatRelativeNight,
+  formatTimeOfDay,
+  getLocalName,
+} from '../phrases.ts';
 import { ROUTE_REPLIES, type OptionPhrases } from './routeReplies.ts';
 
 /** The card lists the rest. */
@@ -56,6 +61,7 @@ export function getOptionPhrases(
     departureTime: formatTimeOfDay(departure),
     arrivalTime: formatTimeOfDay(new Date(option.arrivalIso)),
     day: formatRelativeDay(getCalendarDate(departure), now, lang),
+    night: formatRelativeNight(getServiceDate(departure), now, lang),
     duration: formatDuration(option.totalMin, lang),
     distance: formatDistance(option.walkM, lang),
     fare: option.isFareEstimate ? ROUTE_REPLIES[lang].estimatedFare(fare) : fare,

@@ -11,6 +11,8 @@ export interface OptionPhrases {
   departureTime: string;
   arrivalTime: string;
   day: string;
+  /** Names the service day, which continues past midnight. */
+  night: string;
   duration: string;
   distance: string;
   fare: string;
@@ -42,11 +44,16 @@ const en = {
   first: (trip: OptionPhrases): string =>
     `The first connection to ${trip.to} leaves ${trip.boardingStop} at ${trip.boardingTime} ${trip.day}. Take ${trip.rides}.`,
   last: (trip: OptionPhrases): string =>
-    `The last connection to ${trip.to} leaves ${trip.boardingStop} at ${trip.boardingTime}. Take ${trip.rides}, and get there a little early.`,
+    `The last connection to ${trip.to} leaves ${trip.boardingStop} at ${trip.boardingTime} ${trip.night}. Take ${trip.rides}, and get there a little early.`,
   nextMorning: (trip: OptionPhrases): string =>
     `Nothing runs to ${trip.to} at that time. The first connection is ${trip.rides}, from ${trip.boardingStop} at ${trip.boardingTime} ${trip.day}.`,
   fare: (trip: OptionPhrases): string =>
-    `${trip.from} to ${trip.to} costs ${trip.fare} with an adult card. It's about ${trip.duration} on ${trip.rides}.`,
+    `${trip.from} to ${trip.to} costs ${trip.fare} with an adult card.`,
+  fareFromHere: (trip: OptionPhrases): string =>
+    `From here to ${trip.to} costs ${trip.fare} with an adult card.`,
+  rideTime: (trip: OptionPhrases): string => `It's about ${trip.duration} on ${trip.rides}.`,
+  shortestRideTime: (trip: OptionPhrases): string =>
+    `With good connections it's ${trip.duration} on ${trip.rides}.`,
   estimatedFare: (fare: string): string => `about ${fare}`,
   prePeakFare: (standardFare: string): string =>
     `That's the fare for tapping in before 07:45; later it's ${standardFare}.`,
@@ -64,8 +71,7 @@ const en = {
 
 const zh: typeof en = {
   joinRides: (rides) => rides.join('，再转'),
-  nameBuses: (serviceNos) =>
-    ` ${ALTERNATIVES_FORMAT.zh.format(serviceNos).replace('或', ' 或 ')} 号巴士`,
+  nameBuses: (serviceNos) => ` ${ALTERNATIVES_FORMAT.zh.format(serviceNos)} 号巴士`,
   nameLine: (lineName) => lineName,
   nameConnectingTrain: (stationName) => `${stationName}站的接驳列车`,
   alreadyThere: '起点和终点是同一个地方，你已经到啦！',
@@ -81,11 +87,13 @@ const zh: typeof en = {
   first: (trip) =>
     `去${trip.to}的第一趟车${trip.day} ${trip.boardingTime} 从${trip.boardingStop}开出。搭${trip.rides}。`,
   last: (trip) =>
-    `去${trip.to}的最后一趟车 ${trip.boardingTime} 从${trip.boardingStop}开出。搭${trip.rides}，记得早点到。`,
+    `${trip.night}去${trip.to}的最后一趟车 ${trip.boardingTime} 从${trip.boardingStop}开出。搭${trip.rides}，记得早点到。`,
   nextMorning: (trip) =>
     `这个时间没有车去${trip.to}了。第一趟车${trip.day} ${trip.boardingTime} 从${trip.boardingStop}开出，搭${trip.rides}。`,
-  fare: (trip) =>
-    `从${trip.from}到${trip.to}，成人车资是 ${trip.fare}。搭${trip.rides}，大约 ${trip.duration}。`,
+  fare: (trip) => `从${trip.from}到${trip.to}，成人车资是 ${trip.fare}。`,
+  fareFromHere: (trip) => `从这里到${trip.to}，成人车资是 ${trip.fare}。`,
+  rideTime: (trip) => `搭${trip.rides}，大约 ${trip.duration}。`,
+  shortestRideTime: (trip) => `搭${trip.rides}，转车顺利的话要 ${trip.duration}。`,
   estimatedFare: (fare) => `${fare} 左右`,
   prePeakFare: (standardFare) => `这是 07:45 前进站的优惠价，之后是 ${standardFare}。`,
   unavailableMode: {
