@@ -46,6 +46,14 @@ describe('the campus toggle', () => {
     expect(screen.getByText('Every 6 min')).toBeVisible();
   });
 
+  it('has a button for each stop outside the map', async () => {
+    const api = await openCampusMap();
+
+    await pressButton('University Town');
+
+    expect(api.listRequests('/campus/arrivals')).toMatchObject([{ params: { stop: 'nus-utown' } }]);
+  });
+
   it('opens the shuttle arrivals of a tapped stop', async () => {
     const api = await openCampusMap();
 

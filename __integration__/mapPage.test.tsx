@@ -101,7 +101,7 @@ describe('nearby stops', () => {
     await openMap();
     await sendPageEvent({ type: 'panned', center: BUGIS });
 
-    await pressButton('Recentre the map');
+    await pressButton('Show my location');
 
     expect(getLastScene().searchArea).toEqual({ ...DAKOTA, radiusM: 500 });
   });
@@ -121,6 +121,24 @@ describe("the user's position", () => {
 
     expect(getLastScene().userLocation).toEqual(DAKOTA);
     expect(screen.getByTestId('map-view')).toHaveProp('source', { uri: PAGE_URL });
+  });
+
+  it('is requested, with the permission, by the locate button', async () => {
+    await renderAppWithMap({ adapters: { locator: createFakeLocator(DAKOTA, 'undetermined') } });
+    await openMap();
+
+    await pressButton('Show my location');
+
+    expect(getLastScene().userLocation).toEqual(DAKOTA);
+  });
+
+  it('is replaced by advice when the permission is denied', async () => {
+    await renderAppWithMap({ adapters: { locator: createFakeLocator() } });
+    await openMap();
+
+    await pressButton('Show my location');
+
+    expect(screen.getByText(/Allow location for Sampai/)).toBeVisible();
   });
 
   it('is left out while location is off', async () => {

@@ -83,7 +83,7 @@ it(
       await route.continue();
     });
     await page.getByRole('tab', { name: 'Map' }).click();
-    await page.getByRole('button', { name: 'Recentre the map' }).waitFor();
+    await page.getByRole('button', { name: 'Show my location' }).waitFor();
 
     // The user stands at the stop, and their dot passes taps on to the map.
     await page.frameLocator('iframe').locator('.user-dot').click({ force: true });

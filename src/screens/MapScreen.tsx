@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Column } from '../components/ui';
+import { LocateButton, RecenterButton } from '../features/map/CameraButtons';
 import { CampusToggle } from '../features/map/CampusToggle';
 import { FocusPanel } from '../features/map/FocusPanel';
 import { MapControls } from '../features/map/MapControls';
@@ -28,6 +29,8 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
     onPinPress: handlePinPress,
     onPan: camera.recordPan,
   });
+
+  const CameraButton = focus ? RecenterButton : LocateButton;
 
   function setFocus(newFocus: MapFocus | undefined): void {
     navigation.setParams({ focus: newFocus });
@@ -66,6 +69,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
             />
           )
         }
+        cameraButton={status === 'ready' && <CameraButton onRecenter={() => camera.fitContent()} />}
         panel={
           <FocusPanel
             canvas={{ settings: { colorScheme, lang, insets, userLocation }, camera, showScene }}
@@ -75,7 +79,6 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
           />
         }
         onInsetChange={(edge, height) => setInsets((current) => ({ ...current, [edge]: height }))}
-        onRecenter={status === 'ready' ? () => camera.fitContent() : undefined}
       />
     </Column>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton, Text, Touchable } from '../../components/ui';
+import { Chip, IconButton, Text, Touchable } from '../../components/ui';
 import { useCampusNetworks } from '../../hooks/useMapQueries';
 import type { CampusId, CampusRoute } from '../../lib/apiSchema.generated';
 import type { StackNavigation } from '../../lib/routes';
@@ -11,7 +11,8 @@ import { MIN_TOUCH_SIZE, useColors } from '../../theme';
 import { ShuttleBadge } from '../campus/ShuttleBadge';
 import { ShuttleSchedule } from '../campus/ShuttleSchedule';
 import { useShuttleName } from '../campus/useShuttleName';
-import { buildCampusContent, listShownRoutes } from './campusContent';
+
+import { buildCampusContent, listShownRoutes, listShownStops } from './campusContent';
 import { useMapContent, type MapCanvas } from './mapContent';
 import { MapPanel } from './MapPanel';
 import { PanelCarousel } from './PanelCarousel';
@@ -22,6 +23,7 @@ interface CampusPanelProps {
   campus: CampusId;
   routeId?: string;
   onRouteChange: (routeId: string | undefined) => void;
+  onStopPress: (stopId: string) => void;
 }
 
 /** A campus's shuttle network. A tap on a route shows it alone, and a second tap shows them all. */
@@ -30,6 +32,7 @@ export function CampusPanel({
   campus,
   routeId,
   onRouteChange,
+  onStopPress,
 }: CampusPanelProps): ReactElement {
   const { t } = useTranslation('campus');
   const navigation = useNavigation<StackNavigation>();
@@ -74,6 +77,11 @@ export function CampusPanel({
               >
                 <ShuttleBadge service={route} isMuted={!shownRoutes.includes(route)} />
               </Touchable>
+            ))}
+          </PanelCarousel>
+          <PanelCarousel key={`${campus}/${routeId}`}>
+            {listShownStops(network, selectedRoute).map(({ id, name }) => (
+              <Chip key={id} label={name} onPress={() => onStopPress(id)} />
             ))}
           </PanelCarousel>
           {selectedRoute && <ShuttleSchedule service={selectedRoute} />}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { MapFocus } from '../../lib/mapFocus';
+
 import { BusPanel } from './BusPanel';
 import { CampusPanel } from './CampusPanel';
 import type { MapCanvas } from './mapContent';
@@ -40,6 +41,7 @@ export function FocusPanel({
           canvas={canvas}
           campus={focus.campus}
           routeId={focus.routeId}
+          onStopPress={onPinPress}
           onRouteChange={(routeId) => onFocusChange({ ...focus, routeId })}
         />
       );

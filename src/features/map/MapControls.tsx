@@ -1,28 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Card, IconButton } from '../../components/ui';
-import { radius, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 interface MapControlsProps {
   header: ReactNode;
+  /** Floats above the end of the panel. */
+  cameraButton: ReactNode;
   panel: ReactNode;
   /** Reports how much of the map the header or the panel covers. */
   onInsetChange: (edge: 'top' | 'bottom', height: number) => void;
-  /** Absent while there is no map to recentre. */
-  onRecenter?: () => void;
 }
 
 /** Lays the controls over the map. Touches between them reach the map. */
 export function MapControls({
   header,
+  cameraButton,
   panel,
   onInsetChange,
-  onRecenter,
 }: MapControlsProps): ReactElement {
-  const { t } = useTranslation('map');
   const paddingTop = useSafeAreaInsets().top + spacing.md;
 
   return (
@@ -33,11 +30,7 @@ export function MapControls({
       >
         {header}
       </View>
-      {onRecenter && (
-        <Card padded={false} style={styles.recenter}>
-          <IconButton icon="locate" color="accent" label={t('recenter')} onPress={onRecenter} />
-        </Card>
-      )}
+      <View style={styles.cameraButton}>{cameraButton}</View>
       <View onLayout={({ nativeEvent }) => onInsetChange('bottom', nativeEvent.layout.height)}>
         {panel}
       </View>
@@ -48,5 +41,5 @@ export function MapControls({
 const styles = StyleSheet.create({
   controls: { overflow: 'hidden', pointerEvents: 'box-none' },
   header: { marginBottom: 'auto', marginHorizontal: spacing.lg },
-  recenter: { alignSelf: 'flex-end', margin: spacing.md, borderRadius: radius.pill },
+  cameraButton: { margin: spacing.md, pointerEvents: 'box-none' },
 });

@@ -1,5 +1,6 @@
 import type { CampusNetwork, CampusRoute, MapPin } from '../../lib/apiSchema.generated';
 import type { Colors } from '../../theme';
+
 import type { MapContent } from './mapContent';
 import { isWithin } from './positions';
 
@@ -21,6 +22,18 @@ export function listShownRoutes(
   return selectedRoute
     ? [selectedRoute]
     : network.routes.filter(({ firstBus }) => firstBus !== null);
+}
+
+/** Returns the stops of `selectedRoute` in order of travel, or else those served today by name. */
+export function listShownStops(
+  network: CampusNetwork,
+  selectedRoute?: CampusRoute,
+): CampusNetwork['stops'] {
+  const stopIds = new Set(
+    listShownRoutes(network, selectedRoute).flatMap((route) => route.stopIds),
+  );
+  const stops = [...stopIds].flatMap((stopId) => network.stops.filter(({ id }) => id === stopId));
+  return selectedRoute ? stops : stops.sort((left, right) => left.name.localeCompare(right.name));
 }
 
 export function buildCampusContent(
