@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { ApiError } from '../src/lib/apiError';
 import { askQuestion, pressButton } from '../test/actions';
@@ -37,6 +38,15 @@ it('shows the typing indicator until the answer arrives', async () => {
 
   await advanceTime(2000);
   expect(screen.queryByLabelText('Ding is checking')).not.toBeOnTheScreen();
+});
+
+it('announces a reply to the screen reader once', async () => {
+  const announceText = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await renderApp({ responses: { '/ask': buildAnswer({ text: 'Hello!' }) } });
+
+  await askQuestion('hi');
+
+  expect(announceText.mock.calls).toEqual([['Hello!']]);
 });
 
 it('sends a follow-up with the query of an answer that was still pending', async () => {

@@ -1,3 +1,4 @@
+import { setFontScale } from './fontScale';
 import { resetStores } from './resetStores';
 import { TEST_NOW_MS } from './time';
 
@@ -7,4 +8,5 @@ beforeEach(() => {
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'hrtime'],
   });
   resetStores();
+  setFontScale(1);
 });

@@ -6,17 +6,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '../components/ui';
+import { Icon, Text } from '../components/ui';
 import type { TabParamList } from '../lib/routes';
 import { ChatScreen } from '../screens/ChatScreen';
 import { MapScreen } from '../screens/MapScreen';
 import { SavedScreen } from '../screens/SavedScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
-import { fontFamilies, typography, useColors } from '../theme';
+import { FIXED_AREA_FONT_SCALE } from '../theme';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const TAB_BAR_HEIGHT = 58;
+const TAB_BAR_HEIGHT = 60;
 
 function buildTabOptions(
   title: string,
@@ -25,6 +25,16 @@ function buildTabOptions(
   return {
     title,
     tabBarAccessibilityLabel: title,
+    tabBarLabel: ({ focused }) => (
+      <Text
+        variant="caption"
+        weight="medium"
+        color={focused ? 'accent' : 'textSecondary'}
+        maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
+      >
+        {title}
+      </Text>
+    ),
     tabBarIcon: ({ focused }) => (
       <Icon
         name={focused ? icon : `${icon}-outline`}
@@ -37,15 +47,13 @@ function buildTabOptions(
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
 
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: { ...typography.caption, fontFamily: fontFamilies.medium },
+        tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

@@ -32,7 +32,7 @@ export function BusArrivalsScreen({
   const { data: card = initialCard, error, isError, refetch } = useBusArrivals(stopCode);
   const isOnline = useIsOnline();
   const isStopRemoved = isNotFoundError(error) || card?.payload.services.length === 0;
-  const retry = (): void => void refetch();
+  const retryRequest = (): void => void refetch();
 
   function renderFallback(): ReactElement {
     if (isStopRemoved)
@@ -44,7 +44,7 @@ export function BusArrivalsScreen({
         />
       );
     if (!isOnline) return <OfflineView />;
-    return isError ? <ErrorView onRetry={retry} /> : <SkeletonCards />;
+    return isError ? <ErrorView onRetry={retryRequest} /> : <SkeletonCards />;
   }
 
   if (!card || isStopRemoved) {
@@ -79,7 +79,7 @@ export function BusArrivalsScreen({
       onRefresh={refetch}
     >
       <StorageBanner />
-      <RefreshBanner isError={isError} onRetry={retry} />
+      <RefreshBanner isError={isError} onRetry={retryRequest} />
       {feedStatus !== 'live' && isOnline && !isError && <Banner message={t('feedUnavailable')} />}
       <SourceNote card={card} showsSeconds />
       <ServiceList card={card} selectedServiceNo={serviceNo} />

@@ -1,11 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import {
-  AccessibilityInfo,
-  Keyboard,
-  KeyboardAvoidingView,
-  useWindowDimensions,
-} from 'react-native';
+import { useCallback, type ReactElement } from 'react';
+import { Keyboard, KeyboardAvoidingView, useWindowDimensions } from 'react-native';
 
 import { useIsKeyboardVisible } from '../components/ui';
 import { getCardRoute } from '../features/chat/cardRoute';
@@ -14,6 +9,7 @@ import { ChatHeader } from '../features/chat/ChatHeader';
 import { Composer } from '../features/chat/Composer';
 import { MessageList } from '../features/chat/MessageList';
 import { SuggestionChips } from '../features/chat/SuggestionChips';
+import { useReplyAnnouncement } from '../features/chat/useReplyAnnouncement';
 import { Welcome } from '../features/chat/Welcome';
 import { CommuteBoard } from '../features/commute/CommuteBoard';
 import { Snackbars } from '../features/saved/Snackbars';
@@ -21,11 +17,10 @@ import { useAsk, useIsAwaitingAnswer } from '../hooks/useAsk';
 import { useBookmarks } from '../hooks/useBookmarks';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useMessages } from '../hooks/useMessages';
-import { usePlaceName } from '../hooks/usePlaceName';
 import type { AskResponse } from '../lib/apiSchema.generated';
 import type { ChatCard } from '../lib/chatCard';
 import type { MessageParams, TabScreenProps } from '../lib/routes';
-import { createStylesHook } from '../theme';
+import { createStylesHook, useIsTextLarge } from '../theme';
 
 // A short window drops the optional parts, so that the conversation keeps its height.
 const CHIPS_MIN_HEIGHT = 640;
@@ -37,25 +32,28 @@ export function ChatScreen({ navigation }: TabScreenProps<'Chat'>): ReactElement
   const messages = useMessages();
   const isAwaitingAnswer = useIsAwaitingAnswer();
   const isOnline = useIsOnline();
-  const getPlaceName = usePlaceName();
+  const isTextLarge = useIsTextLarge();
   const bookmarks = useBookmarks();
   const isKeyboardVisible = useIsKeyboardVisible();
   const showsBoard = bookmarks.length > 0 && !isKeyboardVisible;
   const availableHeight = useWindowDimensions().height - (showsBoard ? BOARD_HEIGHT : 0);
 
-  function openCard(card: ChatCard, message: MessageParams): void {
-    const { name, params } = getCardRoute(card, message);
-    navigation.dispatch(CommonActions.navigate(name, params));
-  }
+  useReplyAnnouncement(messages);
 
-  function handleAnswer(answer: AskResponse): void {
-    if (!navigation.isFocused()) return;
-    AccessibilityInfo.announceForAccessibility(getPlaceName(answer.text));
+  const openCard = useCallback(
+    (card: ChatCard, message: MessageParams): void => {
+      const { name, params } = getCardRoute(card, message);
+      navigation.dispatch(CommonActions.navigate(name, params));
+    },
+    [navigation],
+  );
+
+  function openRequestedReader(answer: AskResponse): void {
     const readerCard = answer.cards.find(({ type }) => type === 'card');
-    if (readerCard) openCard(readerCard, answer);
+    if (readerCard && navigation.isFocused()) openCard(readerCard, answer);
   }
 
-  const { askText, retryMessage } = useAsk(handleAnswer);
+  const { askText, retryMessage } = useAsk(openRequestedReader);
 
   function sendText(text: string): void {
     // An open keyboard leaves too little height for an answer card.
@@ -79,7 +77,7 @@ export function ChatScreen({ navigation }: TabScreenProps<'Chat'>): ReactElement
             onOpenCard={openCard}
             onRetry={retryMessage}
           />
-          {availableHeight >= CHIPS_MIN_HEIGHT && (
+          {availableHeight >= CHIPS_MIN_HEIGHT && !isTextLarge && (
             <SuggestionChips layout="scroll" disabled={!isOnline} onSelect={sendText} />
           )}
         </>

@@ -28,7 +28,7 @@ export function DriveScreen({ navigation, route }: StackScreenProps<'Drive'>): R
   const titles = useDriveTitles(card.payload);
   const mapFocus = useDriveMapFocus(card.payload);
   const drive = findDrive(card.payload);
-  const retry = (): void => void refresh();
+  const retryRequest = (): void => void refresh();
 
   return (
     <Screen
@@ -37,7 +37,7 @@ export function DriveScreen({ navigation, route }: StackScreenProps<'Drive'>): R
       onBack={navigation.goBack}
       onRefresh={refresh}
     >
-      <RefreshBanner isError={isError} onRetry={retry} />
+      <RefreshBanner isError={isError} onRetry={retryRequest} />
       {drive && (
         <Card>
           <DriveSummary drive={drive} query={query} />
@@ -47,7 +47,7 @@ export function DriveScreen({ navigation, route }: StackScreenProps<'Drive'>): R
       )}
       <Section title={t('freeLotsNow')}>
         <SourceNote card={card} />
-        <CarParkList payload={card.payload} onRetry={retry} />
+        <CarParkList payload={card.payload} onRetry={retryRequest} />
       </Section>
     </Screen>
   );

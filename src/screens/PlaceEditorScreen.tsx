@@ -54,6 +54,7 @@ export function PlaceEditorScreen({ route }: StackScreenProps<'PlaceEditor'>): R
       <TextField
         label={t('name')}
         defaultValue={initialName}
+        autoFocus={initialName === ''}
         placeholder={t('namePlaceholder')}
         hint={t('nameHint')}
         error={nameError && t(`nameErrors.${nameError}`, { maxLength: MAX_PLACE_NAME_LENGTH })}
@@ -68,6 +69,7 @@ export function PlaceEditorScreen({ route }: StackScreenProps<'PlaceEditor'>): R
         />
       ) : (
         <AddressPicker
+          autoFocus={name !== ''}
           error={isSubmitted ? t('addressRequired') : undefined}
           onSelect={setLocation}
         />

@@ -16,14 +16,14 @@ export function ShuttleScreen({ navigation, route }: StackScreenProps<'Shuttle'>
   const isOnline = useIsOnline();
   const routeId = initialCard?.payload.routeId;
   const stopName = card?.payload.stopName;
-  const retry = (): void => void refetch();
+  const retryRequest = (): void => void refetch();
 
   function renderContent(): ReactElement {
     if (!card && !isOnline) return <OfflineView />;
-    if (!card) return isError ? <ErrorView onRetry={retry} /> : <SkeletonCards />;
+    if (!card) return isError ? <ErrorView onRetry={retryRequest} /> : <SkeletonCards />;
     return (
       <>
-        <RefreshBanner isError={isError} onRetry={retry} />
+        <RefreshBanner isError={isError} onRetry={retryRequest} />
         <ShuttleDetails
           card={card}
           selectedRouteId={routeId}

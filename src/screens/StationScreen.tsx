@@ -64,7 +64,8 @@ export function StationScreen({
       <Row>
         <StationCodeBadge codes={station.platforms.map(({ code }) => code)} />
       </Row>
-      <SourceNote card={card} />
+      {/* The screen shows crowd levels and train times, whatever the card's topic is. */}
+      <SourceNote card={{ ...card, isEstimate: true }} />
       <LineIncidents
         station={station}
         onSelectLine={(line) =>

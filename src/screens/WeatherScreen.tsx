@@ -7,19 +7,18 @@ import { ForecastSummary } from '../features/weather/ForecastSummary';
 import { RangeCards } from '../features/weather/RangeCards';
 import { useWeatherPlace } from '../features/weather/useWeatherPlace';
 import { useRefreshedCard } from '../hooks/useRefreshedCard';
-import { joinDetails } from '../lib/format';
 import type { StackScreenProps } from '../lib/routes';
 
 export function WeatherScreen({ route: { params } }: StackScreenProps<'Weather'>): ReactElement {
   const { t } = useTranslation('weather');
   const cardState = useRefreshedCard(params.card, params.query);
-  const { placeName, areaNote } = useWeatherPlace(cardState.card);
+  const placeName = useWeatherPlace(cardState.card);
   const { selected, forecasts } = cardState.card.payload;
 
   return (
     <InfoScreen
       title={t('weatherTitle')}
-      subtitle={joinDetails(placeName, areaNote)}
+      subtitle={placeName}
       cardState={cardState}
       footnote={t('weatherSource')}
     >

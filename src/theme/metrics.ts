@@ -3,6 +3,3 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const radius = { control: 8, card: 12, sheet: 16, header: 24, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 48;
-
-/** The largest font scale of text in an area that does not scroll. */
-export const FIXED_AREA_FONT_SCALE = 1.3;

@@ -12,3 +12,18 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const MAX_FONT_SCALE = 2;
+
+/** The largest font scale of text in an area that does not scroll. */
+export const FIXED_AREA_FONT_SCALE = 1.3;
+
+/** As in the type scales of iOS and Android, text that is already large grows less. */
+export const maxFontScales: Record<TextVariant, number> = {
+  display: 1.5,
+  title: 1.7,
+  heading: 1.85,
+  body: MAX_FONT_SCALE,
+  label: MAX_FONT_SCALE,
+  caption: MAX_FONT_SCALE,
+};

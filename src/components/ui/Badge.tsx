@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radius, spacing, tones, useColors, type Tone } from '../../theme';
+import { radius, spacing, tones, useColors, useFontScale, type Tone } from '../../theme';
+
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -14,11 +15,12 @@ interface BadgeProps {
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   const colors = useColors();
+  const fontScale = useFontScale();
   const { foreground, background } = tones[tone];
 
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} size={14} color={foreground} />}
+      {icon && <Icon name={icon} size={14 * fontScale} color={foreground} />}
       <Text variant="caption" weight="medium" color={foreground} style={styles.label}>
         {label}
       </Text>

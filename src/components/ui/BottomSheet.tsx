@@ -4,9 +4,10 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, radius, spacing } from '../../theme';
+
+import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
-import { Text } from './Text';
 
 interface BottomSheetProps {
   visible: boolean;
@@ -37,9 +38,7 @@ export function BottomSheet({ visible, title, onClose, children }: BottomSheetPr
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
           <Row style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
+            <HeaderTitle variant="heading" title={title} />
             <IconButton icon="close" label={t('close')} color="textSecondary" onPress={onClose} />
           </Row>
           <ScrollView
@@ -65,6 +64,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.card,
   },
   header: { paddingTop: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  title: { flex: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
 }));

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { createStylesHook, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
+
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -10,12 +11,21 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
+  /** Set to false to show only `icon`. */
+  showsLabel?: boolean;
   selected?: boolean;
   disabled?: boolean;
 }
 
 /** The touch target is taller than the visible pill, so wrapped chips need no row gap. */
-export function Chip({ label, onPress, icon, selected, disabled }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  showsLabel = true,
+  selected,
+  disabled,
+}: ChipProps): ReactElement {
   const styles = useStyles();
 
   return (
@@ -28,20 +38,28 @@ export function Chip({ label, onPress, icon, selected, disabled }: ChipProps): R
     >
       <Row gap="sm" style={[styles.pill, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color="accent" />}
-        <Text
-          variant="label"
-          weight="medium"
-          color={selected ? 'accent' : 'text'}
-          style={styles.label}
-        >
-          {label}
-        </Text>
+        {showsLabel && (
+          <Text
+            variant="label"
+            weight="medium"
+            color={selected ? 'accent' : 'text'}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        )}
       </Row>
     </Touchable>
   );
 }
 
+export function ChipGroup(rowProps: ComponentProps<typeof Row>): ReactElement {
+  const styles = useStyles();
+  return <Row wrap style={styles.group} {...rowProps} />;
+}
+
 const useStyles = createStylesHook((colors) => ({
+  group: { columnGap: spacing.sm },
   target: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',

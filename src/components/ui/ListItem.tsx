@@ -1,22 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type Tone } from '../../theme';
-import { Icon, type IconName } from './Icon';
-import { IconTile } from './IconTile';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { spacing } from '../../theme';
+
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { TitleRow, type TitleRowProps } from './TitleRow';
 import { Touchable } from './Touchable';
 
-interface ListItemProps {
-  title: string;
-  subtitle?: string;
-  icon?: IconName;
-  iconTone?: Tone;
-  /** Content before the title, such as a badge. */
-  leading?: ReactNode;
-  /** Static content after the title, such as a value. */
-  trailing?: ReactNode;
+interface ListItemProps extends Omit<TitleRowProps, 'accessory'> {
   /** Controls at the end of the row, outside the row's own touch target. They replace the chevron. */
   actions?: ReactNode;
   showsChevron?: boolean;
@@ -25,43 +17,24 @@ interface ListItemProps {
 }
 
 export function ListItem({
-  title,
-  subtitle,
-  icon,
-  iconTone,
-  leading,
-  trailing,
   actions,
   showsChevron = !actions,
   disabled,
   onPress,
+  ...titleProps
 }: ListItemProps): ReactElement {
-  const content = (
-    <>
-      {icon && <IconTile icon={icon} tone={iconTone} />}
-      {leading}
-      <Column fill>
-        <Text weight="medium">{title}</Text>
-        {subtitle ? (
-          <Text variant="label" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
-      {trailing}
-    </>
-  );
-
   return (
     <Row>
       {onPress ? (
         <Touchable disabled={disabled} onPress={onPress} style={styles.content}>
-          {content}
-          {showsChevron && <Icon name="chevron-forward" size={18} />}
+          <TitleRow
+            {...titleProps}
+            accessory={showsChevron && <Icon name="chevron-forward" size={18} />}
+          />
         </Touchable>
       ) : (
         <View accessible style={styles.content}>
-          {content}
+          <TitleRow {...titleProps} />
         </View>
       )}
       {actions ? <Row style={styles.actions}>{actions}</Row> : null}
@@ -73,9 +46,7 @@ const styles = StyleSheet.create({
   content: {
     flex: 1,
     minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },

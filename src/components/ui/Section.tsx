@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
+
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -16,7 +17,7 @@ export function Section({ title, action, children }: SectionProps): ReactElement
   return (
     <Column gap="sm" style={styles.section}>
       <Row gap="sm">
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text role="heading" variant="heading" fill>
           {title}
         </Text>
         {action}
@@ -28,5 +29,4 @@ export function Section({ title, action, children }: SectionProps): ReactElement
 
 const styles = StyleSheet.create({
   section: { marginTop: spacing.sm },
-  title: { flex: 1 },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
+import { createStylesHook, MIN_TOUCH_SIZE, radius, spacing, useIsTextLarge } from '../../theme';
+
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,6 +21,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -31,14 +33,14 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isTextLarge && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant="label"
                 weight="medium"
                 color={isSelected ? 'accent' : 'textSecondary'}
-                style={styles.label}
+                centered
               >
                 {option.label}
               </Text>
@@ -51,8 +53,14 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  track: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: colors.field },
-  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.card,
+    backgroundColor: colors.field,
+  },
+  target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -62,5 +70,4 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.control,
   },
   selected: { borderColor: colors.hairline, backgroundColor: colors.card },
-  label: { textAlign: 'center' },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, tones, useColors, type Tone } from '../../theme';
+
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
@@ -33,11 +34,11 @@ export function EmptyView({
         <Icon name={icon} size={28} color={foreground} />
       </View>
       <Column gap="xs" style={styles.texts}>
-        <Text variant="heading" style={styles.centered}>
+        <Text variant="heading" centered>
           {title}
         </Text>
         {message ? (
-          <Text color="textSecondary" style={styles.centered}>
+          <Text color="textSecondary" centered>
             {message}
           </Text>
         ) : null}
@@ -81,5 +82,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   texts: { alignSelf: 'stretch' },
-  centered: { textAlign: 'center' },
 });

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { spacing, useColors } from '../../theme';
+
 import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
-import { Column } from './Stack';
-import { Text } from './Text';
+import { TitleRow } from './TitleRow';
 import { Touchable } from './Touchable';
 
 interface SwitchItemProps {
@@ -25,6 +24,15 @@ export function SwitchItem({
   onValueChange,
 }: SwitchItemProps): ReactElement {
   const colors = useColors();
+  const indicator = (
+    <View aria-hidden style={styles.indicator}>
+      <Switch
+        value={value}
+        thumbColor={colors.onAccent}
+        trackColor={{ false: colors.textSecondary, true: colors.accentFill }}
+      />
+    </View>
+  );
 
   return (
     <Touchable
@@ -35,22 +43,7 @@ export function SwitchItem({
       onPress={() => onValueChange(!value)}
       style={styles.row}
     >
-      {icon && <IconTile icon={icon} />}
-      <Column fill>
-        <Text weight="medium">{title}</Text>
-        {subtitle ? (
-          <Text variant="label" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={value}
-          thumbColor={colors.onAccent}
-          trackColor={{ false: colors.textSecondary, true: colors.accentFill }}
-        />
-      </View>
+      <TitleRow icon={icon} title={title} subtitle={subtitle} accessory={indicator} />
     </Touchable>
   );
 }
@@ -58,9 +51,7 @@ export function SwitchItem({
 const styles = StyleSheet.create({
   row: {
     minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },

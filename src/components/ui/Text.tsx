@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { fontFamilies, typography, useColors, type ColorName, type TextVariant } from '../../theme';
+import {
+  fontFamilies,
+  maxFontScales,
+  typography,
+  useColors,
+  type ColorName,
+  type TextVariant,
+} from '../../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -10,6 +17,9 @@ interface TextProps extends NativeTextProps {
   weight?: keyof typeof fontFamilies;
   /** Gives every digit the same width, so that a changing number does not shift the layout. */
   tabular?: boolean;
+  centered?: boolean;
+  /** Takes the remaining width of a row. */
+  fill?: boolean;
 }
 
 export function Text({
@@ -17,6 +27,8 @@ export function Text({
   color = 'text',
   weight,
   tabular = false,
+  centered = false,
+  fill = false,
   style,
   ...textProps
 }: TextProps): ReactElement {
@@ -24,12 +36,14 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
         typography[variant],
         { color: colors[color] },
         weight && { fontFamily: fontFamilies[weight] },
         tabular && styles.tabular,
+        centered && styles.centered,
+        fill && styles.fill,
         style,
       ]}
       {...textProps}
@@ -39,4 +53,6 @@ export function Text({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+  fill: { flex: 1 },
 });

@@ -3,12 +3,14 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import {
   createStylesHook,
+  MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radius,
   spacing,
   typography,
   useColors,
 } from '../../theme';
+
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -48,7 +50,7 @@ export function TextField({
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

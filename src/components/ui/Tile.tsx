@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createStylesHook, radius, spacing } from '../../theme';
+import { createStylesHook, radius, spacing, useFontScale, useIsTextLarge } from '../../theme';
 
 interface TileProps {
   /** Replaces the content for screen readers. */
@@ -14,10 +14,15 @@ const MIN_WIDTH = 80;
 /** One figure in a card. Tiles in a wrapping `Row` share its width, and stack under large text. */
 export function Tile({ label, children }: TileProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const flexBasis = MIN_WIDTH * useFontScale();
+  const isTextLarge = useIsTextLarge();
 
   return (
-    <View accessible aria-label={label} style={[styles.tile, { flexBasis: MIN_WIDTH * fontScale }]}>
+    <View
+      accessible
+      aria-label={label}
+      style={[styles.tile, isTextLarge ? styles.fullRow : { flexBasis }]}
+    >
       {children}
     </View>
   );
@@ -33,5 +38,12 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: spacing.md,
     borderRadius: radius.control,
     backgroundColor: colors.tile,
+  },
+  fullRow: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
   },
 }));

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
+
+import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { Row } from './Stack';
 
 export interface TitleBarProps {
   title: string;
@@ -22,16 +23,7 @@ export function TitleBar({ title, subtitle, onBack, actions }: TitleBarProps): R
   return (
     <Row style={[styles.bar, !onBack && styles.withoutBack]}>
       {onBack && <IconButton icon="chevron-back" label={t('back')} onPress={() => onBack()} />}
-      <Column fill>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="label" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <HeaderTitle variant="title" title={title} subtitle={subtitle} />
       {actions}
     </Row>
   );

@@ -27,7 +27,7 @@ export function HouseAdSlot(): ReactElement {
   return (
     <Row accessible fill gap="sm" style={styles.banner}>
       <Icon name={icon} size={18} color="accent" />
-      <Text variant="caption" maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE} style={styles.tip}>
+      <Text variant="caption" maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE} fill>
         {t(`tips.${key}`)}
       </Text>
       <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}>
@@ -43,5 +43,4 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.field,
   },
-  tip: { flex: 1 },
 }));

@@ -1,16 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Card, Column, Icon, IconTile, Row, Text, type IconName } from '../../components/ui';
+import { Card, Icon, TitleRow, type TitleRowProps } from '../../components/ui';
 import type { ChatCard } from '../../lib/chatCard';
+
 import { SourceNote } from './SourceNote';
 
-interface AnswerFrameProps {
+interface AnswerFrameProps extends Pick<TitleRowProps, 'title' | 'subtitle' | 'icon' | 'leading'> {
   card: ChatCard;
-  title: string;
-  subtitle?: string;
-  icon?: IconName;
-  /** Content before the title, such as a badge. */
-  leading?: ReactNode;
   onPress: () => void;
   /** The frame is one button, so its children contain no controls. */
   children?: ReactNode;
@@ -19,28 +15,13 @@ interface AnswerFrameProps {
 /** The frame of every answer card in the chat: title row, content and source note. */
 export function AnswerFrame({
   card,
-  title,
-  subtitle,
-  icon,
-  leading,
   onPress,
   children,
+  ...titleProps
 }: AnswerFrameProps): ReactElement {
   return (
     <Card testID={`card-${card.type}`} onPress={onPress}>
-      <Row gap="md">
-        {icon && <IconTile icon={icon} />}
-        {leading}
-        <Column fill>
-          <Text weight="medium">{title}</Text>
-          {subtitle ? (
-            <Text variant="label" color="textSecondary">
-              {subtitle}
-            </Text>
-          ) : null}
-        </Column>
-        <Icon name="chevron-forward" size={18} />
-      </Row>
+      <TitleRow {...titleProps} accessory={<Icon name="chevron-forward" size={18} />} />
       {children}
       <SourceNote card={card} />
     </Card>

@@ -9,6 +9,7 @@ import {
   Row,
   Text,
   Touchable,
+  ValueRow,
   type IconName,
 } from '../../components/ui';
 import { useLocalName } from '../../hooks/useLocalName';
@@ -17,6 +18,7 @@ import type { NamedLocation } from '../../lib/apiSchema.generated';
 import { formatDistance } from '../../lib/format';
 import type { PanelHeading } from '../../lib/mapFocus';
 import { spacing } from '../../theme';
+
 import { DirectionsButton } from './DirectionsButton';
 import { ShowOnMapButton } from './ShowOnMapButton';
 
@@ -42,17 +44,14 @@ const PREVIEW_SITE_COUNT = 3;
 /** Directions to a farther site may use a bus or a train. */
 const MAX_WALK_METERS = 1000;
 
-function SiteRow({ site, trailing }: { site: NearbySite; trailing?: ReactNode }): ReactElement {
+function SiteRow({ site, value }: { site: NearbySite; value?: ReactNode }): ReactElement {
   const getLocalName = useLocalName();
 
   return (
-    <Column accessible gap="xs" style={styles.row}>
-      <Row gap="md" align="flex-start">
-        <Text weight="medium" style={styles.fill}>
-          {getLocalName(site)}
-        </Text>
-        {trailing}
-      </Row>
+    <Column gap="xs">
+      <ValueRow align="flex-start" value={value}>
+        <Text weight="medium">{getLocalName(site)}</Text>
+      </ValueRow>
       {site.detail ? (
         <Row wrap style={styles.details}>
           <Text variant="label" color="textSecondary">
@@ -79,7 +78,7 @@ export function SitePreview({ sites }: SitesProps): ReactElement[] {
       <Divider />
       <SiteRow
         site={site}
-        trailing={
+        value={
           <Text variant="heading" tabular>
             {formatDistance(site.distanceM, language)}
           </Text>
@@ -97,11 +96,13 @@ function SiteListItem({ site, origin }: { site: NearbySite; origin: NamedLocatio
   return (
     <Row gap="sm" align="stretch" style={styles.listItem}>
       {site.onPress ? (
-        <Touchable onPress={site.onPress} style={styles.fill}>
+        <Touchable onPress={site.onPress} style={styles.site}>
           <SiteRow site={site} />
         </Touchable>
       ) : (
-        <SiteRow site={site} />
+        <Column accessible style={styles.site}>
+          <SiteRow site={site} />
+        </Column>
       )}
       <Column align="center" gap="xs" style={styles.action}>
         <DirectionsButton from={origin} to={site} mode={mode} />
@@ -137,8 +138,7 @@ export function ShowSitesOnMapButton({
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
-  fill: { flex: 1 },
+  site: { flex: 1, justifyContent: 'center' },
   details: { columnGap: spacing.sm, rowGap: spacing.xs },
   listItem: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.md },
   action: { minWidth: 64 },

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Chip, Row } from '../../components/ui';
+import { Chip, ChipGroup } from '../../components/ui';
 import { useAskQuery } from '../../hooks/useAskQuery';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
 import type { BusArrival, ParsedQuery } from '../../lib/apiSchema.generated';
-import { spacing } from '../../theme';
-import { BookmarkButton } from '../saved/BookmarkButton';
+import { useBookmarkToggle } from '../saved/useBookmarkToggle';
+
 import { hasBusPosition, type ServiceArrivals } from './serviceArrivals';
 
 interface ArrivalActionsProps {
@@ -24,7 +23,9 @@ export function ArrivalActions({ arrival, service, query }: ArrivalActionsProps)
   const askQuery = useAskQuery();
   const showOnMap = useShowOnMap();
   const isOnline = useIsOnline();
+  const bookmarkToggle = useBookmarkToggle(arrival, service?.serviceNo);
   const { stopCode, serviceNo, oppositeStop } = arrival;
+  const isTrackable = service !== undefined && hasBusPosition(service);
   const oppositeStopQuery: ParsedQuery | null = oppositeStop && {
     intent: 'busArrival',
     ...query,
@@ -33,29 +34,24 @@ export function ArrivalActions({ arrival, service, query }: ArrivalActionsProps)
   };
 
   return (
-    <Row align="flex-start">
-      <Row fill wrap style={styles.chips}>
-        {service && hasBusPosition(service) && (
-          <Chip
-            icon="map-outline"
-            label={t('trackOnMap')}
-            onPress={() => showOnMap({ kind: 'bus', stopCode, serviceNo: service.serviceNo })}
-          />
-        )}
-        {oppositeStopQuery && (
-          <Chip
-            icon="swap-horizontal"
-            label={t('oppositeStop')}
-            disabled={!isOnline}
-            onPress={() => askQuery(t('oppositeStop'), oppositeStopQuery)}
-          />
-        )}
-      </Row>
-      <BookmarkButton stop={arrival} serviceNo={service?.serviceNo} />
-    </Row>
+    <ChipGroup>
+      {isTrackable && (
+        <Chip
+          icon="map-outline"
+          label={t('trackOnMap')}
+          onPress={() => showOnMap({ kind: 'bus', stopCode, serviceNo: service.serviceNo })}
+        />
+      )}
+      {oppositeStopQuery && (
+        <Chip
+          icon="swap-horizontal"
+          label={t('oppositeStop')}
+          disabled={!isOnline}
+          onPress={() => askQuery(t('oppositeStop'), oppositeStopQuery)}
+        />
+      )}
+      {/* Three labels do not fit in one row. */}
+      <Chip {...bookmarkToggle} showsLabel={!isTrackable || !oppositeStop} />
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { columnGap: spacing.sm },
-});

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Badge, Card, Column, Row, Section, Text } from '../../components/ui';
+import { Badge, Card, Section, Text, ValueRow } from '../../components/ui';
+
 import { DeckIcon, LiveIcon, WheelchairIcon } from './BusIcons';
 import { LoadBadge } from './LoadBadge';
 
@@ -39,18 +39,10 @@ export function ArrivalLegend(): ReactElement {
 
 function LegendRow({ symbol, text }: { symbol: ReactNode; text: string }): ReactElement {
   return (
-    <Row accessible gap="md">
-      <Column align="center" style={styles.symbol}>
-        {symbol}
-      </Column>
-      <Text variant="label" color="textSecondary" style={styles.text}>
+    <ValueRow accessible value={symbol}>
+      <Text variant="label" color="textSecondary">
         {text}
       </Text>
-    </Row>
+    </ValueRow>
   );
 }
-
-const styles = StyleSheet.create({
-  symbol: { minWidth: 80 },
-  text: { flex: 1 },
-});

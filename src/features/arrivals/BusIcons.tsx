@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Circle, Path, Svg } from 'react-native-svg';
+import { Circle, Path, Svg, type SvgProps } from 'react-native-svg';
 
 import type { BusDeck } from '../../lib/apiSchema.generated';
-import { useColors } from '../../theme';
+import { useColors, useFontScale } from '../../theme';
 
 // Ionicons has no deck, wheelchair or live-signal glyph. Each path is a body with window cutouts.
 const DECK_SHAPES: Record<BusDeck, { width: number; path: string; wheelXs: number[] }> = {
@@ -30,17 +30,35 @@ const STROKE = {
   strokeLinejoin: 'round',
 } as const;
 
+/** These symbols carry information, so they grow with the text. */
+function ScaledSvg({
+  width,
+  height,
+  ...svgProps
+}: SvgProps & { width: number; height: number }): ReactElement {
+  const fontScale = useFontScale();
+
+  return (
+    <Svg
+      width={width * fontScale}
+      height={height * fontScale}
+      viewBox={`0 0 ${width} ${height}`}
+      {...svgProps}
+    />
+  );
+}
+
 export function DeckIcon({ deck }: { deck: BusDeck }): ReactElement {
   const colors = useColors();
   const { width, path, wheelXs } = DECK_SHAPES[deck];
 
   return (
-    <Svg width={width} height={14} fill={colors.textSecondary}>
+    <ScaledSvg width={width} height={14} fill={colors.textSecondary}>
       <Path d={path} fillRule="evenodd" />
       {wheelXs.map((x) => (
         <Circle key={x} cx={x} cy={11.25} r={1.75} />
       ))}
-    </Svg>
+    </ScaledSvg>
   );
 }
 
@@ -48,14 +66,14 @@ export function WheelchairIcon(): ReactElement {
   const colors = useColors();
 
   return (
-    <Svg width={13} height={14}>
+    <ScaledSvg width={13} height={14}>
       <Circle cx={5} cy={1.75} r={1.5} fill={colors.textSecondary} />
       <Path
         d="M5 4.5V8h4.5l1.5 4h1M5 5.5h3.5M2.7 6.5a3.6 3.6 0 1 0 5.1 4.3"
         stroke={colors.textSecondary}
         {...STROKE}
       />
-    </Svg>
+    </ScaledSvg>
   );
 }
 
@@ -63,8 +81,8 @@ export function LiveIcon(): ReactElement {
   const colors = useColors();
 
   return (
-    <Svg width={10} height={10}>
+    <ScaledSvg width={10} height={10}>
       <Path d="M1 1a8 8 0 0 1 8 8M1 5a4 4 0 0 1 4 4" stroke={colors.accent} {...STROKE} />
-    </Svg>
+    </ScaledSvg>
   );
 }

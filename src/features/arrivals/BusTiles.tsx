@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Row, Text, Tile } from '../../components/ui';
 import { spacing, typography } from '../../theme';
+
 import { describeBus, EMPTY_VALUE } from './arrivalText';
 import { DeckIcon, WheelchairIcon } from './BusIcons';
 import { EtaValue } from './EtaValue';
@@ -62,7 +63,7 @@ function BusTile({ bus, isNext, showsDestination }: BusTileProps): ReactElement 
   return (
     <Tile label={describeBus(bus, t)}>
       <Row style={styles.eta}>
-        <EtaValue bus={bus} variant={isNext ? 'display' : 'title'} />
+        <EtaValue eta={bus.eta} isLive={bus.isLive} variant={isNext ? 'display' : 'title'} />
       </Row>
       <EstimateBadge bus={bus} />
       <Row wrap gap="xs" justify="center">

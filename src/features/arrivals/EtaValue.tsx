@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Row, Text } from '../../components/ui';
+
 import { formatEta } from './arrivalText';
 import { LiveIcon } from './BusIcons';
-import type { UpcomingBus } from './serviceArrivals';
+import type { Eta } from './eta';
 
 interface EtaValueProps {
-  bus: UpcomingBus;
+  eta: Eta;
+  isLive?: boolean;
   variant: 'display' | 'title';
 }
 
-export function EtaValue({ bus: { eta, isLive }, variant }: EtaValueProps): ReactElement {
+export function EtaValue({ eta, isLive = false, variant }: EtaValueProps): ReactElement {
   const { t } = useTranslation('arrivals');
 
   if (eta.kind === 'clockTime') {

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ServiceBadge } from '../../components/transit';
-import { Button, Card, Column, IconButton, Row, Text } from '../../components/ui';
+import { Button, Card, IconButton, Row, TitleRow } from '../../components/ui';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
 import type { BusArrival } from '../../lib/apiSchema.generated';
 import { spacing } from '../../theme';
 import { BookmarkButton } from '../saved/BookmarkButton';
+
 import { formatDestination } from './arrivalText';
 import { BusTiles } from './BusTiles';
 import { OperatingHours } from './OperatingHours';
@@ -31,30 +32,28 @@ export function ServiceCard({
   const isTrackable = hasBusPosition(service);
   const trackBus = (): void => showOnMap({ kind: 'bus', stopCode: arrival.stopCode, serviceNo });
 
+  const actions = (
+    <Row style={styles.actions}>
+      {isTrackable && !isSelected && (
+        <IconButton
+          icon="map-outline"
+          color="accent"
+          label={t('trackService', { serviceNo })}
+          onPress={trackBus}
+        />
+      )}
+      <BookmarkButton stop={arrival} serviceNo={serviceNo} />
+    </Row>
+  );
+
   return (
     <Card testID={`service-${serviceNo}`}>
-      <Row gap="md">
-        <ServiceBadge serviceNo={serviceNo} size="large" />
-        <Column fill>
-          <Text weight="medium">{formatDestination(service, t)}</Text>
-          {berth !== null && (
-            <Text variant="label" color="textSecondary">
-              {t('berth', { berth })}
-            </Text>
-          )}
-        </Column>
-        <Row style={styles.actions}>
-          {isTrackable && !isSelected && (
-            <IconButton
-              icon="map-outline"
-              color="accent"
-              label={t('trackService', { serviceNo })}
-              onPress={trackBus}
-            />
-          )}
-          <BookmarkButton stop={arrival} serviceNo={serviceNo} />
-        </Row>
-      </Row>
+      <TitleRow
+        leading={<ServiceBadge serviceNo={serviceNo} size="large" />}
+        title={formatDestination(service, t)}
+        subtitle={berth ? t('berth', { berth }) : undefined}
+        accessory={actions}
+      />
       <BusTiles service={service} />
       <OperatingHours service={service} />
       {isTrackable && isSelected && (

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ServiceBadge } from '../../components/transit';
-import { Column, Row, Text } from '../../components/ui';
+import { Column, Row, Text, ValueRow } from '../../components/ui';
 import { joinDetails } from '../../lib/format';
+
 import { describeBus, formatEta } from './arrivalText';
 import { DeckIcon, WheelchairIcon } from './BusIcons';
 import { EtaValue } from './EtaValue';
@@ -36,10 +37,24 @@ export function ServiceRow({ service }: { service: ServiceArrivals }): ReactElem
     service.endsHere ? t('endsHere') : t('destination', { name: nextBus.destinationName }),
     service.berth && t('berth', { berth: service.berth }),
   );
+  const times = (
+    <Column align="flex-end">
+      <EtaValue eta={nextBus.eta} isLive={nextBus.isLive} variant="title" />
+      {laterTimes.length > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {t('then', { times: laterTimes.join(', ') })}
+        </Text>
+      )}
+    </Column>
+  );
+
   return (
-    <Row gap="md" aria-label={`${service.serviceNo}, ${describeBus(nextBus, t)}`}>
-      {badge}
-      <Column fill gap="xs">
+    <ValueRow
+      aria-label={`${service.serviceNo}, ${describeBus(nextBus, t)}`}
+      leading={badge}
+      value={times}
+    >
+      <Column gap="xs">
         <Text variant="label">{heading}</Text>
         <Row wrap gap="sm">
           <EstimateBadge bus={nextBus} />
@@ -47,14 +62,6 @@ export function ServiceRow({ service }: { service: ServiceArrivals }): ReactElem
           {nextBus.wheelchair && <WheelchairIcon />}
         </Row>
       </Column>
-      <Column align="flex-end">
-        <EtaValue bus={nextBus} variant="title" />
-        {laterTimes.length > 0 && (
-          <Text variant="caption" color="textSecondary">
-            {t('then', { times: laterTimes.join(', ') })}
-          </Text>
-        )}
-      </Column>
-    </Row>
+    </ValueRow>
   );
 }

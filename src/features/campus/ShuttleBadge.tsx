@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Row, Text } from '../../components/ui';
 import type { ShuttleService } from '../../lib/apiSchema.generated';
-import { MIN_TOUCH_SIZE, radius, spacing, useColors } from '../../theme';
+import { radius, spacing, useColors } from '../../theme';
 
 interface ShuttleBadgeProps {
   service: ShuttleService;
@@ -27,7 +27,7 @@ export function ShuttleBadge({ service, isMuted = false }: ShuttleBadgeProps): R
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: MIN_TOUCH_SIZE,
+    minWidth: 56,
     minHeight: 36,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.control,

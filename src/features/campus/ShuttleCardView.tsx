@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Chip, Column, Divider, IconTile, Row, Text } from '../../components/ui';
+import { Badge, Chip, Column, Divider, Row, Text, ValueRow } from '../../components/ui';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
 import type { PublicBusStop, ShuttleCard } from '../../lib/apiSchema.generated';
 import type { CardProps } from '../../lib/chatCard';
 import { AnswerFrame } from '../answers/AnswerFrame';
+
 import { PublicBuses } from './PublicBuses';
 import { ShuttleBadge } from './ShuttleBadge';
 import { ShuttleEta } from './ShuttleEta';
@@ -33,13 +34,8 @@ export function ShuttleCardView({ card, onPress }: CardProps<'shuttle'>): ReactE
     <Column gap="xs">
       <AnswerFrame
         card={card}
-        leading={
-          askedService ? (
-            <ShuttleBadge service={askedService} />
-          ) : (
-            <IconTile icon="school-outline" />
-          )
-        }
+        icon={askedService ? undefined : 'school-outline'}
+        leading={askedService && <ShuttleBadge service={askedService} />}
         title={stopName ?? campusTitle}
         subtitle={nextStop ?? (stopName && campusTitle)}
         onPress={onPress}
@@ -97,19 +93,20 @@ function ShuttleRow({ service, sourceTime }: ShuttleServiceProps): ReactElement 
   const [etaIso] = service.etaIsos;
 
   return (
-    <Row gap="md">
-      <ShuttleBadge service={service} />
-      <Column fill>
-        <Text variant="label" weight="medium">
-          {formatStatus(service, t)}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {etaIso && nextStopName ? t('nextStop', { name: nextStopName }) : formatHours(service, t)}
-        </Text>
-      </Column>
-      {etaIso !== undefined && (
-        <ShuttleEta etaIso={etaIso} sourceTime={sourceTime} variant="title" />
-      )}
-    </Row>
+    <ValueRow
+      leading={<ShuttleBadge service={service} />}
+      value={
+        etaIso !== undefined && (
+          <ShuttleEta etaIso={etaIso} sourceTime={sourceTime} variant="title" />
+        )
+      }
+    >
+      <Text variant="label" weight="medium">
+        {formatStatus(service, t)}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {etaIso && nextStopName ? t('nextStop', { name: nextStopName }) : formatHours(service, t)}
+      </Text>
+    </ValueRow>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, Column, Icon, Row, Section, Text } from '../../components/ui';
+import { Banner, Card, Column, Icon, Row, Section, Text } from '../../components/ui';
 import type { ShuttleCard } from '../../lib/apiSchema.generated';
 import { SourceNote } from '../answers/SourceNote';
+
 import { PublicBuses } from './PublicBuses';
 import { ShuttleServiceCard } from './ShuttleServiceCard';
 
@@ -28,13 +29,12 @@ export function ShuttleDetails({
 
   return (
     <>
-      <Row>
-        <Badge icon="time-outline" tone="caution" label={t('estimated')} />
-      </Row>
+      <Banner tone="neutral" icon="time-outline" message={t('estimated')} />
+      <SourceNote card={card} showsSeconds />
       {orderedServices.map((service) => (
         <ShuttleServiceCard key={service.routeId} service={service} sourceTime={card.sourceTime} />
       ))}
-      <Text variant="label" color="textSecondary">
+      <Text variant="caption" color="textSecondary">
         {t('method', { speed: assumedSpeedKmh })}
       </Text>
       {publicStops.length > 0 && (
@@ -51,7 +51,6 @@ export function ShuttleDetails({
           ))}
         </Section>
       )}
-      <SourceNote card={card} showsSeconds />
     </>
   );
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, Text } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
-import { describeEta, formatEta } from '../arrivals/arrivalText';
+import { describeEta } from '../arrivals/arrivalText';
 import { getEta } from '../arrivals/eta';
+import { EtaValue } from '../arrivals/EtaValue';
 
 interface ShuttleEtaProps {
   etaIso: string;
@@ -22,14 +23,7 @@ export function ShuttleEta({ etaIso, sourceTime, variant }: ShuttleEtaProps): Re
   return (
     <Row accessible aria-label={label} align="baseline">
       {eta.kind !== 'arriving' && <Text color="textSecondary">~</Text>}
-      <Text variant={eta.kind === 'clockTime' ? 'title' : variant} tabular>
-        {formatEta(eta, translateArrivals)}
-      </Text>
-      {eta.kind === 'minutes' && (
-        <Text variant="caption" color="textSecondary">
-          {` ${translateArrivals('minuteUnit')}`}
-        </Text>
-      )}
+      <EtaValue eta={eta} variant={variant} />
     </Row>
   );
 }

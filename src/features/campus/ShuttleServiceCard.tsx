@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, Row, Text } from '../../components/ui';
+import { Card, TitleRow } from '../../components/ui';
+
 import { ShuttleBadge } from './ShuttleBadge';
 import { ShuttleTimes, type ShuttleServiceProps } from './ShuttleTimes';
 import { useShuttleName } from './useShuttleName';
@@ -13,17 +14,11 @@ export function ShuttleServiceCard({ service, sourceTime }: ShuttleServiceProps)
 
   return (
     <Card testID={`shuttle-${routeId}`}>
-      <Row gap="md">
-        <ShuttleBadge service={service} />
-        <Column fill>
-          <Text weight="medium">{getShuttleName(service)}</Text>
-          {nextStopName !== undefined && (
-            <Text variant="label" color="textSecondary">
-              {t('nextStop', { name: nextStopName })}
-            </Text>
-          )}
-        </Column>
-      </Row>
+      <TitleRow
+        leading={<ShuttleBadge service={service} />}
+        title={getShuttleName(service)}
+        subtitle={nextStopName && t('nextStop', { name: nextStopName })}
+      />
       <ShuttleTimes service={service} sourceTime={sourceTime} />
     </Card>
   );

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import { Column, Pulse, Row, Text } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
-import { createStylesHook, radius, spacing, typography } from '../../theme';
+import { createStylesHook, radius, spacing, typography, useIsTextLarge } from '../../theme';
 import { Ding } from '../mascot/Ding';
 import type { Expression } from '../mascot/dingSvg';
+
 import { getDayPeriod } from './greeting';
 
 const DOT_DELAYS_MS = [0, 160, 320];
@@ -30,10 +31,11 @@ interface BotBubbleProps {
 
 export function BotBubble({ expression, children }: BotBubbleProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Row align="flex-start" gap="sm">
-      <Ding size={36} expression={expression} />
+      {!isTextLarge && <Ding size={36} expression={expression} />}
       <View style={[styles.bubble, styles.bot]}>{children}</View>
     </Row>
   );

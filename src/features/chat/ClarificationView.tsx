@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Chip, ListGroup, ListItem, Row } from '../../components/ui';
+import { Chip, ChipGroup, ListGroup, ListItem } from '../../components/ui';
 import { useAsk } from '../../hooks/useAsk';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsLastMessage } from '../../hooks/useMessages';
@@ -12,8 +11,8 @@ import { useLanguage } from '../../i18n';
 import type { ChatMessage, Question } from '../../lib/chatMessage';
 import type { StackNavigation } from '../../lib/routes';
 import { findPlaceByName } from '../../lib/savedNames/phrases';
-import { spacing } from '../../theme';
 import { getPlaceIcon } from '../saved/standardPlaces';
+
 import { OptionPicker } from './OptionPicker';
 
 const MAX_PLACE_CHIP_COUNT = 4;
@@ -62,7 +61,7 @@ function PlaceReplies(): ReactElement | null {
   if (places.length === 0) return null;
 
   return (
-    <Row wrap justify="flex-end" style={styles.chips}>
+    <ChipGroup justify="flex-end">
       {places.map((place) => (
         <Chip
           key={place.id}
@@ -72,10 +71,6 @@ function PlaceReplies(): ReactElement | null {
           onPress={() => askQuestion({ text: place.name, lang })}
         />
       ))}
-    </Row>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { columnGap: spacing.sm },
-});

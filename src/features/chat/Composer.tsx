@@ -6,6 +6,7 @@ import { Column, IconButton, Row, Text } from '../../components/ui';
 import { useDraft } from '../../hooks/useMessages';
 import {
   createStylesHook,
+  MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radius,
   spacing,
@@ -59,7 +60,7 @@ export function Composer({ disabled, onSend }: ComposerProps): ReactElement {
             placeholderTextColor={colors.textSecondary}
             autoCapitalize="none"
             enterKeyHint="send"
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             onChangeText={setDraft}
             onSubmitEditing={sendDraft}
             style={styles.input}

@@ -1,25 +1,22 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Column, RenderGuard, Text } from '../../components/ui';
+import { Column, Text } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
-import { useLanguageOverride } from '../../hooks/useUiLanguage';
-import { LanguageProvider, useLanguage } from '../../i18n';
+import { useLanguage } from '../../i18n';
 import { CONVERSATION_TIMEOUT_MS } from '../../lib/askRequest';
 import type { ChatMessage } from '../../lib/chatMessage';
 import { formatTimestamp } from '../../lib/singaporeTime';
 import { spacing } from '../../theme';
-import { BotMessage, type MessageHandlers } from './BotMessage';
-import { GreetingBubble, TypingBubble, UserBubble } from './Bubbles';
+
+import type { MessageHandlers } from './BotMessage';
+import { ChatRowView, type ChatRow } from './ChatRowView';
 
 interface MessageListProps extends MessageHandlers {
   messages: ChatMessage[];
   isAwaitingAnswer: boolean;
 }
-
-type ChatRow = ChatMessage | 'greeting' | 'typing';
 
 const START_AT_BOTTOM = { startRenderingFromBottom: true };
 
@@ -76,7 +73,7 @@ export function MessageList({
         renderItem={({ item, index }) => (
           <View style={styles.row}>
             {isAfterPause(item, rows[index - 1]) && <Timestamp isoTime={item.createdAt} />}
-            <RowContent row={item} {...handlers} />
+            <ChatRowView row={item} {...handlers} />
           </View>
         )}
         maintainVisibleContentPosition={START_AT_BOTTOM}
@@ -89,32 +86,12 @@ export function MessageList({
   );
 }
 
-function RowContent({ row, ...handlers }: MessageHandlers & { row: ChatRow }): ReactElement {
-  const { t } = useTranslation('chat');
-  const languageOverride = useLanguageOverride();
-
-  if (row === 'greeting') return <GreetingBubble />;
-  if (row === 'typing') return <TypingBubble />;
-  if (row.role === 'user') return <UserBubble text={row.text} />;
-  // A stored card that cannot render would otherwise crash the app at every launch.
-  return (
-    <RenderGuard
-      resetKey={row.id}
-      fallback={<Banner tone="neutral" message={t('unreadableMessage')} />}
-    >
-      <LanguageProvider language={languageOverride ?? row.lang}>
-        <BotMessage message={row} {...handlers} />
-      </LanguageProvider>
-    </RenderGuard>
-  );
-}
-
 function Timestamp({ isoTime }: { isoTime: string }): ReactElement {
   const language = useLanguage();
   const nowMs = useNow();
 
   return (
-    <Text variant="caption" color="textSecondary" style={styles.timestamp}>
+    <Text variant="caption" color="textSecondary" centered>
       {formatTimestamp(isoTime, nowMs, language)}
     </Text>
   );
@@ -122,5 +99,4 @@ function Timestamp({ isoTime }: { isoTime: string }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  timestamp: { textAlign: 'center' },
 });

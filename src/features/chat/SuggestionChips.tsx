@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Chip, Row } from '../../components/ui';
+import { Chip, ChipGroup } from '../../components/ui';
 import { spacing } from '../../theme';
 
 interface SuggestionChipsProps {
@@ -43,12 +43,7 @@ export function SuggestionChips({
     );
   });
 
-  if (layout === 'wrap')
-    return (
-      <Row wrap style={styles.wrapped}>
-        {chips}
-      </Row>
-    );
+  if (layout === 'wrap') return <ChipGroup>{chips}</ChipGroup>;
   return (
     <ScrollView
       horizontal
@@ -63,7 +58,6 @@ export function SuggestionChips({
 }
 
 const styles = StyleSheet.create({
-  wrapped: { columnGap: spacing.sm },
   scroller: { flexGrow: 0, flexShrink: 0 },
   scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

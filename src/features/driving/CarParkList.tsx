@@ -7,6 +7,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLanguage } from '../../i18n';
 import type { CarPark } from '../../lib/apiSchema.generated';
 import { formatDistance } from '../../lib/format';
+
 import { findDrive, type DrivePayload } from './drivePayload';
 import { LotCount } from './LotCount';
 
@@ -53,7 +54,7 @@ export function CarParkList({ payload, onRetry }: CarParkListProps): ReactElemen
             key={carPark.id}
             title={carPark.name}
             subtitle={t('distanceAway', { distance: formatDistance(carPark.distanceM, language) })}
-            trailing={<LotCount count={carPark.availableLots} />}
+            value={<LotCount count={carPark.availableLots} />}
             onPress={isOnline ? () => askDrive(carPark) : undefined}
           />
         ))}

@@ -1,9 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Divider, Row, Text } from '../../components/ui';
+import { Divider, Text, TitleRow } from '../../components/ui';
 import { useLanguage } from '../../i18n';
 import { formatDistance } from '../../lib/format';
+
 import { findDrive, listBestCarParks, type DrivePayload } from './drivePayload';
 import { LotCount } from './LotCount';
 
@@ -35,20 +36,16 @@ export function CarParkPreview({
   return carParks.map((carPark) => (
     <Fragment key={carPark.id}>
       <Divider />
-      <Row gap="md">
-        <Column fill>
-          <Text weight="medium" numberOfLines={2}>
-            {carPark.name}
-          </Text>
-          <Text variant="label" color="textSecondary">
-            {t('distanceAway', { distance: formatDistance(carPark.distanceM, language) })}
-          </Text>
-        </Column>
-        <LotCount
-          count={carPark.availableLots}
-          variant={carPark === leadCarPark ? 'display' : 'title'}
-        />
-      </Row>
+      <TitleRow
+        title={carPark.name}
+        subtitle={t('distanceAway', { distance: formatDistance(carPark.distanceM, language) })}
+        value={
+          <LotCount
+            count={carPark.availableLots}
+            variant={carPark === leadCarPark ? 'display' : 'title'}
+          />
+        }
+      />
     </Fragment>
   ));
 }

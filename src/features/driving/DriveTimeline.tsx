@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Column, Icon, Row, Text, type IconName } from '../../components/ui';
+import { Column, Icon, Text, ValueRow, type IconName } from '../../components/ui';
 import { useLocalName } from '../../hooks/useLocalName';
 import { useLanguage } from '../../i18n';
 import type { DriveWithParking, MainRoad, NamedLocation } from '../../lib/apiSchema.generated';
@@ -39,15 +39,17 @@ function EndRow({ icon, location, time }: EndRowProps): ReactElement {
   const getLocalName = useLocalName();
 
   return (
-    <Row accessible gap="md">
-      <Icon name={icon} size={MARKER_SIZE} color="accent" />
-      <Column fill>
-        <Text weight="medium">{getLocalName(location)}</Text>
-      </Column>
-      <Text weight="medium" tabular>
-        {formatClockTime(time)}
-      </Text>
-    </Row>
+    <ValueRow
+      accessible
+      leading={<Icon name={icon} size={MARKER_SIZE} color="accent" />}
+      value={
+        <Text weight="medium" tabular>
+          {formatClockTime(time)}
+        </Text>
+      }
+    >
+      <Text weight="medium">{getLocalName(location)}</Text>
+    </ValueRow>
   );
 }
 
@@ -56,14 +58,16 @@ function RoadRow({ road }: { road: MainRoad }): ReactElement {
   const getLocalName = useLocalName();
 
   return (
-    <Row accessible gap="md">
-      <Column fill>
-        <Text variant="label">{getLocalName(road)}</Text>
-      </Column>
-      <Text variant="label" color="textSecondary" tabular>
-        {formatDistance(road.distanceM, language)}
-      </Text>
-    </Row>
+    <ValueRow
+      accessible
+      value={
+        <Text variant="label" color="textSecondary" tabular>
+          {formatDistance(road.distanceM, language)}
+        </Text>
+      }
+    >
+      <Text variant="label">{getLocalName(road)}</Text>
+    </ValueRow>
   );
 }
 

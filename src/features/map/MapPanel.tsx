@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Card, Column, IconButton, Row, Text } from '../../components/ui';
-import { radius, spacing } from '../../theme';
+import { Card, HeaderTitle, IconButton, Row } from '../../components/ui';
+import { MIN_TOUCH_SIZE, radius, spacing, useFontScale } from '../../theme';
 
 interface MapPanelProps {
   title: string;
@@ -30,23 +30,15 @@ export function MapPanel({
   children,
 }: MapPanelProps): ReactElement {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const maxHeight = Math.min(MAX_HEIGHT * fontScale, height * MAX_WINDOW_FRACTION);
 
   return (
     <Card padded={false} style={[styles.panel, { maxHeight }]}>
       <Row gap="md" style={styles.header}>
         {leading}
-        <Column fill style={styles.titles}>
-          <Text role="heading" variant="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="label" color="textSecondary" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </Column>
+        <HeaderTitle variant="heading" title={title} subtitle={subtitle} />
         {action}
         {onClose && <IconButton icon="close" label={t('close')} onPress={onClose} />}
       </Row>
@@ -64,7 +56,11 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  titles: { paddingVertical: spacing.md },
+  header: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+  },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

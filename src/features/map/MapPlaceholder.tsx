@@ -27,7 +27,7 @@ export function MapPlaceholder({ hasFailed, insets, onRetry }: MapPlaceholderPro
       {hasFailed ? (
         <>
           {icon}
-          <Text role="alert" style={styles.message}>
+          <Text role="alert" centered>
             {t('loadFailed')}
           </Text>
           <Button variant="secondary" label={t('reload')} onPress={onRetry} />
@@ -50,5 +50,4 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
   },
-  message: { textAlign: 'center' },
 }));

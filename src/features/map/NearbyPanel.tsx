@@ -2,12 +2,13 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, Divider, IconTile, Text, Touchable } from '../../components/ui';
+import { Column, Divider, Text, TitleRow, Touchable } from '../../components/ui';
 import { useNearbyStops } from '../../hooks/useMapQueries';
 import { useLanguage } from '../../i18n';
 import type { NearbyStop } from '../../lib/apiSchema.generated';
 import { formatDistance, joinDetails } from '../../lib/format';
-import { MIN_TOUCH_SIZE, spacing, useColors } from '../../theme';
+import { MIN_TOUCH_SIZE, useColors } from '../../theme';
+
 import { useMapContent, type MapCanvas } from './mapContent';
 import { MapPanel } from './MapPanel';
 import { PanelStatus } from './PanelStatus';
@@ -25,6 +26,7 @@ const USER_VIEW_RADIUS_METERS = 400;
 const ISLAND_VIEW_RADIUS_METERS = 17_500;
 /** A map whose center is farther than this from the user has been moved to look elsewhere. */
 const CENTERED_ON_USER_METERS = 200;
+const MAX_SERVICE_COUNT = 4;
 
 /** The bus stops within 500 m of the user, or of the map center. */
 export function NearbyPanel({ canvas, onStopPress }: NearbyPanelProps): ReactElement {
@@ -62,28 +64,34 @@ export function NearbyPanel({ canvas, onStopPress }: NearbyPanelProps): ReactEle
 
 function StopRow({ stop, onPress }: { stop: NearbyStop; onPress: () => void }): ReactElement {
   const language = useLanguage();
+  const omittedCount = stop.serviceNos.length - MAX_SERVICE_COUNT;
+  const serviceText = joinDetails(
+    ...stop.serviceNos.slice(0, MAX_SERVICE_COUNT),
+    omittedCount > 0 && `+${omittedCount}`,
+  );
+  const distance = (
+    <Column align="flex-end" gap="xs">
+      <Text weight="medium" tabular>
+        {formatDistance(stop.distanceM, language)}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {stop.stopCode}
+      </Text>
+    </Column>
+  );
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <IconTile icon="bus-outline" />
-      <Column fill>
-        <Text weight="medium">{stop.stopName}</Text>
-        <Text variant="label" color="textSecondary" numberOfLines={1}>
-          {joinDetails(...stop.serviceNos)}
-        </Text>
-      </Column>
-      <Column align="flex-end" gap="xs">
-        <Text weight="medium" tabular>
-          {formatDistance(stop.distanceM, language)}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {stop.stopCode}
-        </Text>
-      </Column>
+      <TitleRow
+        icon="bus-outline"
+        title={stop.stopName}
+        subtitle={serviceText}
+        accessory={distance}
+      />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -4,7 +4,8 @@ import { useWindowDimensions, type ScrollView } from 'react-native';
 
 import { Column, Icon, Row, Text } from '../../components/ui';
 import type { PointsFocus } from '../../lib/mapFocus';
-import { createStylesHook, radius, useColors } from '../../theme';
+import { createStylesHook, FIXED_AREA_FONT_SCALE, radius, useColors } from '../../theme';
+
 import { useMapContent, type MapCanvas } from './mapContent';
 import { MapPanel } from './MapPanel';
 import { CAROUSEL_GAP, CarouselTile, PanelCarousel } from './PanelCarousel';
@@ -18,7 +19,7 @@ interface PointsPanelProps {
 }
 
 /** Leaves the edge of the next tile in view. */
-const TILE_WIDTH_FRACTION = 0.68;
+const TILE_WIDTH_FRACTION = 0.76;
 
 /** Numbered places. A tap on a tile does the same as one on its pin. */
 export function PointsPanel({
@@ -75,7 +76,12 @@ function PointBadge({ badge }: { badge: string | undefined }): ReactElement {
 
   return (
     <Row justify="center" style={styles.badge}>
-      <Text variant="label" weight="medium" color="onAccent">
+      <Text
+        variant="label"
+        weight="medium"
+        color="onAccent"
+        maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
+      >
         {badge}
       </Text>
     </Row>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Text } from '../../components/ui';
 import { spacing, useColors } from '../../theme';
+
 import { Ding } from './Ding';
 
 interface MascotCardProps {
@@ -20,10 +21,10 @@ export function MascotCard({ title, message, mascotSize }: MascotCardProps): Rea
     <Card padded={false} style={styles.card}>
       <LinearGradient colors={[colors.accentTint, colors.card]} style={styles.gradient}>
         {mascotSize !== undefined && <Ding size={mascotSize} />}
-        <Text variant="title" style={styles.centered}>
+        <Text variant="title" centered>
           {title}
         </Text>
-        <Text color="textSecondary" style={styles.centered}>
+        <Text color="textSecondary" centered>
           {message}
         </Text>
       </LinearGradient>
@@ -40,5 +41,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
-  centered: { textAlign: 'center' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LineBadge } from '../../components/transit';
-import { Column, Icon, Row, Text } from '../../components/ui';
+import { Icon, Row, Text, ValueRow } from '../../components/ui';
 import type { CrowdLevel, PlatformCrowd } from '../../lib/apiSchema.generated';
 import { formatClockTime } from '../../lib/singaporeTime';
 import type { ColorName } from '../../theme';
@@ -27,29 +27,20 @@ export function CrowdRow({ platform, variant }: CrowdRowProps): ReactElement {
   const { line, level, timeIso, isForecast } = platform;
   const { color, figureCount } = LEVEL_STYLES[level];
 
+  const figures = FIGURE_INDEXES.map((index) => (
+    <Icon key={index} name="person" size={16} color={index < figureCount ? color : 'hairline'} />
+  ));
+
   return (
-    <Row accessible gap="md">
-      <LineBadge line={line} />
-      <Column fill>
-        <Text variant={variant} weight="medium" color={color}>
-          {t(`crowdLevels.${level}`)}
+    <ValueRow accessible leading={<LineBadge line={line} />} value={<Row>{figures}</Row>}>
+      <Text variant={variant} weight="medium" color={color}>
+        {t(`crowdLevels.${level}`)}
+      </Text>
+      {timeIso ? (
+        <Text variant="caption" color="textSecondary">
+          {t(isForecast ? 'forecastFor' : 'measuredAt', { time: formatClockTime(timeIso) })}
         </Text>
-        {timeIso ? (
-          <Text variant="caption" color="textSecondary">
-            {t(isForecast ? 'forecastFor' : 'measuredAt', { time: formatClockTime(timeIso) })}
-          </Text>
-        ) : null}
-      </Column>
-      <Row>
-        {FIGURE_INDEXES.map((index) => (
-          <Icon
-            key={index}
-            name="person"
-            size={16}
-            color={index < figureCount ? color : 'hairline'}
-          />
-        ))}
-      </Row>
-    </Row>
+      ) : null}
+    </ValueRow>
   );
 }

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LineBadge } from '../../components/transit';
-import { Column, Row, Text, Tile } from '../../components/ui';
+import { Column, Row, Text, Tile, ValueRow } from '../../components/ui';
 import { useLocalName } from '../../hooks/useLocalName';
 import type { DirectionTimes, TrainDeparture } from '../../lib/apiSchema.generated';
 import { formatHhmm } from '../../lib/singaporeTime';
 import { createStylesHook, radius, spacing } from '../../theme';
+
 import { useHeadingLabel } from './useHeadingLabel';
 
 const TIME_FIELDS = ['firstTrain', 'lastTrain'] as const;
@@ -27,30 +28,28 @@ export function DirectionRow({ direction, timeField }: DirectionRowProps): React
   const hasLeft = timeField === 'lastTrain' && direction.hasLastTrainLeft;
   const color = hasLeft ? 'textSecondary' : 'text';
 
+  const time = timeField && (
+    <Text variant="title" color={color} tabular style={hasLeft && styles.departed}>
+      {formatHhmm(direction[timeField])}
+    </Text>
+  );
+
   return (
-    <Row accessible gap="sm">
-      <LineBadge line={direction.line} />
-      <Column fill>
-        <Text variant={timeField ? 'label' : 'body'} weight="medium" color={color}>
-          {getHeadingLabel({ ...heading, via: null })}
-        </Text>
-        {heading.via && (
-          <Text variant="label" color="textSecondary">
-            {t('via', { station: getLocalName(heading.via) })}
-          </Text>
-        )}
-        {hasLeft && (
-          <Text variant="caption" weight="medium" color="critical">
-            {t('alreadyLeft')}
-          </Text>
-        )}
-      </Column>
-      {timeField && (
-        <Text variant="title" color={color} tabular style={hasLeft && styles.departed}>
-          {formatHhmm(direction[timeField])}
+    <ValueRow accessible gap="sm" leading={<LineBadge line={direction.line} />} value={time}>
+      <Text variant={timeField ? 'label' : 'body'} weight="medium" color={color}>
+        {getHeadingLabel({ ...heading, via: null })}
+      </Text>
+      {heading.via && (
+        <Text variant="label" color="textSecondary">
+          {t('via', { station: getLocalName(heading.via) })}
         </Text>
       )}
-    </Row>
+      {hasLeft && (
+        <Text variant="caption" weight="medium" color="critical">
+          {t('alreadyLeft')}
+        </Text>
+      )}
+    </ValueRow>
   );
 }
 
@@ -91,9 +90,9 @@ export function LaterTrains({ trains }: { trains: TrainDeparture[] }): ReactElem
       </Text>
       {trains.map(({ time, terminus }) => (
         <Row key={terminus.code} accessible gap="sm">
-          <Column fill>
-            <Text variant="label">{t('shortTrain', { terminus: getLocalName(terminus) })}</Text>
-          </Column>
+          <Text fill variant="label">
+            {t('shortTrain', { terminus: getLocalName(terminus) })}
+          </Text>
           <Text variant="label" weight="medium" tabular>
             {formatHhmm(time)}
           </Text>

@@ -46,7 +46,7 @@ export function ExitRow({ maxLandmarkCount, ...props }: ExitRowProps): ReactElem
   const hiddenCount = landmarks.length - maxLandmarkCount;
 
   return (
-    <Row accessible gap="md" align="flex-start">
+    <Row gap="md" align="flex-start">
       <View style={styles.sign}>
         <Text aria-label={t('exit', { name })} variant="heading" color="onHeader">
           {name}

@@ -6,6 +6,7 @@ import { Badge, Column, ListGroup, Row, Section, Touchable } from '../../compone
 import { useLocalName } from '../../hooks/useLocalName';
 import type { StationExit } from '../../lib/apiSchema.generated';
 import { spacing } from '../../theme';
+
 import { ExitRow } from './ExitRow';
 import { LiftOutages, Note, type StationProps } from './StationNotices';
 
@@ -36,7 +37,9 @@ function ExitItem({ station, exit }: StationProps & { exit: StationExit }): Reac
       />
     </Column>
   );
-  if (exit.landmarks.length <= COLLAPSED_LANDMARK_COUNT) return content;
+  if (exit.landmarks.length <= COLLAPSED_LANDMARK_COUNT) {
+    return <Column accessible>{content}</Column>;
+  }
   return (
     <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
       {content}

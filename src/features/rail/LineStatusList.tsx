@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { LineBadge } from '../../components/transit';
 import { Badge, Card, Column, ListGroup, ListItem, Row, Text } from '../../components/ui';
 import type { FeedStatus, LineStatus } from '../../lib/apiSchema.generated';
 import { formatClockTime } from '../../lib/singaporeTime';
+
 import { AffectedStations } from './AffectedStations';
 import { LineMessages } from './LineMessages';
 import { hasDetails, sortBySeverity, useStateAppearance, type LineStatusProps } from './lineStatus';
@@ -22,11 +24,9 @@ function LineCard({ lineStatus, feedStatus }: LineStatusProps): ReactElement {
     <Card testID={`line-${lineStatus.line}`}>
       <Row gap="md">
         <LineBadge line={lineStatus.line} />
-        <Column fill>
-          <Text role="heading" weight="medium">
-            {t(`lines.${lineStatus.line}`)}
-          </Text>
-        </Column>
+        <Text fill role="heading" weight="medium">
+          {t(`lines.${lineStatus.line}`)}
+        </Text>
       </Row>
       <StateHeadline variant="display" state={lineStatus.status} feedStatus={feedStatus} />
       <LineSummary lineStatus={lineStatus} />
@@ -42,10 +42,14 @@ function LineRow({ lineStatus, feedStatus }: LineStatusProps): ReactElement {
   const appearance = useStateAppearance(status, feedStatus);
   return (
     <ListItem
-      leading={<LineBadge line={line} />}
+      leading={
+        <Column style={styles.badge}>
+          <LineBadge line={line} />
+        </Column>
+      }
       title={t(`common:lines.${line}`)}
       subtitle={opensAtIso ? t('opensAt', { time: formatClockTime(opensAtIso) }) : undefined}
-      trailing={<Badge {...appearance} />}
+      value={<Badge {...appearance} />}
     />
   );
 }
@@ -70,3 +74,8 @@ export function LineStatusList({ lines, feedStatus }: LineStatusListProps): Reac
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Fits the five letters of an LRT line, so that the names align.
+  badge: { minWidth: 64 },
+});

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Column, Icon, Row, Text } from '../../components/ui';
+import { Icon, Row, Text } from '../../components/ui';
 import type { FeedStatus, LineState } from '../../lib/apiSchema.generated';
 import { tones, typography } from '../../theme';
+
 import { useStateAppearance } from './lineStatus';
 
 interface StateHeadlineProps {
@@ -18,11 +19,9 @@ export function StateHeadline({ state, feedStatus, variant }: StateHeadlineProps
   return (
     <Row gap="sm">
       <Icon name={icon} size={typography[variant].fontSize} color={color} />
-      <Column fill>
-        <Text variant={variant} color={color}>
-          {label}
-        </Text>
-      </Column>
+      <Text fill variant={variant} color={color}>
+        {label}
+      </Text>
     </Row>
   );
 }

@@ -49,7 +49,8 @@ export function hasDetails(lineStatus: LineStatus): boolean {
 
 export function sortBySeverity(lines: readonly LineStatus[]): LineStatus[] {
   return [...lines].sort(
-    (a, b) => STATES_BY_SEVERITY.indexOf(a.status) - STATES_BY_SEVERITY.indexOf(b.status),
+    (left, right) =>
+      STATES_BY_SEVERITY.indexOf(left.status) - STATES_BY_SEVERITY.indexOf(right.status),
   );
 }
 

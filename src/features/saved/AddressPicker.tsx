@@ -8,9 +8,11 @@ import { useAddressSearch } from '../../hooks/useSearch';
 import { useRequestPosition } from '../../hooks/useUserPosition';
 import type { GeocodeResult } from '../../lib/apiSchema.generated';
 import type { PlaceLocation } from '../../lib/savedPlace';
+
 import { SearchField } from './SearchField';
 
 interface AddressPickerProps {
+  autoFocus?: boolean;
   error?: string;
   onSelect: (location: PlaceLocation) => void;
 }
@@ -18,7 +20,7 @@ interface AddressPickerProps {
 const COORDINATE_DIGIT_COUNT = 4;
 
 /** Chooses a location by address search or from the phone's position. */
-export function AddressPicker({ error, onSelect }: AddressPickerProps): ReactElement {
+export function AddressPicker({ autoFocus, error, onSelect }: AddressPickerProps): ReactElement {
   const { t } = useTranslation('saved');
   const getLocalName = useLocalName();
   const [searchText, setSearchText] = useState('');
@@ -35,6 +37,7 @@ export function AddressPicker({ error, onSelect }: AddressPickerProps): ReactEle
       <SearchField
         label={t('address')}
         placeholder={t('addressPlaceholder')}
+        autoFocus={autoFocus}
         error={error}
         search={search}
         emptyMessage={t('noAddresses')}
@@ -44,7 +47,7 @@ export function AddressPicker({ error, onSelect }: AddressPickerProps): ReactEle
             key={index}
             icon="location-outline"
             title={getLocalName(result)}
-            subtitle={result.address}
+            subtitle={result.address.replace(`${result.name}, `, '')}
             onPress={() => selectResult(result)}
           />
         )}
@@ -54,7 +57,7 @@ export function AddressPicker({ error, onSelect }: AddressPickerProps): ReactEle
   );
 }
 
-function CurrentLocationButton({ onSelect }: AddressPickerProps): ReactElement {
+function CurrentLocationButton({ onSelect }: Pick<AddressPickerProps, 'onSelect'>): ReactElement {
   const { t } = useTranslation('saved');
   const requestPosition = useRequestPosition();
   const { data: result, isPending, mutate } = useMutation({ mutationFn: () => requestPosition() });

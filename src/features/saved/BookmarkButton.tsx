@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/ui';
-import { useBookmarkActions, useBookmarks } from '../../hooks/useBookmarks';
-import { findBookmark, type BookmarkStop } from '../../lib/bookmark';
+import type { BookmarkStop } from '../../lib/bookmark';
+
+import { useBookmarkToggle } from './useBookmarkToggle';
 
 interface BookmarkButtonProps {
   stop: BookmarkStop;
@@ -13,17 +13,6 @@ interface BookmarkButtonProps {
 
 /** The star that adds or deletes a bookmark. */
 export function BookmarkButton({ stop, serviceNo }: BookmarkButtonProps): ReactElement {
-  const { t } = useTranslation('saved');
-  const { addBookmark, deleteBookmark } = useBookmarkActions();
-  const bookmark = findBookmark(useBookmarks(), { stopCode: stop.stopCode, serviceNo });
-
-  return (
-    <IconButton
-      icon={bookmark ? 'star' : 'star-outline'}
-      color="accent"
-      label={serviceNo ? t('bookmarkService', { serviceNo }) : t('bookmarkStop')}
-      selected={bookmark !== undefined}
-      onPress={() => (bookmark ? deleteBookmark(bookmark) : addBookmark(stop, serviceNo))}
-    />
-  );
+  const toggle = useBookmarkToggle(stop, serviceNo);
+  return <IconButton color="accent" {...toggle} />;
 }

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Card, Chip, EmptyView, ListGroup, Row, Section, Text } from '../../components/ui';
+import { Card, Chip, EmptyView, ListGroup, Section, Text, ValueRow } from '../../components/ui';
 import { useBookmarks } from '../../hooks/useBookmarks';
 import { MAX_BOOKMARK_COUNT } from '../../lib/bookmark';
 import type { StackNavigation } from '../../lib/routes';
+
 import { AddButton } from './AddButton';
 import { BookmarkRow } from './BookmarkRow';
 
@@ -35,6 +35,15 @@ export function BookmarkSection(): ReactElement {
   }
 
   const isReorderable = bookmarks.length > 1;
+  const reorderChip = isReorderable && (
+    <Chip
+      icon={isReordering ? 'checkmark' : 'swap-vertical'}
+      label={t(isReordering ? 'done' : 'reorder')}
+      selected={isReordering}
+      onPress={() => setIsReordering(!isReordering)}
+    />
+  );
+
   return (
     <Section title={t('bookmarks')} action={addButton}>
       <ListGroup>
@@ -47,23 +56,11 @@ export function BookmarkSection(): ReactElement {
           />
         ))}
       </ListGroup>
-      <Row gap="md">
-        <Text variant="caption" color="textSecondary" style={styles.note}>
+      <ValueRow value={reorderChip}>
+        <Text variant="caption" color="textSecondary">
           {isFull ? t('limitReached', { maxCount: MAX_BOOKMARK_COUNT }) : t('bookmarksHint')}
         </Text>
-        {isReorderable && (
-          <Chip
-            icon={isReordering ? 'checkmark' : 'swap-vertical'}
-            label={t(isReordering ? 'done' : 'reorder')}
-            selected={isReordering}
-            onPress={() => setIsReordering(!isReordering)}
-          />
-        )}
-      </Row>
+      </ValueRow>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { flex: 1 },
-});

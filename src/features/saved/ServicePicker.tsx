@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Chip, Column, Row, Text } from '../../components/ui';
+import { Chip, ChipGroup, Column, Text } from '../../components/ui';
 import type { StopService } from '../../lib/apiSchema.generated';
-import { spacing } from '../../theme';
 
 interface ServicePickerProps {
   services: StopService[];
@@ -27,7 +25,7 @@ export function ServicePicker({
       <Text variant="label" weight="medium">
         {t('serviceLabel')}
       </Text>
-      <Row wrap style={styles.chips}>
+      <ChipGroup>
         {[undefined, ...services.map(({ serviceNo }) => serviceNo)].map((serviceNo) => (
           <Chip
             key={serviceNo ?? 'all'}
@@ -37,7 +35,7 @@ export function ServicePicker({
             onPress={() => onChange(serviceNo)}
           />
         ))}
-      </Row>
+      </ChipGroup>
       {error ? (
         <Text role="alert" variant="label" color="critical">
           {error}
@@ -46,7 +44,3 @@ export function ServicePicker({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { columnGap: spacing.sm },
-});

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { Column, Icon, Text, type IconName } from '../../components/ui';
 import type { CardReadErrorKind } from '../../lib/cardReading';
 import { createStylesHook, radius, spacing } from '../../theme';
+
 import { TapIllustration } from './TapIllustration';
 
 /** Gives the panel the same share of the window in every status. */
@@ -33,10 +34,10 @@ export function ReaderPanel({ status }: { status: 'waiting' | CardReadErrorKind 
         </Column>
       )}
       <Column gap="sm" style={styles.texts}>
-        <Text variant="title" color="onHeader" style={styles.centered}>
+        <Text variant="title" color="onHeader" centered>
           {t(`status.${status}.title`)}
         </Text>
-        <Text color="onHeaderSecondary" style={styles.centered}>
+        <Text color="onHeaderSecondary" centered>
           {t(`status.${status}.message`)}
         </Text>
       </Column>
@@ -53,5 +54,4 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.headerRaised,
   },
   texts: { alignSelf: 'stretch' },
-  centered: { textAlign: 'center' },
 }));

@@ -46,7 +46,7 @@ export function TripRow({ trip }: { trip: CardTrip }): ReactElement {
         stationCodes && `${stationCodes.from}–${stationCodes.to}`,
         isRefund && t('trips.refund'),
       )}
-      trailing={<TripAmount amountCents={amountCents} />}
+      value={<TripAmount amountCents={amountCents} />}
     />
   );
 }

@@ -29,10 +29,10 @@ export function ListeningView({
     <Column gap="xl" style={styles.container}>
       {/* Not a live region: the microphone would transcribe the screen reader. */}
       <Column gap="xs">
-        <Text variant="title" style={styles.centered}>
+        <Text variant="title" centered>
           {interimText || t(status)}
         </Text>
-        <Text color="textSecondary" style={styles.centered}>
+        <Text color="textSecondary" centered>
           {interimText ? t('sendHint') : t('example', { question })}
         </Text>
       </Column>
@@ -59,7 +59,6 @@ export function ListeningView({
 
 const useStyles = createStylesHook((colors) => ({
   container: { paddingTop: spacing.lg },
-  centered: { textAlign: 'center' },
   microphone: { alignSelf: 'center', padding: spacing.lg },
   halo: {
     position: 'absolute',

@@ -1,31 +1,35 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Column, Divider, Row, Text } from '../../components/ui';
+import { Badge, Divider, Row, Text, ValueRow } from '../../components/ui';
 import { useLocalName } from '../../hooks/useLocalName';
 import type { AirIndex } from '../../lib/apiSchema.generated';
 import type { CardProps } from '../../lib/chatCard';
 import { AnswerFrame } from '../answers/AnswerFrame';
+
 import { BAND_TONES } from './airBands';
 import { AirSummary } from './AirSummary';
 
 function SecondaryReading({ index: { measure, selected } }: { index: AirIndex }): ReactElement {
   const { t } = useTranslation('weather');
 
+  const reading = (
+    <Row wrap gap="sm">
+      <Text variant="heading" tabular>
+        {selected.value}
+      </Text>
+      <Badge label={t(`bands.${selected.band}`)} tone={BAND_TONES[selected.band]} />
+    </Row>
+  );
+
   return (
     <>
       <Divider />
-      <Row gap="sm">
-        <Column fill>
-          <Text variant="label" color="textSecondary">
-            {t(`measures.${measure}`)}
-          </Text>
-        </Column>
-        <Text variant="heading" tabular>
-          {selected.value}
+      <ValueRow value={reading}>
+        <Text variant="label" color="textSecondary">
+          {t(`measures.${measure}`)}
         </Text>
-        <Badge label={t(`bands.${selected.band}`)} tone={BAND_TONES[selected.band]} />
-      </Row>
+      </ValueRow>
     </>
   );
 }

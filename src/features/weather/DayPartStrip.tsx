@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Row, Text } from '../../components/ui';
 import type { Forecast } from '../../lib/apiSchema.generated';
 import { joinDetails } from '../../lib/format';
+import { useFontScale } from '../../theme';
+
 import { getDayPart } from './forecastText';
 import { useForecastText } from './useForecastText';
 import { getSymbolColor, WEATHER_ICONS } from './weatherIcons';
@@ -13,7 +15,7 @@ const MIN_COLUMN_WIDTH = 56;
 
 function DayPart({ forecast }: { forecast: Forecast }): ReactElement {
   const { t } = useTranslation('weather');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { condition, period, rainDetail } = useForecastText(forecast);
   const { symbol } = forecast.condition;
 
@@ -28,7 +30,7 @@ function DayPart({ forecast }: { forecast: Forecast }): ReactElement {
         {t(`dayParts.${getDayPart(forecast)}`)}
       </Text>
       <Icon name={WEATHER_ICONS[symbol]} size={28} color={getSymbolColor(symbol)} />
-      <Text variant="caption" color="textSecondary" style={styles.condition}>
+      <Text variant="caption" color="textSecondary" centered>
         {condition}
       </Text>
     </Column>
@@ -48,5 +50,4 @@ export function DayPartStrip({ periods }: { periods: Forecast[] }): ReactElement
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, alignItems: 'center' },
-  condition: { textAlign: 'center' },
 });

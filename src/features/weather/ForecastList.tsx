@@ -1,10 +1,11 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Column, Divider, Icon, Row, Text } from '../../components/ui';
+import { Column, Divider, Icon, Row, Text, TitleRow } from '../../components/ui';
 import type { Forecast, ValueRange } from '../../lib/apiSchema.generated';
 import { joinDetails } from '../../lib/format';
 import { createStylesHook, radius } from '../../theme';
+
 import { formatRange } from './forecastText';
 import { useForecastText } from './useForecastText';
 import { getSymbolColor, WEATHER_ICONS } from './weatherIcons';
@@ -37,16 +38,14 @@ function ForecastRow({ forecast, scale }: ScaleProps & { forecast: Forecast }): 
   const range = forecast.horizon === 'fourDay' && forecast.ranges?.temperatureCelsius;
 
   return (
-    <Row accessible gap="md">
-      <Icon name={WEATHER_ICONS[symbol]} size={28} color={getSymbolColor(symbol)} />
-      <Column fill>
-        <Text weight="medium">{period}</Text>
-        <Text variant="label" color="textSecondary">
-          {joinDetails(condition, rainDetail)}
-        </Text>
-      </Column>
-      {range && <TemperatureBar range={range} scale={scale} />}
-    </Row>
+    <Column accessible>
+      <TitleRow
+        leading={<Icon name={WEATHER_ICONS[symbol]} size={28} color={getSymbolColor(symbol)} />}
+        title={period}
+        subtitle={joinDetails(condition, rainDetail)}
+        value={range && <TemperatureBar range={range} scale={scale} />}
+      />
+    </Column>
   );
 }
 

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text } from '../../components/ui';
 import type { AirIndex, Region } from '../../lib/apiSchema.generated';
-import { radius, spacing, tones, useColors } from '../../theme';
+import { FIXED_AREA_FONT_SCALE, radius, spacing, tones, useColors } from '../../theme';
+
 import { BAND_TONES } from './airBands';
 
 /** The regions as they lie on the island, in columns from west to east. */
@@ -23,7 +24,13 @@ function RegionTile({ region, index }: { region: Region; index: AirIndex }): Rea
       <Text variant="title" tabular>
         {reading?.value ?? '–'}
       </Text>
-      <Text variant="caption" weight="medium" color={foreground} style={styles.band}>
+      <Text
+        variant="caption"
+        weight="medium"
+        color={foreground}
+        centered
+        maxFontSizeMultiplier={FIXED_AREA_FONT_SCALE}
+      >
         {reading ? t(`bands.${reading.band}`) : t('noReading')}
       </Text>
     </Column>
@@ -51,5 +58,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  band: { textAlign: 'center' },
 });

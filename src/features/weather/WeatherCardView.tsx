@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { CardProps } from '../../lib/chatCard';
 import { AnswerFrame } from '../answers/AnswerFrame';
+
 import { DayPartStrip } from './DayPartStrip';
 import { ForecastList } from './ForecastList';
 import { ForecastSummary } from './ForecastSummary';
 import { useWeatherPlace } from './useWeatherPlace';
 
 export function WeatherCardView({ card, query, onPress }: CardProps<'weather'>): ReactElement {
-  const { placeName, areaNote } = useWeatherPlace(card);
+  const { t } = useTranslation('weather');
+  const placeName = useWeatherPlace(card);
   const { selected, forecasts } = card.payload;
   const isOutlook = query?.topic === 'outlook' && !query.time;
   const periods = forecasts.filter(({ horizon }) => horizon === 'twentyFourHour');
@@ -16,9 +19,9 @@ export function WeatherCardView({ card, query, onPress }: CardProps<'weather'>):
   return (
     <AnswerFrame
       card={card}
-      icon="location-outline"
-      title={placeName}
-      subtitle={areaNote}
+      icon="partly-sunny-outline"
+      title={t('weatherTitle')}
+      subtitle={placeName}
       onPress={onPress}
     >
       {isOutlook ? (

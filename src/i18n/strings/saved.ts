@@ -25,7 +25,8 @@ export const saved = defineStrings({
     writeFailed: "Couldn't save. Your phone's storage may be full.",
 
     bookmarks: 'Bookmarks',
-    bookmarksHint: 'Chat shows four live, nearest first if location is on.',
+    bookmarksHint:
+      'Chat shows live times for the first four, or the nearest four if location is on.',
     noBookmarks: 'No bookmarks yet',
     noBookmarksHint: 'Tap the star beside a bus to see it live whenever you open Sampai.',
     addBookmark: 'Add bookmark',
@@ -95,7 +96,7 @@ export const saved = defineStrings({
     writeFailed: '保存失败，手机的储存空间可能已满。',
 
     bookmarks: '巴士收藏',
-    bookmarksHint: '聊天页实时显示四个，开启定位后由近到远。',
+    bookmarksHint: '聊天页显示前四个收藏的到站时间，开启定位后显示离你最近的四个。',
     noBookmarks: '还没有收藏',
     noBookmarksHint: '点一下巴士旁的星号，以后一打开到啦就能看到到站时间。',
     addBookmark: '添加收藏',

@@ -16,7 +16,7 @@ async function renderCard(serviceOverrides = {}, options = {}) {
 describe('ShuttleCardView', () => {
   it('labels the minutes as estimates and shows the headway beside them', async () => {
     expect(await renderCard()).toHaveTextContent(
-      /~2 min~8 minEvery 6 min.*Estimated from the schedule/,
+      /~2min~8minEvery 6 min.*Estimated from the schedule/,
     );
   });
 
