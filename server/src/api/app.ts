@@ -17,6 +17,8 @@ import { createHealthRouter } from './routes/health.ts';
 import { createMapRouter } from './routes/map.ts';
 
 const MAX_BODY_SIZE = '16kb';
+/** Compressing a smaller reply costs more CPU time than answering it, and saves no round trip. */
+const MIN_COMPRESSED_SIZE = '4kb';
 
 export interface AppOptions {
   config: ServerConfig;
@@ -38,7 +40,7 @@ export function createApp(services: Services, options: AppOptions): Express {
   app.use(createHealthRouter(clock, notices));
   app.use(createRequestLogger(logger));
   app.use(createRateLimiter(config.RATE_LIMIT_PER_MINUTE));
-  app.use(compression());
+  app.use(compression({ threshold: MIN_COMPRESSED_SIZE }));
   app.use(express.json({ limit: MAX_BODY_SIZE }));
 
   app.use(createAskRouter(services));

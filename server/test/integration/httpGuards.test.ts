@@ -14,7 +14,7 @@ describe('the HTTP layer', () => {
   });
 
   it('compresses a large response', async () => {
-    const { headers } = await http.get('/bus-arrivals?stop=84009').set('Accept-Encoding', 'gzip');
+    const { headers } = await http.get('/map/basemap').set('Accept-Encoding', 'gzip');
 
     expect(headers['content-encoding']).toBe('gzip');
   });
