@@ -4,7 +4,7 @@ import { isInServiceArea } from '../../lib/geo.ts';
 import type { Lang, NamedLocation } from '../../schemas/common.ts';
 import type { NearbyPlace, PlaceCategory, PlacesPayload } from '../../schemas/places.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
-import type { Answer, AnswerContext } from '../answer.ts';
+import type { Answer, AnswerContext, Sentences } from '../answer.ts';
 import { describeDistance, findOriginName } from '../describeDistance.ts';
 import { requestLocation } from '../locationRequest.ts';
 import { declineOutsideSingapore } from '../outsideSingapore.ts';
@@ -15,6 +15,9 @@ import { buildPlacesAnswer } from './placesAnswer.ts';
 
 /** People choose among these, and want the nearest of any other category. */
 const BROWSED_CATEGORIES: PlaceCategory[] = ['food', 'attraction'];
+
+/** Most stalls are unlisted, so beyond this distance a nearer hawker centre is worth a mention. */
+const NEAR_DISH_METERS = 800;
 
 function listCategory(
   near: NamedLocation,
@@ -30,7 +33,7 @@ function listCategory(
 function describePlaces(
   { near, category = 'food', searchTerm, places }: PlacesPayload,
   lang: Lang,
-): string[] {
+): Sentences {
   const replies = PLACE_REPLIES[lang];
   const noun = CATEGORY_NOUNS[category][lang];
   const [first, ...others] = places;
@@ -48,6 +51,19 @@ function describePlaces(
   }
   if (category === 'toilet') return [replies.suggestion(name, howFar), replies.toiletsInside];
   return [replies.nearest(noun, name, howFar)];
+}
+
+function describeNearerHawker(
+  { near, searchTerm, places: [match] }: PlacesPayload,
+  context: AnswerContext,
+): string | undefined {
+  const { lang } = context;
+  if (!searchTerm || !isDish(searchTerm)) return undefined;
+  if (!match || match.distanceM <= NEAR_DISH_METERS) return undefined;
+  const [hawker] = listCategory(near, 'hawker', context);
+  if (!hawker || hawker.distanceM > NEAR_DISH_METERS) return undefined;
+  const howFar = describeDistance(hawker.distanceM, near, lang);
+  return PLACE_REPLIES[lang].nearerHawker(getLocalName(hawker, lang), howFar);
 }
 
 /** Offers hawker centres in place of a dish, or the rest of the category in place of a brand. */
@@ -98,5 +114,7 @@ export function answerPlaces(query: ParsedQuery, context: AnswerContext): Answer
   if (searchTerm && payload.places.length === 0) {
     return answerWithoutMatch(near, searchTerm, category, context);
   }
-  return buildPlacesAnswer(describePlaces(payload, lang), payload, context);
+  const [lead, detail] = describePlaces(payload, lang);
+  const nearerHawker = describeNearerHawker(payload, context);
+  return buildPlacesAnswer([lead, nearerHawker ?? detail], payload, context);
 }

@@ -38,6 +38,7 @@ const en = {
   nearestMatch: (name: string, howFar: string): string => `The nearest is ${name}, ${howFar}.`,
   suggestion: (name: string, howFar: string): string => `Try ${name}, ${howFar}.`,
   moreChoices: (count: number): string => `I found ${count} more nearby.`,
+  nearerHawker: (name: string, howFar: string): string => `${name}, ${howFar}, may have it too.`,
   toiletsInside: 'Malls and hawker centres have public toilets.',
   hawkerFallback: (dish: string, origin?: string): string =>
     `I couldn't find “${dish}” near ${origin ?? 'you'}, but a hawker centre may have it.`,
@@ -58,6 +59,7 @@ export const PLACE_REPLIES: Localized<typeof en> = {
     nearestMatch: (name, howFar) => `最近的是${name}，${howFar}。`,
     suggestion: (name, howFar) => `可以去${name}，${howFar}。`,
     moreChoices: (count) => `附近还有 ${count} 个选择。`,
+    nearerHawker: (name, howFar) => `${name}${howFar}，可能也有。`,
     toiletsInside: '商场和小贩中心都有公共厕所。',
     hawkerFallback: (dish, origin = '你') => `${origin}附近找不到“${dish}”，不过小贩中心可能有。`,
     termNotFound: (term, origin = '你') => `${origin}附近找不到“${term}”。`,

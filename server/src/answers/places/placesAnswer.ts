@@ -5,7 +5,7 @@ import { joinSentences } from '../phrases.ts';
 
 /** An answer without places has no card. */
 export function buildPlacesAnswer(
-  sentences: string[],
+  sentences: (string | undefined)[],
   payload: PlacesPayload,
   { lang, now }: AnswerContext,
 ): Answer {

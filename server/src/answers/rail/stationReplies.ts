@@ -54,7 +54,8 @@ const en = {
     count === 1
       ? `${station} has just one exit.`
       : `${station} has ${count} exits, and here's where they lead.`,
-  exitsUnknown: (station: string): string => `I don't have exit details for ${station}.`,
+  exitsUnknown: (station: string): string =>
+    `I don't have exit details for ${station}, so check the signs when you get there.`,
   liftExits: (station: string, exits: string): string => `${station} has a lift at ${exits}.`,
   stepFreeExits: (station: string, exits: string): string => `${station} is step-free at ${exits}.`,
   liftsUnknown: (station: string): string =>
@@ -102,7 +103,7 @@ export const STATION_REPLIES: Localized<typeof en> = {
       `离${destination}最近的是${nearestStation}站，不是${askedStation}站。`,
     landmarkUnknown: '我不确定这个地方该走哪个出口。',
     exitCount: (station, count) => `${station}站有 ${count} 个出口。`,
-    exitsUnknown: (station) => `我没有${station}站的出口资料。`,
+    exitsUnknown: (station) => `我没有${station}站的出口资料，到站后请看指示牌。`,
     liftExits: (station, exits) => `${station}站的 ${exits}有电梯。`,
     stepFreeExits: (station, exits) => `${station}站的 ${exits}可以无障碍通行。`,
     liftsUnknown: (station) => `我不确定${station}站哪个出口有电梯可用。`,

@@ -77,7 +77,8 @@ export async function listLandmarks(database: Database): Promise<Place[]> {
 
 export async function listAddresses(database: Database): Promise<Address[]> {
   const { rows } = await database.query<Address>(
-    'SELECT block, road, postal_code AS "postalCode", building, tenants, lat, lng FROM addresses',
+    `SELECT block, road, postal_code AS "postalCode", building, tenants, lat, lng
+     FROM addresses ORDER BY postal_code, road, block`,
   );
   return rows;
 }
