@@ -92,12 +92,12 @@ describe('unknown name', () => {
   });
 
   it('uses a saved place that the context of its name had hidden', async () => {
-    seedPlaces('Home');
+    seedPlaces('Gym');
     await renderApp({ responses });
 
-    await askQuestion('wah home to changi');
+    await askQuestion('jialat gym to changi');
 
-    expect(screen.getByText('From Home, it takes 50 min.')).toBeOnTheScreen();
+    expect(screen.getByText('From Gym, it takes 50 min.')).toBeOnTheScreen();
   });
 });
 

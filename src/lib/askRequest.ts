@@ -7,6 +7,14 @@ import { PLACEHOLDER_PATTERN, type SavedPlace } from './savedPlace';
 /** A question after a longer pause starts a new conversation. */
 export const CONVERSATION_TIMEOUT_MS = 30 * 60_000;
 
+const SMALL_TALK_INTENTS: ParsedQuery['intent'][] = [
+  'greeting',
+  'thanks',
+  'help',
+  'rude',
+  'outOfScope',
+];
+
 function maskLocation(
   location: NamedLocation | undefined,
   places: SavedPlace[],
@@ -35,14 +43,18 @@ function hasDeletedPlace(query: ParsedQuery, places: SavedPlace[]): boolean {
   return placeholders.some((name) => !places.some(({ placeholder }) => placeholder === name));
 }
 
+/** A failure replaces the context too, so that a query that the server rejects is not sent again. */
+function replacesContext({ query, failedQuestion }: ChatMessage): boolean {
+  return query ? !SMALL_TALK_INTENTS.includes(query.intent) : failedQuestion !== undefined;
+}
+
 /** Returns the query that a follow-up continues, unless it timed out or the places have changed. */
 export function findPreviousQuery(
   messages: ChatMessage[],
   places: SavedPlace[],
   nowMs: number,
 ): ParsedQuery | undefined {
-  // A failure ends the conversation, so a query that the server rejects is not sent indefinitely.
-  const lastReply = messages.findLast((message) => message.query ?? message.failedQuestion);
+  const lastReply = messages.findLast(replacesContext);
   const { query, createdAt = '' } = lastReply ?? {};
   if (!query || nowMs - Date.parse(createdAt) > CONVERSATION_TIMEOUT_MS) return undefined;
   const isOutdated =
@@ -63,13 +75,14 @@ export function buildAskRequest(question: Question, places: SavedPlace[]): AskRe
   return { text, lang, savedPlaces };
 }
 
-/** Replaces the first occurrence of `name` in the question, whatever its context. */
-export function bindName(question: Question, name: string, { placeholder }: SavedPlace): Question {
-  const { text } = question;
+function replaceFirstOccurrence(text: string, name: string, placeholder: string): string {
   const index = text.toLowerCase().indexOf(name.toLowerCase());
-  if (index === -1) return question;
-  return {
-    ...question,
-    text: text.slice(0, index) + placeholder + text.slice(index + name.length),
-  };
+  return index === -1 ? text : text.slice(0, index) + placeholder + text.slice(index + name.length);
+}
+
+/** Makes `name` refer to `place`: where it stands alone, or else at its first occurrence. */
+export function bindName(question: Question, name: string, place: SavedPlace): Question {
+  const text = replaceSavedNames(question.text, [{ ...place, name }]);
+  if (text !== question.text) return { ...question, text };
+  return { ...question, text: replaceFirstOccurrence(text, name, place.placeholder) };
 }

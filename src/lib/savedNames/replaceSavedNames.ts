@@ -1,7 +1,14 @@
 import type { SavedPlace } from '../savedPlace';
 import { isCommonKey, isMisspelling, listPhrases, type Phrase } from './phrases';
 import { getPhraseKey, joinKeys, listTokens, type Token } from './tokens';
-import { CONTINUATIONS, LEADING_WORDS, PREPOSITIONS, VEHICLE_WORDS } from './vocabulary';
+import {
+  CONTINUATIONS,
+  HOME_QUALIFIERS,
+  INTERJECTIONS,
+  LEADING_WORDS,
+  PREPOSITIONS,
+  VEHICLE_WORDS,
+} from './vocabulary';
 
 /** The tokens of a question from `startIndex` up to, but excluding, `endIndex`. */
 interface Match {
@@ -10,7 +17,9 @@ interface Match {
   endIndex: number;
 }
 
-const CONTEXT_TOKEN_COUNTS = [1, 2];
+const CONTEXT_TOKEN_COUNTS = [1, 2, 3];
+/** Matches the synonyms that include their own leading word: "my place", 我家. */
+const POSSESSIVE_KEY_PATTERN = /^(my|我)./;
 const CONTINUATION_KEYS = CONTINUATIONS.map(getPhraseKey);
 
 function isPrecededBy(tokens: Token[], { startIndex }: Match, keys: string[]): boolean {
@@ -28,12 +37,17 @@ function isContinued(tokens: Token[], { endIndex }: Match): boolean {
 /** Returns whether `match` is a whole name, and not a part of a longer one. */
 function isStandalone(tokens: Token[], match: Match): boolean {
   const { phrase, startIndex } = match;
+  // In 回家人多吗 ("is the way home crowded?"), 家人 is not the word for "family".
+  if (phrase.key === '家' && isPrecededBy(tokens, match, ['回'])) return true;
   if (isContinued(tokens, match)) return false;
-  if (tokens[startIndex]?.startsClause) return true;
+  if (tokens[startIndex]?.startsClause || isPrecededBy(tokens, match, INTERJECTIONS)) return true;
+  if (POSSESSIVE_KEY_PATTERN.test(phrase.key)) return true;
   if (phrase.key === 'work') return isPrecededBy(tokens, match, PREPOSITIONS);
   // A single character after a number is a measure word (3家) or a service suffix (12e).
   if (/\d/.test(tokens[startIndex - 1]?.key ?? '')) return phrase.key.length > 1;
-  return isPrecededBy(tokens, match, LEADING_WORDS);
+  if (isPrecededBy(tokens, match, LEADING_WORDS)) return true;
+  // Almost any word can precede "home", and few public names end with it, unlike with "school".
+  return phrase.key === 'home' && !isPrecededBy(tokens, match, HOME_QUALIFIERS);
 }
 
 /** A phrase may be typed with fewer spaces than it was saved with, but not with more. */
