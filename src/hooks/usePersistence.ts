@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 import { persistStores, useStorageFailureStore, type StorageFailure } from '../stores/persistence';
@@ -18,5 +19,5 @@ export function usePersistence(storage: KeyValueStorage): boolean {
 
 /** Returns the unresolved failure of each store that has one. */
 export function useStorageFailures(): StorageFailure[] {
-  return Object.values(useStorageFailureStore()).filter(Boolean);
+  return useStorageFailureStore(useShallow((failures) => Object.values(failures).filter(Boolean)));
 }

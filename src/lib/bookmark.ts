@@ -5,6 +5,7 @@ export const MAX_LABEL_LENGTH = 30;
 
 const bookmarkLabelSchema = z.string().trim().min(1).max(MAX_LABEL_LENGTH);
 
+/** The stored form. It omits the input rules, so that a stricter rule discards no bookmark. */
 export const bookmarkSchema = z.object({
   id: z.string(),
   stopCode: z.string(),
@@ -13,7 +14,7 @@ export const bookmarkSchema = z.object({
   lng: z.number(),
   /** Absent for a bookmark of the whole stop. */
   serviceNo: z.string().optional(),
-  label: bookmarkLabelSchema,
+  label: z.string(),
   order: z.int(),
   createdAt: z.string(),
 });

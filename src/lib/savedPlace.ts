@@ -7,9 +7,10 @@ export const PLACEHOLDER_PATTERN = /\{\d+\}/g;
 /** A name needs a letter, because a number in a question is a bus service or a stop code. */
 const placeNameSchema = z.string().trim().max(MAX_PLACE_NAME_LENGTH).regex(/\p{L}/u);
 
+/** The stored form. It omits the input rules, so that a stricter rule discards no place. */
 export const savedPlaceSchema = z.object({
   id: z.string(),
-  name: placeNameSchema,
+  name: z.string(),
   address: z.string(),
   lat: z.number(),
   lng: z.number(),

@@ -26,13 +26,19 @@ const draftStateSchema = z.object({ text: z.string() });
 const bookmarkStateSchema = z.object({ bookmarks: createListSchema(bookmarkSchema) });
 const placeStateSchema = z.object({
   places: createListSchema(savedPlaceSchema),
-  placeholderCount: z.int(),
+  placeholderCount: z.int().nonnegative().catch(0),
   deletedNames: z.record(z.string(), z.string()).catch({}),
 });
 
 export const useStorageFailureStore = create<Partial<Record<StoreName, StorageFailure>>>()(
   () => ({}),
 );
+
+function retryFailedWrites(): void {
+  for (const failure of Object.values(useStorageFailureStore.getState())) {
+    if (failure?.kind === 'write') failure.retryWrite();
+  }
+}
 
 /**
  * Loads `store`, then writes each change. After a failed read it writes nothing, because that
@@ -59,7 +65,11 @@ async function persistStore<State>(
     writeQueue = writeQueue
       .then(() => storedValue.write(store.getState()))
       .then(
-        () => setFailure(undefined),
+        () => {
+          setFailure(undefined);
+          // Storage works again, for example because clearing the chat has freed space.
+          retryFailedWrites();
+        },
         () => setFailure({ kind: 'write', retryWrite: enqueueWrite }),
       );
   }

@@ -16,10 +16,14 @@ export const usePlaceStore = create<PlaceState>()(() => ({
   deletedNames: {},
 }));
 
+/** Skips the placeholders in use, because an invalid stored `placeholderCount` loads as 0. */
 export function allocatePlaceholder(): string {
-  const { placeholderCount } = usePlaceStore.getState();
-  usePlaceStore.setState({ placeholderCount: placeholderCount + 1 });
-  return `{${placeholderCount}}`;
+  const { places, placeholderCount } = usePlaceStore.getState();
+  const usedPlaceholders = new Set(places.map(({ placeholder }) => placeholder));
+  let index = placeholderCount;
+  while (usedPlaceholders.has(`{${index}}`)) index += 1;
+  usePlaceStore.setState({ placeholderCount: index + 1 });
+  return `{${index}}`;
 }
 
 /** Adds `place` or replaces the one with its id. Does nothing when another place has its name. */

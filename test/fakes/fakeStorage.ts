@@ -24,10 +24,10 @@ function getDatabaseSizeMb(): number {
  * Enforces the limits of AsyncStorage on Android: a write fails beyond the database size of
  * app.json, and a value over 2 MB is written but cannot be read.
  */
-export function createFakeStorage(): FakeStorage {
+export function createFakeStorage(databaseSizeMb = getDatabaseSizeMb()): FakeStorage {
   const values = new Map<string, string>();
   const byteCounts = new Map<string, number>();
-  const maxTotalBytes = getDatabaseSizeMb() * MEGABYTE;
+  const maxTotalBytes = databaseSizeMb * MEGABYTE;
 
   return {
     values,

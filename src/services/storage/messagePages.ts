@@ -1,7 +1,8 @@
 import { MAX_MESSAGE_COUNT, type ChatMessage } from '../../lib/chatMessage';
 
-/** At about 25 KB for the largest answer, a page stays far below Android's limit of 2 MB per value. */
-const PAGE_MESSAGE_COUNT = 20;
+const MAX_PAGE_MESSAGE_COUNT = 20;
+/** Android writes a value over 2 MB but cannot read it, and a character takes up to 3 bytes. */
+const MAX_PAGE_JSON_LENGTH = 600_000;
 
 export interface MessagePage {
   index: number;
@@ -14,9 +15,16 @@ function retainMessages(page: MessagePage, retainedMessages: Set<ChatMessage>): 
   return messages?.length === page.messages?.length ? page : { ...page, messages };
 }
 
+function fitsInPage(messages: ChatMessage[]): boolean {
+  return (
+    messages.length <= MAX_PAGE_MESSAGE_COUNT &&
+    JSON.stringify(messages).length <= MAX_PAGE_JSON_LENGTH
+  );
+}
+
 function appendToPages(pages: MessagePage[], message: ChatMessage): MessagePage[] {
   const { index = -1, messages } = pages.at(-1) ?? {};
-  return messages && messages.length < PAGE_MESSAGE_COUNT
+  return messages && fitsInPage([...messages, message])
     ? [...pages.slice(0, -1), { index, messages: [...messages, message] }]
     : [...pages, { index: index + 1, messages: [message] }];
 }

@@ -37,6 +37,14 @@ it('writes only the last page for an append', async () => {
   expect(setItem.mock.calls.map(([key]) => key)).toEqual([THIRD_PAGE_KEY]);
 });
 
+it('keeps every page of large messages readable on Android', async () => {
+  const messages = Array.from({ length: 20 }, () => buildMessage({ text: '站'.repeat(50_000) }));
+
+  const storage = await createStorageWith(messages);
+
+  expect(await readMessages(storage)).toHaveLength(20);
+});
+
 it.each(['{"truncated', '{}', 'null'])('reads the other pages when one is %s', async (json) => {
   const messages = buildMessages(50);
   const storage = await createStorageWith(messages);
