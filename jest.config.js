@@ -1,12 +1,20 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
+
 const reactNativeProject = {
   preset: 'jest-expo',
   roots: ['<rootDir>'],
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/e2e/'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  // Reading a global is slow in Jest's sandbox, and React's development build reads these constantly.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'String', 'Symbol'],
 };
 
 module.exports = {
+  // Jest's default leaves one core idle.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 60_000,
   projects: [
     {

@@ -1,4 +1,4 @@
-import { askQuestion, openTab, pressButton } from './harness/appPage';
+import { askQuestion, getCardText, openTab, pressButton } from './harness/appPage';
 import { setUpBrowser } from './harness/setUpBrowser';
 
 const openApp = setUpBrowser();
@@ -10,10 +10,6 @@ async function saveAddress(page) {
   await page.getByLabel('Address', { exact: true }).fill(POSTAL_CODE);
   await pressButton(page, new RegExp(POSTAL_CODE));
   await pressButton(page, 'Save');
-}
-
-function getCardText(page, type) {
-  return page.getByTestId(`card-${type}`).innerText();
 }
 
 it('acceptance check 3: in auto mode a Chinese question gets a Chinese reply and card', async () => {

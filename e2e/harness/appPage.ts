@@ -1,11 +1,13 @@
 import type { Browser, Page } from 'playwright-core';
 
 import type { Coordinates } from '../../src/lib/apiSchema.generated';
+import type { CardType } from '../../src/lib/chatCard';
 import type { Language } from '../../src/lib/language';
 
 export interface PageOptions {
   width?: number;
   height?: number;
+  deviceScaleFactor?: number;
   colorScheme?: 'light' | 'dark';
   /** The phone's language. */
   language?: Language;
@@ -19,11 +21,19 @@ export type OpenApp = (options?: PageOptions) => Promise<Page>;
 export async function openAppPage(
   browser: Browser,
   { previewUrl, apiUrl }: { previewUrl: string; apiUrl: string },
-  { width = 390, height = 844, colorScheme = 'light', language = 'en', location }: PageOptions = {},
+  {
+    width = 390,
+    height = 844,
+    deviceScaleFactor = 2,
+    colorScheme = 'light',
+    language = 'en',
+    location,
+  }: PageOptions = {},
 ): Promise<Page> {
   const page = await browser.newPage({
     viewport: { width, height },
-    deviceScaleFactor: 2,
+    deviceScaleFactor,
+    reducedMotion: 'reduce',
     colorScheme,
     locale: `${language}-SG`,
     geolocation: location && { latitude: location.lat, longitude: location.lng },
@@ -49,4 +59,8 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
 
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
+}
+
+export function getCardText(page: Page, type: CardType): Promise<string> {
+  return page.getByTestId(`card-${type}`).innerText();
 }

@@ -15,12 +15,14 @@ export default async function startServers(): Promise<void> {
   const envFilePath = join(REPOSITORY_ROOT, '.env');
   if (existsSync(envFilePath)) process.loadEnvFile(envFilePath);
 
-  const previewServer = await startPreviewServer();
-  const apiServer = await startApiServer().catch(async (error: unknown) => {
-    await previewServer.stop();
+  const pendingServers = [startPreviewServer(), startApiServer()] as const;
+  try {
+    const [previewServer, apiServer] = await Promise.all(pendingServers);
+    globalThis.runningServers = [previewServer, apiServer];
+    process.env.E2E_PREVIEW_URL = previewServer.url;
+    process.env.E2E_API_URL = apiServer.url;
+  } catch (error) {
+    await Promise.allSettled(pendingServers.map(async (server) => (await server).stop()));
     throw error;
-  });
-  globalThis.runningServers = [previewServer, apiServer];
-  process.env.E2E_PREVIEW_URL = previewServer.url;
-  process.env.E2E_API_URL = apiServer.url;
+  }
 }

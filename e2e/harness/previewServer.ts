@@ -10,10 +10,13 @@ import serveStaticFiles from 'serve-handler';
 
 import { LOOPBACK_HOST, REPOSITORY_ROOT, type RunningServer } from './runningServer';
 
+/** By default, Metro uses one worker on two cores. */
+const EXPORT_ARGUMENTS = ['--platform', 'web', '--no-minify', '--max-workers', '2'];
+
 async function exportPreview(outputDirectory: string): Promise<void> {
   await promisify(execFile)(
     'npx',
-    ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    ['expo', 'export', ...EXPORT_ARGUMENTS, '--output-dir', outputDirectory],
     {
       cwd: join(REPOSITORY_ROOT, 'dev/preview'),
       env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

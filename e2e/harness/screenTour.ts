@@ -24,7 +24,11 @@ const QUESTIONS: Record<Exclude<AnswerCard['type'], 'card'>, string> = {
   shuttle: 'nus shuttle at utown',
 };
 
-async function visitAnswers(page: Page, language: Language, visit: ScreenVisitor): Promise<void> {
+export async function visitAnswers(
+  page: Page,
+  language: Language,
+  visit: ScreenVisitor,
+): Promise<void> {
   const t = instances[language].getFixedT(null, ['common', 'arrivals']);
   const mapButtonName = new RegExp(`^(${t('showOnMap')}|${t('arrivals:trackOnMap')})$`);
   const mapButton = page.getByRole('button', { name: mapButtonName });
@@ -45,7 +49,11 @@ async function visitAnswers(page: Page, language: Language, visit: ScreenVisitor
   }
 }
 
-async function visitSaved(page: Page, language: Language, visit: ScreenVisitor): Promise<void> {
+export async function visitSaved(
+  page: Page,
+  language: Language,
+  visit: ScreenVisitor,
+): Promise<void> {
   const t = instances[language].getFixedT(null, ['saved', 'common']);
 
   await openTab(page, t('common:tabs.saved'));
@@ -69,7 +77,11 @@ async function visitSaved(page: Page, language: Language, visit: ScreenVisitor):
   await visit('commute board');
 }
 
-async function visitMenus(page: Page, language: Language, visit: ScreenVisitor): Promise<void> {
+export async function visitMenus(
+  page: Page,
+  language: Language,
+  visit: ScreenVisitor,
+): Promise<void> {
   const t = instances[language].getFixedT(null, ['chat', 'common', 'travelCard', 'voice']);
 
   await pressButton(page, t('menu'));
@@ -90,22 +102,16 @@ async function visitMenus(page: Page, language: Language, visit: ScreenVisitor):
   await visit('voice');
 }
 
-/** Opens every screen of a fresh install whose phone language is `language`. */
-export async function visitScreens(
+export async function visitTabs(
   page: Page,
   language: Language,
   visit: ScreenVisitor,
 ): Promise<void> {
-  const t = instances[language].getFixedT(null, ['common', 'settings']);
+  const t = instances[language].getFixedT(null, 'common');
 
   await visit('welcome');
   await openTab(page, t('tabs.settings'));
-  await page.getByRole('radio', { name: t(`settings:languages.${language}`) }).click();
   await visit('settings');
   await openTab(page, t('tabs.map'));
   await visit('map');
-  await openTab(page, t('tabs.chat'));
-  await visitAnswers(page, language, visit);
-  await visitSaved(page, language, visit);
-  await visitMenus(page, language, visit);
 }

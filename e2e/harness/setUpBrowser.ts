@@ -29,5 +29,6 @@ export function setUpBrowser(): OpenApp {
 
   afterAll(() => browser.close());
 
-  return (options) => openAppPage(browser, getServerUrls(), options);
+  // Software rendering takes time in proportion to the number of pixels.
+  return (options) => openAppPage(browser, getServerUrls(), { deviceScaleFactor: 1, ...options });
 }
