@@ -35,6 +35,7 @@ const NAMED_PLACES = [
   buildPlace('Ang Mo Kio Avenue 10', 'road', 1.366, 103.855),
   buildPlace('Lorong 8 Toa Payoh', 'road', 1.339, 103.857),
   buildPlace('Bestway Building', 'building', 1.274, 103.847),
+  buildPlace('Seminar Centre', 'building', 1.33, 103.78),
   buildPlace('Hotel Boss', 'building', 1.306, 103.86),
   buildPlace('Bethesda Chapel', 'landmark', 1.36, 103.89),
   buildPlace('Bethesda Chapel', 'landmark', 1.31, 103.76),

@@ -1,6 +1,6 @@
 import { getDistanceMeters } from '../../lib/geo.ts';
 import { hasPosition, splitMention, type Mention } from '../../nlu/entities/mentions.ts';
-import { hasConcept } from '../../nlu/matching/span.ts';
+import { hasConcept, includesConcept } from '../../nlu/matching/span.ts';
 import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
 import type { Coordinates, RailLine } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
@@ -41,7 +41,7 @@ function scoreAsStation(mention: Mention): number {
 
 /** Finds the line of "the LRT at Sengkang". */
 function findLrtLine({ spans }: Question, mention: Mention | undefined): RailLine | undefined {
-  if (!spans.some((span) => hasConcept(span, 'lrt'))) return undefined;
+  if (!includesConcept(spans, 'lrt')) return undefined;
   return mention?.matches[0]?.entry.lines?.find((line) => line.endsWith('LRT'));
 }
 

@@ -1,4 +1,4 @@
-import { hasConcept, type Span, type SpanRange } from '../matching/span.ts';
+import { hasConcept, includesConcept, type Span, type SpanRange } from '../matching/span.ts';
 
 const CLOCK_PATTERN = /^(?<hour>\d{1,2})(?:(?<separator>[:.])?(?<minute>[0-5]\d))?h?$/;
 
@@ -40,7 +40,7 @@ function isBareClock(spans: Span[], index: number, hour: number, minute?: string
   if (hasConcept(next, 'unit') && spans[index]?.text.length !== 4) return false;
   const isVehicle = hasConcept(next, 'serviceSuffix', 'arrival') && !hasConcept(next, 'to');
   if (isVehicle && !next?.startsClause) return false;
-  const isInTrip = spans.some((span) => hasConcept(span, 'to'));
+  const isInTrip = includesConcept(spans, 'to');
   const followsDay = hasConcept(previous, 'day', 'dayPart') && isInTrip;
   if (!followsDay && !hasConcept(previous, 'clockPrefix')) return false;
   const isAddress = hasConcept(previous, 'at') && next?.places?.[0]?.entry.kind === 'road';
@@ -85,7 +85,7 @@ export function findDelay(spans: Span[]): (SpanRange & { minutes: number }) | un
     const duration = findDuration(spans, start);
     if (!duration) continue;
     const neighbors = [spans[start - 1], spans[duration.end]];
-    if (neighbors.some((span) => hasConcept(span, 'fromNow'))) return { start, ...duration };
+    if (includesConcept(neighbors, 'fromNow')) return { start, ...duration };
   }
   return undefined;
 }

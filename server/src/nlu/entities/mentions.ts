@@ -1,6 +1,6 @@
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
 import type { PlaceMatch } from '../gazetteer/types.ts';
-import { hasConcept, type Span } from '../matching/span.ts';
+import { hasConcept, includesConcept, isWellKnownPlace, type Span } from '../matching/span.ts';
 import { joinTokens } from '../text/token.ts';
 import type { Concept } from '../vocabulary/concepts.ts';
 import {
@@ -66,15 +66,22 @@ function isEndpoint(spans: readonly Span[], run: Run, role?: Role): boolean {
   return isName || isLocation(beforeMarker) || hasConcept(beforeMarker, 'to', 'howToGo');
 }
 
-/** Whether a word such as "zoo" is a place although nothing around it says so. */
-function lacksPlace(spans: readonly Span[]): boolean {
-  const placeCount = spans.filter((span) => hasConcept(span, 'place')).length;
-  return placeCount < 2 && !spans.some((span) => hasConcept(span, 'unknown'));
+/**
+ * Whether a common word is a place although nothing around it says so. "Zoo" can be the second
+ * place of a question; "seminar", for Seminar Centre, can only be its one place.
+ */
+function isImpliedPlace(spans: readonly Span[], parts: readonly Span[]): boolean {
+  if (includesConcept(spans, 'unknown')) return false;
+  const otherPlaceCount = spans.filter(
+    (span) =>
+      !parts.includes(span) && (hasConcept(span, 'place', 'placeholder') || isWellKnownPlace(span)),
+  ).length;
+  return otherPlaceCount <= (parts.some(isWellKnownPlace) ? 1 : 0);
 }
 
 function findMention(spans: readonly Span[], run: Run, gazetteer: Gazetteer): Mention | undefined {
   const { start, parts } = run;
-  const hasPart = (concept: Concept): boolean => parts.some((part) => hasConcept(part, concept));
+  const hasPart = (concept: Concept): boolean => includesConcept(parts, concept);
   const role = findRole(spans, start, start + parts.length);
   const mention = { role, text: joinTokens(parts).typedText, parts, matches: [] };
   if (hasPart('placeholder')) return { ...mention, kind: 'placeholder' };
@@ -87,8 +94,10 @@ function findMention(spans: readonly Span[], run: Run, gazetteer: Gazetteer): Me
     : listCompoundMatches(parts, gazetteer, isRouteEnd ? 'endpoint' : role);
   if (compoundMatches.length > 0) return { ...mention, kind: 'place', matches: compoundMatches };
 
-  const isExpected = role !== undefined || isRouteEnd || lacksPlace(spans);
-  if (hasPart('place') || (hasPart('commonWordPlace') && isExpected)) {
+  const isCommonWordPlace =
+    hasPart('commonWordPlace') &&
+    (role !== undefined || isRouteEnd || isImpliedPlace(spans, parts));
+  if (hasPart('place') || isCommonWordPlace) {
     return { ...mention, kind: 'place', matches: listPartMatches(parts) };
   }
   if (parts.length === 1 && (isRouteEnd || precedesDestination(spans, run))) {

@@ -2,7 +2,7 @@ import { getDistanceMeters } from '../../lib/geo.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
 import { WELL_KNOWN_WEIGHT, type GazetteerEntry, type PlaceMatch } from '../gazetteer/types.ts';
-import { hasConcept, type Span } from '../matching/span.ts';
+import { hasConcept, includesConcept, type Span } from '../matching/span.ts';
 import { normalizeText } from '../text/normalize.ts';
 import { joinTokens } from '../text/token.ts';
 import type { Role } from './roles.ts';
@@ -45,7 +45,7 @@ export function listPartMatches(parts: readonly Span[]): readonly PlaceMatch[] {
   const [area, site] = [placeParts[0], placeParts.at(-1)];
   const siteMatches = site === area ? [] : site?.places?.filter((match) => isNear(match, area));
   const matches = siteMatches?.length ? siteMatches : (area?.places ?? []);
-  const isStation = parts.some((part) => hasConcept(part, 'station'));
+  const isStation = includesConcept(parts, 'station');
   const stationMatches = isStation ? matches.filter(({ entry }) => entry.kind === 'station') : [];
   return stationMatches.length > 0 ? stationMatches : matches;
 }
@@ -97,14 +97,15 @@ export function listCompoundMatches(
     const addressMatches = listAddressMatches(addressParts, gazetteer);
     if (addressMatches.length > 0) return addressMatches;
   }
-  if (!position || allParts.some((part) => hasConcept(part, 'station', 'interchange'))) return [];
+  if (!position || includesConcept(allParts, 'station', 'interchange')) return [];
 
   const isEndpoint = position === 'endpoint';
-  const hasPart = (concept: 'unknown' | 'unknownName'): boolean =>
-    allParts.some((part) => hasConcept(part, concept));
   const wordCount = allParts.filter((part) => !hasConcept(part, 'number')).length;
-  const mayBeName = hasPart('unknownName') || (wordCount > 1 && (isEndpoint || hasPart('unknown')));
-  if (!mayBeName && !(isEndpoint && hasConcept(allParts[0], 'searchTerm'))) return [];
+  const isPhrase = wordCount > 1 && (isEndpoint || includesConcept(allParts, 'unknown'));
+  const isShop =
+    hasConcept(allParts[0], 'searchTerm') &&
+    (isEndpoint || hasConcept(allParts[0], 'unknownPlace'));
+  if (!isPhrase && !isShop && !includesConcept(allParts, 'unknownName')) return [];
 
   const qualifier = allParts.find((part) => hasConcept(part, 'place') && !isBlock(part));
   const searchMatches = listSearchMatches(allParts, gazetteer);

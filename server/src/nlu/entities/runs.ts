@@ -8,7 +8,7 @@ const SAME_PLACE_METERS = 2000;
 
 // prettier-ignore
 const NAME_CONCEPTS: Concept[] = [
-  'place', 'commonWordPlace', 'personalName', 'unknown', 'number', 'category',
+  'place', 'commonWordPlace', 'personalName', 'unknown', 'unknownPlace', 'number', 'category',
 ];
 
 /** Consecutive spans that can be one name. */

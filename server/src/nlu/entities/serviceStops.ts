@@ -2,7 +2,13 @@ import { uniqueBy } from '../../lib/collections.ts';
 import type { BusService, Gazetteer } from '../gazetteer/gazetteer.ts';
 import { isMistypedName } from '../gazetteer/nameSearch.ts';
 import { WELL_KNOWN_WEIGHT, type IndexedName } from '../gazetteer/types.ts';
-import { hasConcept, mergeSpans, type Span, type SpanRange } from '../matching/span.ts';
+import {
+  hasConcept,
+  includesConcept,
+  mergeSpans,
+  type Span,
+  type SpanRange,
+} from '../matching/span.ts';
 import { buildKey, buildTypedKey } from '../text/token.ts';
 import { findServiceNo } from './services.ts';
 
@@ -71,7 +77,7 @@ export function markStopOfService(spans: Span[], gazetteer: Gazetteer): Span[] {
   const service = gazetteer.findService(findServiceNo(spans) ?? '');
   if (!service) return spans;
   const marked = markWholeName(spans, serviceIndex, service);
-  if (marked.some((span) => hasConcept(span, 'place'))) return marked;
+  if (includesConcept(marked, 'place')) return marked;
   return spans.map((span, index) => {
     const isBesideService = Math.abs(index - serviceIndex) === 1;
     const isLocated = hasConcept(spans[index - 1], 'at', 'from', 'near', 'opposite', 'article');

@@ -1,6 +1,12 @@
 import { MAX_OTHER_SERVICE_COUNT } from '../../schemas/query.ts';
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
-import { hasConcept, mergeSpans, type Span, type SpanRange } from '../matching/span.ts';
+import {
+  hasConcept,
+  includesConcept,
+  mergeSpans,
+  type Span,
+  type SpanRange,
+} from '../matching/span.ts';
 import { isChinese } from '../text/token.ts';
 import type { Concept } from '../vocabulary/concepts.ts';
 import { SERVICE_SUFFIX_WORDS } from '../vocabulary/numberWords.ts';
@@ -34,9 +40,7 @@ function markNumeralTo(span: Span, index: number, spans: readonly Span[]): Span 
 function hasBusWord(spans: readonly Span[], index: number): boolean {
   if (hasConcept(spans[index - 1], 'servicePrefix')) return true;
   const suffixes = spans.slice(index + 1, index + 3);
-  return (
-    hasConcept(suffixes[0], 'serviceSuffix') && suffixes.some((span) => hasConcept(span, 'bus'))
-  );
+  return hasConcept(suffixes[0], 'serviceSuffix') && includesConcept(suffixes, 'bus');
 }
 
 /** Whether the number counts something, or is the house number of "to 30 Bedok Road". */

@@ -1,4 +1,10 @@
-import { hasConcept, mergeSpans, type Span, type SpanRange } from '../matching/span.ts';
+import {
+  hasConcept,
+  includesConcept,
+  mergeSpans,
+  type Span,
+  type SpanRange,
+} from '../matching/span.ts';
 import type { Slots } from '../vocabulary/concepts.ts';
 import { findClock, findDelay, type Clock } from './clocks.ts';
 
@@ -47,8 +53,7 @@ function getTimeMode(spans: Span[], { start, end }: SpanRange): Slots['timeMode'
     isEventAtPlace ||
     hasConcept(before.at(-1), 'deadline', 'event') ||
     hasConcept(spans[end], 'deadlineSuffix', 'event');
-  const isArrival =
-    spans.some((span) => hasConcept(span, 'arriveVerb')) && !hasConcept(before.at(-1), 'leaveVerb');
+  const isArrival = includesConcept(spans, 'arriveVerb') && !hasConcept(before.at(-1), 'leaveVerb');
   return isDeadline || isArrival ? 'arriveBy' : 'departAt';
 }
 

@@ -17,22 +17,32 @@ function followsPlacePreposition(spans: readonly Span[], index: number): boolean
   const spansBefore = spans.slice(0, index).filter((span) => !hasConcept(span, 'article'));
   const [subject, preposition] = [spansBefore.at(-2), spansBefore.at(-1)];
   if (!subject || !hasConcept(preposition, 'placePreposition')) return false;
+  if (hasConcept(preposition, 'near')) return true;
+  // "Eat at KFC" searches for the shop, whereas "parking at IKEA" is located by it.
+  if (hasConcept(subject, 'category', 'shopping') && hasConcept(spans[index], 'searchTerm'))
+    return false;
   // "I'm at work" and "just got off from work" describe the user, whose position is the center.
-  return hasConcept(preposition, 'near') || !hasConcept(subject, 'self', 'from', 'filler');
+  return !hasConcept(subject, 'self', 'from', 'filler');
 }
 
 function isUnknownPlace(span: Span, index: number, spans: readonly Span[]): boolean {
-  if (hasConcept(span, 'personalName') && hasConcept(spans[index + 1], 'placePostposition')) {
-    return true;
-  }
-  return hasConcept(span, 'personalName', 'unknownName') && followsPlacePreposition(spans, index);
+  const next = spans[index + 1];
+  const precedesPostposition = hasConcept(next, 'placePostposition') && !next?.startsClause;
+  if (hasConcept(span, 'personalName') && precedesPostposition) return true;
+  return (
+    hasConcept(span, 'personalName', 'unknownName', 'searchTerm') &&
+    followsPlacePreposition(spans, index)
+  );
 }
 
 /** Adds `unknownPlace` to a word that stands where a place name does: "food near home". */
 export function markUnknownPlaces(spans: readonly Span[]): Span[] {
-  return spans.map((span, index) =>
-    isUnknownPlace(span, index, spans) ? addConcept(span, 'unknownPlace') : span,
-  );
+  return spans.map((span, index) => {
+    if (!isUnknownPlace(span, index, spans)) return span;
+    // "Food near school" asks for no school.
+    const concepts = span.concepts.filter((concept) => concept !== 'category');
+    return addConcept({ ...span, concepts }, 'unknownPlace');
+  });
 }
 
 export function findUnknownPlaceName(spans: readonly Span[]): string | undefined {

@@ -1,10 +1,9 @@
-import { WELL_KNOWN_WEIGHT } from '../gazetteer/types.ts';
 import { isChineseWord } from '../text/homophones.ts';
 import { isEnglishWord } from '../text/spelling.ts';
 import { buildTypedKey, isChinese, startsWithDigit, type Token } from '../text/token.ts';
 import type { Phrase } from './lexicon.ts';
 import type { PhraseIndex } from './phraseIndex.ts';
-import { hasConcept } from './span.ts';
+import { hasConcept, isWellKnownPlace } from './span.ts';
 
 /** Shorter keys arise by accident when words are joined: "i on" is not ION. */
 const MIN_JOINED_KEY_LENGTH = 6;
@@ -21,8 +20,8 @@ export interface Reading {
   correctedWords: string[];
 }
 
-function isObscurePlace({ places }: Phrase): boolean {
-  return (places?.[0]?.weight ?? Infinity) < WELL_KNOWN_WEIGHT;
+function isObscurePlace(phrase: Phrase): boolean {
+  return phrase.places !== undefined && !isWellKnownPlace(phrase);
 }
 
 function isTerm({ text }: Token, index: PhraseIndex): boolean {
@@ -31,11 +30,10 @@ function isTerm({ text }: Token, index: PhraseIndex): boolean {
 }
 
 /** Two characters often sound like some place, so only a station is guessed from so few. */
-function isPlausibleHomophone({ tokens, correctedWords }: Reading, { places }: Phrase): boolean {
-  const [place] = places ?? [];
-  if (!place || place.weight < WELL_KNOWN_WEIGHT) return false;
+function isPlausibleHomophone({ tokens, correctedWords }: Reading, phrase: Phrase): boolean {
+  if (!isWellKnownPlace(phrase)) return false;
   if (tokens.length > 2) return true;
-  const isStation = place.entry.kind === 'station';
+  const isStation = phrase.places?.[0]?.entry.kind === 'station';
   return isStation && correctedWords.length === 1 && !isChineseWord(buildTypedKey(tokens));
 }
 

@@ -1,4 +1,4 @@
-import type { PlaceMatch } from '../gazetteer/types.ts';
+import { WELL_KNOWN_WEIGHT, type PlaceMatch } from '../gazetteer/types.ts';
 import { joinTokens, type Token } from '../text/token.ts';
 import type { Concept, Slots } from '../vocabulary/concepts.ts';
 
@@ -42,6 +42,17 @@ export function createSpan(tokens: readonly Token[], meaning: Meaning): Span {
 
 export function hasConcept(span: Meaning | undefined, ...concepts: Concept[]): boolean {
   return span !== undefined && concepts.some((concept) => span.concepts.includes(concept));
+}
+
+export function includesConcept(
+  spans: readonly (Span | undefined)[],
+  ...concepts: Concept[]
+): boolean {
+  return spans.some((span) => hasConcept(span, ...concepts));
+}
+
+export function isWellKnownPlace({ places }: Meaning): boolean {
+  return (places?.[0]?.weight ?? 0) >= WELL_KNOWN_WEIGHT;
 }
 
 export function addConcept(span: Span, concept: Concept): Span {

@@ -1,6 +1,7 @@
 import { getServiceDate } from '../../lib/singaporeTime.ts';
 import type { Intent, ParsedQuery } from '../../schemas/query.ts';
 import { listFreeSpans } from '../entities/mentions.ts';
+import { hasConcept } from '../matching/span.ts';
 import type { Question } from '../parseQuestion.ts';
 import type { Slots } from '../vocabulary/concepts.ts';
 import { resolveTime, type TimeSlots } from './resolveTime.ts';
@@ -40,7 +41,9 @@ function getTimeSlots(query: ParsedQuery, question: Question, now: Date): TimeSl
 /** Overwrites the slots of `query` for which `question` has a value. */
 export function fillSlots(query: ParsedQuery, question: Question, now: Date): ParsedQuery {
   const names = SLOT_NAMES[query.intent] ?? [];
-  const spans = listFreeSpans(question.spans, question.mentions);
+  const spans = listFreeSpans(question.spans, question.mentions).filter(
+    (span) => !hasConcept(span, 'unknownPlace'),
+  );
   const values = names
     .map((name) => [name, findSlotValue(name, spans, query.intent)] as const)
     .filter(([, value]) => value !== undefined);

@@ -1,7 +1,7 @@
 import type { Intent } from '../../schemas/query.ts';
-import { hasConcept, type Span } from '../matching/span.ts';
+import { hasConcept, includesConcept, type Span } from '../matching/span.ts';
 import { joinTokens } from '../text/token.ts';
-import type { Concept, Slots } from '../vocabulary/concepts.ts';
+import type { Slots } from '../vocabulary/concepts.ts';
 
 const MAX_SEARCH_TERM_LENGTH = 60;
 
@@ -11,10 +11,6 @@ const TOPICS: Partial<Record<Intent, Slots['topic'][]>> = {
   weather: ['outlook', 'rain', 'temperature'],
   air: ['pm25'],
 };
-
-function includesConcept(spans: readonly Span[], ...concepts: Concept[]): boolean {
-  return spans.some((span) => hasConcept(span, ...concepts));
-}
 
 function listRuledOut(spans: readonly Span[]): Span[] {
   return spans.filter((span) => hasConcept(span, 'ruledOut'));
@@ -66,9 +62,7 @@ function findSearchTerm(spans: readonly Span[]): string | undefined {
     return undefined;
   }
   const unknownConcept = categories.length > 0 ? 'unknownName' : 'unknown';
-  const unknownSpans = spans.filter(
-    (span) => hasConcept(span, unknownConcept) && !hasConcept(span, 'unknownPlace'),
-  );
+  const unknownSpans = spans.filter((span) => hasConcept(span, unknownConcept));
   return joinTokens(unknownSpans).typedText.slice(0, MAX_SEARCH_TERM_LENGTH) || undefined;
 }
 

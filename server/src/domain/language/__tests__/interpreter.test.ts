@@ -68,9 +68,12 @@ describe('trips', () => {
     },
   );
 
-  it.each(['best way to bugis', 'go to bugis then orchard'])('finds no origin in "%s"', (text) => {
-    expect(getQuery(text)).toEqual(getQuery('to bugis'));
-  });
+  it.each(['best way to bugis', 'go to bugis then orchard', 'go to bugis for a seminar'])(
+    'finds no origin in "%s"',
+    (text) => {
+      expect(getQuery(text)).toEqual(getQuery('to bugis'));
+    },
+  );
 
   it.each([
     ['a name made of vocabulary terms', 'bedok to hotel boss', 'Hotel Boss'],
@@ -120,18 +123,22 @@ describe('saved places', () => {
     ['drive home', 'home'],
     ['food near my office', 'office'],
     ['我家附近有什么吃的', '家'],
+    ['parking at ikea', 'ikea'],
     ['bus 14 at zorblax', 'zorblax'],
     ['last train from zorblax', 'zorblax'],
   ])('reports the unknown name in "%s"', (text, name) => {
     expect(interpret(text, { location: AT_BEDOK })).toMatchObject({ kind: 'unknownName', name });
   });
 
-  it.each(['im at work, nearest atm', 'just got off from work, any taxi', 'nearest gym'])(
-    'searches from the position for "%s"',
-    (text) => {
-      expect(getQuery(text, { location: AT_BEDOK }).near).toMatchObject(AT_BEDOK);
-    },
-  );
+  it.each([
+    'im at work, nearest atm',
+    'just got off from work, any taxi',
+    'nearest gym',
+    'eat at kfc',
+    '我在公司，附近有什么吃的',
+  ])('searches from the position for "%s"', (text) => {
+    expect(getQuery(text, { location: AT_BEDOK }).near).toMatchObject(AT_BEDOK);
+  });
 
   it('needs no saved place for a name that the question locates', () => {
     expect(getQuery('bedok to my office at bugis').to?.name).toBe('Bugis');
