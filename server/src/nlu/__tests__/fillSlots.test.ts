@@ -26,15 +26,19 @@ describe('times, asked at noon on Friday 8 January', () => {
     });
   });
 
-  it.each(['bedok to bugis by 9', 'reach bugis at 9pm from bedok', '九点前从勿洛到武吉士'])(
-    'reads a deadline in "%s"',
-    (text) => {
-      expect(getQuery(text)).toMatchObject({
-        time: '2027-01-08T21:00:00+08:00',
-        timeMode: 'arriveBy',
-      });
-    },
-  );
+  it.each([
+    'bedok to bugis by 9',
+    'reach bugis at 9pm from bedok',
+    '九点前从勿洛到武吉士',
+    'need to be at bugis in 9 hours',
+    'meeting at bugis 9pm, how to go',
+    '晚上九点的飞机，从勿洛去机场',
+  ])('reads a deadline in "%s"', (text) => {
+    expect(getQuery(text)).toMatchObject({
+      time: '2027-01-08T21:00:00+08:00',
+      timeMode: 'arriveBy',
+    });
+  });
 
   it.each(['bedok to bugis today', 'good morning, bedok to bugis', '勿洛到武吉士少走一点路'])(
     'gives "%s" no time',

@@ -44,7 +44,8 @@ function markCalendarDate(spans: Span[]): Span[] {
 function getTimeMode(spans: Span[], { start, end }: SpanRange): Slots['timeMode'] {
   const isTimeWord = (span: Span): boolean => hasConcept(span, 'day', 'dayPart', 'at', 'filler');
   const before = spans.slice(0, start).filter((span) => !isTimeWord(span));
-  if (hasConcept(before.at(-2), 'leaveVerb') || hasConcept(spans[end], 'departs')) {
+  const next = spans.slice(end).find((span) => !hasConcept(span, 'filler'));
+  if (includesConcept(before.slice(-2), 'leaveVerb') || hasConcept(next, 'departs')) {
     return 'departAt';
   }
   const isEventAtPlace =
@@ -52,9 +53,8 @@ function getTimeMode(spans: Span[], { start, end }: SpanRange): Slots['timeMode'
   const isDeadline =
     isEventAtPlace ||
     hasConcept(before.at(-1), 'deadline', 'event') ||
-    hasConcept(spans[end], 'deadlineSuffix', 'event');
-  const isArrival = includesConcept(spans, 'arriveVerb') && !hasConcept(before.at(-1), 'leaveVerb');
-  return isDeadline || isArrival ? 'arriveBy' : 'departAt';
+    hasConcept(next, 'deadlineSuffix', 'event');
+  return isDeadline || includesConcept(spans, 'arriveVerb') ? 'arriveBy' : 'departAt';
 }
 
 /** Reads the time of a question, and marks the numbers that it consumes. */
@@ -64,7 +64,8 @@ export function extractTime(inputSpans: Span[]): { spans: Span[]; time: TimeExpr
     mergeSpans(spans, start, end, { concepts: ['clock'] });
   const delay = findDelay(spans);
   if (delay) {
-    return { spans: markClock(delay), time: { delayMinutes: delay.minutes, timeMode: 'departAt' } };
+    const time = { delayMinutes: delay.minutes, timeMode: getTimeMode(spans, delay) };
+    return { spans: markClock(delay), time };
   }
 
   const clock = findClock(spans);

@@ -1,6 +1,9 @@
 import { addConcept, hasConcept, type Span } from '../matching/span.ts';
 import { joinTokens } from '../text/token.ts';
+import type { Concept } from '../vocabulary/concepts.ts';
 import { listRuns } from './runs.ts';
+
+const FACILITY_CONCEPTS: Concept[] = ['parking', 'lots', 'rack', 'taxi', 'stop', 'bus', 'service'];
 
 /** "Grandma to Bedok" starts at her home. In "bring grandma to Bedok" she is a passenger. */
 export function markPersonalNouns(spans: readonly Span[]): Span[] {
@@ -19,8 +22,7 @@ function followsPlacePreposition(spans: readonly Span[], index: number): boolean
   if (!subject || !hasConcept(preposition, 'placePreposition')) return false;
   if (hasConcept(preposition, 'near')) return true;
   // "Eat at KFC" searches for the shop, whereas "parking at IKEA" is located by it.
-  if (hasConcept(subject, 'category', 'shopping') && hasConcept(spans[index], 'searchTerm'))
-    return false;
+  if (hasConcept(spans[index], 'searchTerm')) return hasConcept(subject, ...FACILITY_CONCEPTS);
   // "I'm at work" and "just got off from work" describe the user, whose position is the center.
   return !hasConcept(subject, 'self', 'from', 'filler');
 }

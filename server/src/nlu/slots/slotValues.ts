@@ -63,7 +63,9 @@ function findSearchTerm(spans: readonly Span[]): string | undefined {
   }
   const unknownConcept = categories.length > 0 ? 'unknownName' : 'unknown';
   const unknownSpans = spans.filter((span) => hasConcept(span, unknownConcept));
-  return joinTokens(unknownSpans).typedText.slice(0, MAX_SEARCH_TERM_LENGTH) || undefined;
+  const { typedText } = joinTokens(unknownSpans);
+  // One Chinese character is usually the rest of a word that the vocabulary lacks.
+  return typedText.length > 1 ? typedText.slice(0, MAX_SEARCH_TERM_LENGTH) : undefined;
 }
 
 function findCategory(spans: readonly Span[], intent: Intent): Slots['category'] {

@@ -68,7 +68,7 @@ export const GRAMMAR_TERMS = {
   event: `meeting, meet, interview, appointment, appt, class, exam, concert, wedding, party,
     event, dinner, lunch, work, working, lecture, lesson, tuition, course, date, gathering, shift,
     match, movie, flight, conference, exhibition, checkup, meet me, 约, 约了, 开会, 面试, 上课,
-    考试, 约会, 聚餐, 约我, 约好`,
+    考试, 约会, 聚餐, 约我, 约好, 飞机, 航班, 班机`,
   followUp: `and, what about, how about, wat about, what abt, how abt, hbt, then, instead,
     what if, also, actually, i mean, i meant, make it, wad about, hw abt, wbt, same, same for, 呢,
     那, 那么, 改, 改成, 改为, 换成, 如果, 还有呢, 要是, 我是说`,

@@ -135,6 +135,7 @@ describe('saved places', () => {
     'just got off from work, any taxi',
     'nearest gym',
     'eat at kfc',
+    'meet at starbucks, nearest one?',
     '我在公司，附近有什么吃的',
   ])('searches from the position for "%s"', (text) => {
     expect(getQuery(text, { location: AT_BEDOK }).near).toMatchObject(AT_BEDOK);
