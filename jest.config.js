@@ -6,7 +6,7 @@ const reactNativeProject = {
   preset: 'jest-expo',
   roots: ['<rootDir>'],
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/e2e/'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
+  setupFiles: ['<rootDir>/test/mockNativeModules.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   // Reading a global is slow in Jest's sandbox, and React's development build reads these constantly.
   sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'String', 'Symbol'],
