@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { formatStreetAddress } from '../../domain/places/formatAddress.ts';
 import type { Address } from '../../domain/places/types.ts';
-import { minBy } from '../../lib/aggregates.ts';
 import { groupBy } from '../../lib/collections.ts';
 import { toDisplayCase } from '../../lib/displayCase.ts';
 import {
@@ -77,12 +76,12 @@ function getStreetKey({ block, road }: Address): string {
   return formatStreetAddress({ block, road: road.toUpperCase().split(' ').sort().join(' ') });
 }
 
-/** A building and each shop in it can all carry its address. Some omit or mistake the postal code. */
+/** A building and each shop in it can all carry its address, with or without the postal code. */
 function mergeOsmAddresses(copies: [Address, ...Address[]]): Address {
-  const codedCopies = copies.filter(({ postalCode }) => postalCode);
-  const groups = [...groupBy(codedCopies, ({ postalCode }) => postalCode).values()];
-  const [majorityCopy] = minBy(groups, ({ length }) => -length) ?? copies;
-  return { ...majorityCopy, building: copies.find(({ building }) => building)?.building ?? null };
+  return {
+    ...(copies.find(({ postalCode }) => postalCode) ?? copies[0]),
+    building: copies.find(({ building }) => building)?.building ?? null,
+  };
 }
 
 /** Returns the addresses of the operator's file, and those of OpenStreetMap that it lacks. */

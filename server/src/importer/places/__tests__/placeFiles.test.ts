@@ -110,15 +110,6 @@ describe('addresses.csv', () => {
     expect(await readBuildings([''], [osmAddress])).toMatchObject([{ lat: 1.304 }]);
   });
 
-  it('falls back to the postal code that most mapped copies of an address have', async () => {
-    const mistakenCopy = buildOsmFeature({ ...osmAddress.tags, 'addr:postcode': '238897' });
-    const copies = [mistakenCopy, osmAddress, osmAddress];
-
-    expect(await readAddresses(createTemporaryDirectory(), copies)).toMatchObject([
-      { postalCode: '238801' },
-    ]);
-  });
-
   it('falls back to OpenStreetMap when it is absent', async () => {
     expect(await readAddresses(createTemporaryDirectory(), [osmAddress, osmAddress])).toMatchObject(
       [{ block: '2', road: 'Orchard Turn', postalCode: '238801' }],
