@@ -47,6 +47,17 @@ it('scrolls to the start of an answer that is taller than the message list', asy
   expect(await page.evaluate(isLastAnswerAtListTop)).toBe(true);
 });
 
+it('scrolls to the start of each of several tall answers', async () => {
+  const page = await openApp({ width: 320, height: 568 });
+
+  for (const question of ['buses at 81189', 'weather in bedok', 'food near dakota']) {
+    await askQuestion(page, question);
+    await page.waitForFunction(isLastAnswerAtListTop, undefined, { polling: 500 });
+  }
+
+  expect(await page.evaluate(isLastAnswerAtListTop)).toBe(true);
+});
+
 it('scrolls a kept card reading into view', async () => {
   const page = await openApp();
   await page.getByTestId('question-input').fill('ezlink balance');

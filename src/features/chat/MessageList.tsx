@@ -34,8 +34,8 @@ function isAfterPause(row: ChatRow, previousRow: ChatRow | undefined): row is Ch
 }
 
 /**
- * Follows the last row until the user scrolls. It scrolls to the start of that row and not to the
- * end of the list, so that an answer taller than the viewport shows its first line.
+ * Follows the last message until the user scrolls. It scrolls to the start of that row and not to
+ * the end of the list, so that an answer taller than the viewport shows its first line.
  */
 export function MessageList({
   messages,
@@ -44,26 +44,37 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const isFollowingRef = useRef(true);
+  const pendingScrollRef = useRef(Promise.resolve());
   const rows = useMemo(
     (): ChatRow[] =>
       isAwaitingAnswer ? ['greeting', ...messages, 'typing'] : ['greeting', ...messages],
     [messages, isAwaitingAnswer],
   );
 
-  const followLastRow = useCallback(() => {
-    if (!isFollowingRef.current) return;
-    void listRef.current?.scrollToIndex({ index: rows.length - 1, animated: true });
+  const followLastMessage = useCallback(() => {
+    async function scrollToLastMessage(): Promise<void> {
+      const list = listRef.current;
+      if (!isFollowingRef.current || list?.props.data !== rows) return;
+      // The typing row is not a target: FlashList scrolls to the end when its target is removed.
+      const index = rows.findLastIndex((row) => row !== 'typing');
+      await list.scrollToIndex({ index, animated: true });
+    }
+
+    // A scroll takes several renders. Of two that overlap, the earlier one can finish last.
+    pendingScrollRef.current = Promise.allSettled([pendingScrollRef.current]).then(
+      scrollToLastMessage,
+    );
   }, [rows]);
 
   useEffect(() => {
     isFollowingRef.current = true;
     // The native scroll view has its new content size one frame after the commit.
-    const frame = requestAnimationFrame(followLastRow);
+    const frame = requestAnimationFrame(followLastMessage);
     return () => cancelAnimationFrame(frame);
-  }, [followLastRow]);
+  }, [followLastMessage]);
 
   return (
-    <Column fill onLayout={followLastRow}>
+    <Column fill onLayout={followLastMessage}>
       <FlashList
         ref={listRef}
         testID="message-list"
