@@ -35,7 +35,7 @@ export function RouteScreen({ navigation, route }: StackScreenProps<'Route'>): R
   const option = options.find((candidate) => candidate === selectedOption) ?? options[0];
   if (!option) return <Screen {...titles} onBack={navigation.goBack} />;
 
-  const replan = (): void => void refresh();
+  const replanRoute = (): void => void refresh();
   const isOutdated =
     timing === 'now' && nowMs > Date.parse(option.departureIso) + OUTDATED_DELAY_MS;
   const isUnderWay = timing === 'now' && nowMs < Date.parse(option.arrivalIso);
@@ -47,18 +47,19 @@ export function RouteScreen({ navigation, route }: StackScreenProps<'Route'>): R
       onBack={navigation.goBack}
       onRefresh={refresh}
     >
-      <RefreshBanner isError={isError} onRetry={replan} />
+      <RefreshBanner isError={isError} onRetry={replanRoute} />
       {isOutdated && (
         <Banner
           tone="accent"
           icon="time-outline"
           message={t('outdated', { time: formatTimestamp(option.departureIso, nowMs, language) })}
-          action={{ label: t('update'), onPress: replan }}
+          action={{ label: t('update'), onPress: replanRoute }}
         />
       )}
       {notices.map(({ text, ...appearance }) => (
         <Banner key={text} message={text} {...appearance} />
       ))}
+      <SourceNote card={card} />
       {options.length > 1 && (
         <OptionSelector options={options} selectedOption={option} onSelect={setSelectedOption} />
       )}
@@ -67,7 +68,6 @@ export function RouteScreen({ navigation, route }: StackScreenProps<'Route'>): R
         <Divider />
         <RouteTimeline option={option} sourceTime={card.sourceTime} isDepartingNow={isUnderWay} />
       </Card>
-      <SourceNote card={card} />
       {option.fareCents > 0 && (
         <Text variant="caption" color="textSecondary">
           {option.prePeakDiscountCents > 0

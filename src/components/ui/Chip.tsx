@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { createStylesHook, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
 
@@ -11,21 +11,12 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
-  /** Set to false to show only `icon`. */
-  showsLabel?: boolean;
   selected?: boolean;
   disabled?: boolean;
 }
 
 /** The touch target is taller than the visible pill, so wrapped chips need no row gap. */
-export function Chip({
-  label,
-  onPress,
-  icon,
-  showsLabel = true,
-  selected,
-  disabled,
-}: ChipProps): ReactElement {
+export function Chip({ label, onPress, icon, selected, disabled }: ChipProps): ReactElement {
   const styles = useStyles();
 
   return (
@@ -38,28 +29,20 @@ export function Chip({
     >
       <Row gap="sm" style={[styles.pill, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color="accent" />}
-        {showsLabel && (
-          <Text
-            variant="label"
-            weight="medium"
-            color={selected ? 'accent' : 'text'}
-            style={styles.label}
-          >
-            {label}
-          </Text>
-        )}
+        <Text
+          variant="label"
+          weight="medium"
+          color={selected ? 'accent' : 'text'}
+          style={styles.label}
+        >
+          {label}
+        </Text>
       </Row>
     </Touchable>
   );
 }
 
-export function ChipGroup(rowProps: ComponentProps<typeof Row>): ReactElement {
-  const styles = useStyles();
-  return <Row wrap style={styles.group} {...rowProps} />;
-}
-
 const useStyles = createStylesHook((colors) => ({
-  group: { columnGap: spacing.sm },
   target: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',

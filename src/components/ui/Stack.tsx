@@ -5,6 +5,8 @@ import { spacing } from '../../theme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing;
+  /** The horizontal gap alone, for a wrapping row. */
+  columnGap?: keyof typeof spacing;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   /** Takes the remaining space of the parent. */
@@ -13,13 +15,19 @@ interface StackProps extends ViewProps {
 
 export function Column({
   gap,
+  columnGap,
   align,
   justify,
   fill = false,
   style,
   ...viewProps
 }: StackProps): ReactElement {
-  const layout = { gap: gap && spacing[gap], alignItems: align, justifyContent: justify };
+  const layout = {
+    gap: gap && spacing[gap],
+    columnGap: columnGap && spacing[columnGap],
+    alignItems: align,
+    justifyContent: justify,
+  };
   return <View style={[layout, fill && styles.fill, style]} {...viewProps} />;
 }
 

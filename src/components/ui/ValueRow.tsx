@@ -13,15 +13,18 @@ interface ValueRowProps extends ComponentProps<typeof Row> {
 /** Lines of text with a value at their end, or below them under large text. */
 export function ValueRow({ leading, value, children, ...rowProps }: ValueRowProps): ReactElement {
   const isTextLarge = useIsTextLarge();
+  const valueColumn = value ? (
+    <Column align={isTextLarge ? 'flex-start' : 'flex-end'}>{value}</Column>
+  ) : null;
 
   return (
     <Row gap="md" {...rowProps}>
       {leading}
       <Column fill>
         {children}
-        {isTextLarge && value ? <Row>{value}</Row> : null}
+        {isTextLarge && valueColumn}
       </Column>
-      {!isTextLarge && value}
+      {!isTextLarge && valueColumn}
     </Row>
   );
 }

@@ -53,7 +53,7 @@ function SiteRow({ site, value }: { site: NearbySite; value?: ReactNode }): Reac
         <Text weight="medium">{getLocalName(site)}</Text>
       </ValueRow>
       {site.detail ? (
-        <Row wrap style={styles.details}>
+        <Row wrap gap="xs" columnGap="sm">
           <Text variant="label" color="textSecondary">
             {site.detail}
           </Text>
@@ -139,7 +139,6 @@ export function ShowSitesOnMapButton({
 
 const styles = StyleSheet.create({
   site: { flex: 1, justifyContent: 'center' },
-  details: { columnGap: spacing.sm, rowGap: spacing.xs },
   listItem: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.md },
   action: { minWidth: 64 },
 });

@@ -6,6 +6,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useLanguage } from '../../i18n';
 import { formatClockTimeWithSeconds, formatTimestamp } from '../../lib/singaporeTime';
+
 import { isStale } from './freshness';
 
 interface SourceNoteProps {
@@ -27,7 +28,7 @@ export function SourceNote({ card, showsSeconds = false }: SourceNoteProps): Rea
       : formatTimestamp(card.sourceTime, nowMs, language);
 
   return (
-    <Row wrap gap="xs" justify="space-between">
+    <Row wrap columnGap="lg" justify="space-between">
       <Text variant="caption" color="textSecondary">
         {t(isCurrent ? 'updatedAt' : 'asOf', { time })}
       </Text>

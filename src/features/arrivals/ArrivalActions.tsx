@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup } from '../../components/ui';
+import { Carousel, Chip } from '../../components/ui';
 import { useAskQuery } from '../../hooks/useAskQuery';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
@@ -25,7 +25,6 @@ export function ArrivalActions({ arrival, service, query }: ArrivalActionsProps)
   const isOnline = useIsOnline();
   const bookmarkToggle = useBookmarkToggle(arrival, service?.serviceNo);
   const { stopCode, serviceNo, oppositeStop } = arrival;
-  const isTrackable = service !== undefined && hasBusPosition(service);
   const oppositeStopQuery: ParsedQuery | null = oppositeStop && {
     intent: 'busArrival',
     ...query,
@@ -34,8 +33,8 @@ export function ArrivalActions({ arrival, service, query }: ArrivalActionsProps)
   };
 
   return (
-    <ChipGroup>
-      {isTrackable && (
+    <Carousel>
+      {service && hasBusPosition(service) && (
         <Chip
           icon="map-outline"
           label={t('trackOnMap')}
@@ -50,8 +49,7 @@ export function ArrivalActions({ arrival, service, query }: ArrivalActionsProps)
           onPress={() => askQuery(t('oppositeStop'), oppositeStopQuery)}
         />
       )}
-      {/* Three labels do not fit in one row. */}
-      <Chip {...bookmarkToggle} showsLabel={!isTrackable || !oppositeStop} />
-    </ChipGroup>
+      <Chip {...bookmarkToggle} />
+    </Carousel>
   );
 }

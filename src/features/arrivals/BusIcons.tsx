@@ -30,7 +30,7 @@ const STROKE = {
   strokeLinejoin: 'round',
 } as const;
 
-/** These symbols carry information, so they grow with the text. */
+/** A symbol that grows with the text beside it. */
 function ScaledSvg({
   width,
   height,
@@ -81,8 +81,8 @@ export function LiveIcon(): ReactElement {
   const colors = useColors();
 
   return (
-    <ScaledSvg width={10} height={10}>
+    <Svg width={10} height={10}>
       <Path d="M1 1a8 8 0 0 1 8 8M1 5a4 4 0 0 1 4 4" stroke={colors.accent} {...STROKE} />
-    </ScaledSvg>
+    </Svg>
   );
 }

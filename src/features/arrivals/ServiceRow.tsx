@@ -38,14 +38,14 @@ export function ServiceRow({ service }: { service: ServiceArrivals }): ReactElem
     service.berth && t('berth', { berth: service.berth }),
   );
   const times = (
-    <Column align="flex-end">
+    <>
       <EtaValue eta={nextBus.eta} isLive={nextBus.isLive} variant="title" />
       {laterTimes.length > 0 && (
         <Text variant="caption" color="textSecondary">
           {t('then', { times: laterTimes.join(', ') })}
         </Text>
       )}
-    </Column>
+    </>
   );
 
   return (

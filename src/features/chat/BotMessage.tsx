@@ -7,6 +7,7 @@ import { usePlaceName } from '../../hooks/usePlaceName';
 import type { ChatCard } from '../../lib/chatCard';
 import type { ChatMessage } from '../../lib/chatMessage';
 import { getExpression } from '../mascot/expression';
+
 import { BotBubble, JokeBubble } from './Bubbles';
 import { ChatCardView } from './ChatCardView';
 import { ClarificationView } from './ClarificationView';
@@ -20,6 +21,11 @@ interface BotMessageProps extends MessageHandlers {
   message: ChatMessage;
 }
 
+/** Keeps "7 min" and "4.9 km" on one line. */
+function preventUnitBreaks(text: string): string {
+  return text.replace(/(\d) (min|km|m)\b/g, '$1\u00a0$2');
+}
+
 export function BotMessage({ message, onOpenCard, onRetry }: BotMessageProps): ReactElement {
   const { t } = useTranslation();
   const getPlaceName = usePlaceName();
@@ -29,7 +35,7 @@ export function BotMessage({ message, onOpenCard, onRetry }: BotMessageProps): R
   return (
     <Column testID="bot-message" gap="sm">
       <BotBubble expression={getExpression(message)}>
-        <Text selectable>{getPlaceName(text)}</Text>
+        <Text selectable>{preventUnitBreaks(getPlaceName(text))}</Text>
         {failedQuestion && (
           <Button
             variant="secondary"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup, ListGroup, ListItem } from '../../components/ui';
+import { Chip, ListGroup, ListItem, Row } from '../../components/ui';
 import { useAsk } from '../../hooks/useAsk';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsLastMessage } from '../../hooks/useMessages';
@@ -61,7 +61,7 @@ function PlaceReplies(): ReactElement | null {
   if (places.length === 0) return null;
 
   return (
-    <ChipGroup justify="flex-end">
+    <Row wrap columnGap="sm" justify="flex-end">
       {places.map((place) => (
         <Chip
           key={place.id}
@@ -71,6 +71,6 @@ function PlaceReplies(): ReactElement | null {
           onPress={() => askQuestion({ text: place.name, lang })}
         />
       ))}
-    </ChipGroup>
+    </Row>
   );
 }

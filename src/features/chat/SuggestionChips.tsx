@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Chip, ChipGroup } from '../../components/ui';
+import { Carousel, Chip, Column, Row } from '../../components/ui';
 import { spacing } from '../../theme';
 
 interface SuggestionChipsProps {
@@ -43,21 +43,20 @@ export function SuggestionChips({
     );
   });
 
-  if (layout === 'wrap') return <ChipGroup>{chips}</ChipGroup>;
+  if (layout === 'wrap') {
+    return (
+      <Row wrap columnGap="sm">
+        {chips}
+      </Row>
+    );
+  }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      {chips}
-    </ScrollView>
+    <Column style={styles.gutter}>
+      <Carousel>{chips}</Carousel>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  gutter: { paddingHorizontal: spacing.lg },
 });

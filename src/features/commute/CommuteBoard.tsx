@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
+import { Carousel } from '../../components/ui';
 import { useUserPosition } from '../../hooks/useUserPosition';
 import type { Bookmark } from '../../lib/bookmark';
-import { spacing } from '../../theme';
+
 import { listBoardBookmarks } from './boardBookmarks';
 import { CommuteTile } from './CommuteTile';
 
@@ -12,21 +12,10 @@ export function CommuteBoard({ bookmarks }: { bookmarks: Bookmark[] }): ReactEle
   const position = useUserPosition();
 
   return (
-    <ScrollView
-      horizontal
-      testID="commute-board"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.tiles}
-    >
+    <Carousel testID="commute-board">
       {listBoardBookmarks(bookmarks, position).map((bookmark) => (
         <CommuteTile key={bookmark.id} bookmark={bookmark} />
       ))}
-    </ScrollView>
+    </Carousel>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  tiles: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Column, Text } from '../../components/ui';
+import { Badge, Text } from '../../components/ui';
 
 /** So few lots can be gone by the time the driver arrives. */
 const MAX_ALMOST_FULL_LOT_COUNT = 10;
@@ -17,13 +17,13 @@ export function LotCount({ count, variant = 'title' }: LotCountProps): ReactElem
 
   if (count === 0) return <Badge tone="critical" icon="close-circle" label={t('full')} />;
   return (
-    <Column align="flex-end">
+    <>
       <Text variant={variant} color={isAlmostFull ? 'caution' : 'text'} tabular>
         {count}
       </Text>
       <Text variant="caption" color={isAlmostFull ? 'caution' : 'textSecondary'}>
         {t(isAlmostFull ? 'lotsLeft' : 'lotsFree', { count })}
       </Text>
-    </Column>
+    </>
   );
 }

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Icon, Row, Text, Touchable } from '../../components/ui';
+import { Icon, Row, Text, Touchable } from '../../components/ui';
 import { useBusArrivals } from '../../hooks/useBusArrivals';
 import { useLanguage } from '../../i18n';
 import type { BusLeg, RouteOption } from '../../lib/apiSchema.generated';
 import type { StackNavigation } from '../../lib/routes';
 import { createStylesHook, radius, spacing } from '../../theme';
+
 import { BusSchedule } from './BusSchedule';
 import { listReachableBuses } from './legs';
 import { NextBusRow } from './NextBusRow';
@@ -37,11 +38,9 @@ export function NextBuses({ option, leg, sourceTime }: NextBusesProps): ReactEle
       style={styles.panel}
     >
       <Row gap="xs">
-        <Column fill>
-          <Text variant="caption" color="textSecondary">
-            {t(buses.length > 0 ? 'nextBuses' : 'noLiveTime')}
-          </Text>
-        </Column>
+        <Text fill variant="caption" color="textSecondary">
+          {t(buses.length > 0 ? 'nextBuses' : 'noLiveTime')}
+        </Text>
         <Icon name="chevron-forward" size={16} />
       </Row>
       {buses.map((bus, index) => (

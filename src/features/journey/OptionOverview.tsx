@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text } from '../../components/ui';
 import { useLanguage } from '../../i18n';
 import type { RouteOption } from '../../lib/apiSchema.generated';
 import { formatDuration } from '../../lib/format';
 import { formatClockTime } from '../../lib/singaporeTime';
-import { spacing } from '../../theme';
+
 import { LegStrip } from './LegStrip';
 import { useOptionText } from './useRouteText';
 
@@ -31,7 +30,7 @@ export function OptionOverview({
   return (
     <Column gap="xs">
       <Row align="baseline" gap="sm">
-        <Row fill wrap align="baseline" style={styles.wrappingRow}>
+        <Row fill wrap align="baseline" columnGap="sm">
           <Text variant="heading" tabular>
             {formatDuration(option.totalMin, language)}
           </Text>
@@ -49,7 +48,7 @@ export function OptionOverview({
       </Row>
       <LegStrip legs={option.legs} />
       {showsDetails && (
-        <Row wrap justify="space-between" style={styles.wrappingRow}>
+        <Row wrap justify="space-between" columnGap="sm">
           <Text variant="label" color="textSecondary">
             {effort}
           </Text>
@@ -61,7 +60,3 @@ export function OptionOverview({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  wrappingRow: { columnGap: spacing.sm },
-});

@@ -10,6 +10,7 @@ import type { BusLeg, TrainLeg } from '../../lib/apiSchema.generated';
 import { formatDuration, joinDetails } from '../../lib/format';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { useHeadingLabel } from '../rail/useHeadingLabel';
+
 import type { RideLeg } from './legs';
 
 /** Further services are listed by number only, unless they leave from berths. */
@@ -50,9 +51,9 @@ function DirectionRow({ badge, text }: { badge: ReactElement; text: string }): R
   return (
     <Row accessible gap="sm">
       {badge}
-      <Column fill>
-        <Text variant="label">{text}</Text>
-      </Column>
+      <Text fill variant="label">
+        {text}
+      </Text>
     </Row>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
@@ -8,7 +7,7 @@ import { useLanguage } from '../../i18n';
 import type { ParsedQuery, RouteOption, RouteTiming } from '../../lib/apiSchema.generated';
 import { formatDuration, joinDetails } from '../../lib/format';
 import { formatClockTime, formatTimestamp } from '../../lib/singaporeTime';
-import { spacing } from '../../theme';
+
 import { listRides } from './legs';
 import { useOptionText } from './useRouteText';
 
@@ -62,7 +61,7 @@ export function RouteSummary({ option, timing, query }: RouteSummaryProps): Reac
           {t(`headlines.${headline.kind}`)}
         </Text>
       )}
-      <Row wrap align="baseline" justify="space-between" style={styles.figures}>
+      <Row wrap align="baseline" justify="space-between" columnGap="sm">
         <Text variant="display" tabular>
           {headline?.value ?? duration}
         </Text>
@@ -78,7 +77,3 @@ export function RouteSummary({ option, timing, query }: RouteSummaryProps): Reac
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: { columnGap: spacing.sm },
-});

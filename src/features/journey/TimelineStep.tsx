@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Line, Svg } from 'react-native-svg';
 
 import { StationCodeBadge } from '../../components/transit';
-import { Column, Icon, Row, Text } from '../../components/ui';
+import { Column, Icon, Row, Text, ValueRow } from '../../components/ui';
 import type { RouteLeg } from '../../lib/apiSchema.generated';
 import { findLineByStationCode } from '../../lib/railLines';
 import { formatClockTime } from '../../lib/singaporeTime';
@@ -11,14 +11,13 @@ import {
   createStylesHook,
   lineColors,
   radius,
-  spacing,
   typography,
   useColors,
+  useFontScale,
   type Colors,
 } from '../../theme';
 
 const MARKER_SIZE = 18;
-const RIDE_STROKE = { strokeWidth: 8 };
 const WALK_STROKE = { strokeWidth: 4, strokeDasharray: '0.1 9', strokeLinecap: 'round' } as const;
 
 interface TimelineStepProps {
@@ -49,23 +48,14 @@ export function TimelineStep({
 }: TimelineStepProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
-  const titleHeight = typography.body.lineHeight * useWindowDimensions().fontScale;
+  const titleHeight = typography.body.lineHeight * useFontScale();
 
   return (
     <Row align="stretch" gap="md">
       <View aria-hidden style={styles.track}>
         {leg && (
           <View style={[styles.line, { top: titleHeight / 2, bottom: -titleHeight / 2 }]}>
-            <Svg width={MARKER_SIZE} height="100%">
-              <Line
-                x1="50%"
-                x2="50%"
-                y1={0}
-                y2="100%"
-                stroke={getLegColor(leg, colors)}
-                {...(leg.mode === 'walk' ? WALK_STROKE : RIDE_STROKE)}
-              />
-            </Svg>
+            <LegLine leg={leg} />
           </View>
         )}
         <Column justify="center" style={{ height: titleHeight }}>
@@ -79,20 +69,38 @@ export function TimelineStep({
         </Column>
       </View>
       <Column fill>
-        <Row accessible align="flex-start" gap="sm">
-          <Row fill wrap style={styles.title}>
+        <ValueRow
+          accessible
+          align="flex-start"
+          gap="sm"
+          value={
+            <Text weight="medium" tabular>
+              {formatClockTime(time)}
+            </Text>
+          }
+        >
+          <Row wrap columnGap="sm">
             <Text weight="medium" style={styles.name}>
               {name}
             </Text>
             {code ? <StopCode code={code} /> : null}
           </Row>
-          <Text weight="medium" tabular>
-            {formatClockTime(time)}
-          </Text>
-        </Row>
+        </ValueRow>
         {children}
       </Column>
     </Row>
+  );
+}
+
+function LegLine({ leg }: { leg: RouteLeg }): ReactElement {
+  const styles = useStyles();
+  const color = getLegColor(leg, useColors());
+
+  if (leg.mode !== 'walk') return <View style={[styles.rideLine, { backgroundColor: color }]} />;
+  return (
+    <Svg width={MARKER_SIZE} height="100%">
+      <Line x1="50%" x2="50%" y1={0} y2="100%" stroke={color} {...WALK_STROKE} />
+    </Svg>
   );
 }
 
@@ -107,7 +115,8 @@ function StopCode({ code }: { code: string }): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   track: { width: MARKER_SIZE },
-  line: { position: 'absolute' },
+  line: { position: 'absolute', width: MARKER_SIZE },
+  rideLine: { flex: 1, alignSelf: 'center', width: 8 },
   marker: {
     height: MARKER_SIZE,
     borderWidth: 4,
@@ -115,6 +124,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.card,
   },
   destination: { paddingVertical: 2, backgroundColor: colors.card },
-  title: { columnGap: spacing.sm },
   name: { flexShrink: 1 },
 }));

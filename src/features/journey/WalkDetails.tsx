@@ -24,11 +24,9 @@ export function WalkDetails({ leg, exitUse }: { leg: WalkLeg; exitUse: ExitUse }
     <Column accessible gap="sm" style={styles.details}>
       <Row gap="xs">
         <Icon name="walk" size={18} />
-        <Column fill>
-          <Text variant="label" color="textSecondary">
-            {joinDetails(action, formatDuration(minutes, language))}
-          </Text>
-        </Column>
+        <Text fill variant="label" color="textSecondary">
+          {joinDetails(action, formatDuration(minutes, language))}
+        </Text>
       </Row>
       {exitName ? (
         <Row>

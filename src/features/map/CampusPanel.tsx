@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Chip, IconButton, Text, Touchable } from '../../components/ui';
+import { Carousel, Chip, IconButton, Text, Touchable } from '../../components/ui';
 import { useCampusNetworks } from '../../hooks/useMapQueries';
 import type { CampusId, CampusRoute } from '../../lib/apiSchema.generated';
 import type { StackNavigation } from '../../lib/routes';
@@ -15,7 +15,6 @@ import { useShuttleName } from '../campus/useShuttleName';
 import { buildCampusContent, listShownRoutes, listShownStops } from './campusContent';
 import { useMapContent, type MapCanvas } from './mapContent';
 import { MapPanel } from './MapPanel';
-import { PanelCarousel } from './PanelCarousel';
 import { PanelStatus } from './PanelStatus';
 
 interface CampusPanelProps {
@@ -66,7 +65,7 @@ export function CampusPanel({
       <PanelStatus query={query} />
       {query.data && network && (
         <>
-          <PanelCarousel key={campus}>
+          <Carousel key={campus}>
             {network.routes.map((route) => (
               <Touchable
                 key={route.routeId}
@@ -78,12 +77,12 @@ export function CampusPanel({
                 <ShuttleBadge service={route} isMuted={!shownRoutes.includes(route)} />
               </Touchable>
             ))}
-          </PanelCarousel>
-          <PanelCarousel key={`${campus}/${routeId}`}>
+          </Carousel>
+          <Carousel key={`${campus}/${routeId}`}>
             {listShownStops(network, selectedRoute).map(({ id, name }) => (
               <Chip key={id} label={name} onPress={() => onStopPress(id)} />
             ))}
-          </PanelCarousel>
+          </Carousel>
           {selectedRoute && <ShuttleSchedule service={selectedRoute} />}
           <Text variant="caption" color="textSecondary">
             {network.vehicles.length > 0

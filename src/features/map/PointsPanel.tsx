@@ -2,13 +2,13 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type ScrollView } from 'react-native';
 
-import { Column, Icon, Row, Text } from '../../components/ui';
+import { Carousel, CAROUSEL_GAP, Column, Icon, Row, Text } from '../../components/ui';
 import type { PointsFocus } from '../../lib/mapFocus';
 import { createStylesHook, FIXED_AREA_FONT_SCALE, radius, useColors } from '../../theme';
 
+import { CarouselTile } from './CarouselTile';
 import { useMapContent, type MapCanvas } from './mapContent';
 import { MapPanel } from './MapPanel';
-import { CAROUSEL_GAP, CarouselTile, PanelCarousel } from './PanelCarousel';
 import { buildPointsContent, findPointBadge } from './pointsContent';
 
 interface PointsPanelProps {
@@ -42,7 +42,7 @@ export function PointsPanel({
 
   return (
     <MapPanel title={title} subtitle={subtitle} onClose={onClose}>
-      <PanelCarousel ref={carouselRef}>
+      <Carousel ref={carouselRef}>
         {points.map(({ name, detail }, index) => (
           <CarouselTile
             key={index}
@@ -65,7 +65,7 @@ export function PointsPanel({
             </Row>
           </CarouselTile>
         ))}
-      </PanelCarousel>
+      </Carousel>
     </MapPanel>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LineBadge, ServiceBadge } from '../../components/transit';
-import { Icon, Row, Text } from '../../components/ui';
+import { Carousel, Icon, Row, Text } from '../../components/ui';
 import { useLocalName } from '../../hooks/useLocalName';
 import { useLanguage } from '../../i18n';
 import type { RouteOption } from '../../lib/apiSchema.generated';
@@ -11,9 +11,10 @@ import { formatClockTime } from '../../lib/singaporeTime';
 import { useColors } from '../../theme';
 import { formatRideLine, isPlatformChange } from '../journey/legs';
 import { useOptionText } from '../journey/useRouteText';
+
+import { CarouselTile } from './CarouselTile';
 import { useMapContent, type MapCanvas } from './mapContent';
 import { MapPanel } from './MapPanel';
-import { CarouselTile, PanelCarousel } from './PanelCarousel';
 import { listRoutePaths } from './routeContent';
 
 interface RoutePanelProps {
@@ -55,7 +56,7 @@ export function RoutePanel({ canvas, option, onClose }: RoutePanelProps): ReactE
       )}
       onClose={onClose}
     >
-      <PanelCarousel>
+      <Carousel>
         {legs.map((leg, index) => (
           <CarouselTile
             key={index}
@@ -73,7 +74,7 @@ export function RoutePanel({ canvas, option, onClose }: RoutePanelProps): ReactE
             </Text>
           </CarouselTile>
         ))}
-      </PanelCarousel>
+      </Carousel>
     </MapPanel>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup, Column, Text } from '../../components/ui';
+import { Chip, Column, Row, Text } from '../../components/ui';
 import type { StopService } from '../../lib/apiSchema.generated';
 
 interface ServicePickerProps {
@@ -25,7 +25,7 @@ export function ServicePicker({
       <Text variant="label" weight="medium">
         {t('serviceLabel')}
       </Text>
-      <ChipGroup>
+      <Row wrap columnGap="sm">
         {[undefined, ...services.map(({ serviceNo }) => serviceNo)].map((serviceNo) => (
           <Chip
             key={serviceNo ?? 'all'}
@@ -35,7 +35,7 @@ export function ServicePicker({
             onPress={() => onChange(serviceNo)}
           />
         ))}
-      </ChipGroup>
+      </Row>
       {error ? (
         <Text role="alert" variant="label" color="critical">
           {error}

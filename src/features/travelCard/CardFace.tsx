@@ -10,6 +10,7 @@ import type { CardReading } from '../../lib/cardReading';
 import { formatFare } from '../../lib/format';
 import { formatDate, formatTimestamp } from '../../lib/singaporeTime';
 import { spacing, useColors } from '../../theme';
+
 import { findCardWarning } from './cardWarning';
 
 const WARNING_TONES = { expired: 'critical', lowBalance: 'caution' } as const;
@@ -48,7 +49,7 @@ export function CardFace({ reading }: { reading: CardReading }): ReactElement {
           {formatFare(reading.balanceCents)}
         </Text>
       </Column>
-      <Row wrap justify="space-between" style={styles.dates}>
+      <Row wrap justify="space-between" columnGap="md">
         <Text variant="label" color="onHeader">
           {t(warning === 'expired' ? 'expiredOn' : 'expiresOn', { date })}
         </Text>
@@ -62,5 +63,4 @@ export function CardFace({ reading }: { reading: CardReading }): ReactElement {
 
 const styles = StyleSheet.create({
   face: { gap: spacing.lg, padding: spacing.lg },
-  dates: { columnGap: spacing.md },
 });

@@ -1,32 +1,7 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Touchable } from '../../components/ui';
 import { createStylesHook, radius, spacing } from '../../theme';
-
-export const CAROUSEL_GAP = spacing.sm;
-
-interface PanelCarouselProps {
-  ref?: Ref<ScrollView>;
-  children: ReactNode;
-}
-
-/** A row that scrolls sideways to the edges of the panel. */
-export function PanelCarousel({ ref, children }: PanelCarouselProps): ReactElement {
-  const styles = useStyles();
-
-  return (
-    <ScrollView
-      ref={ref}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.carousel}
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
-  );
-}
 
 interface CarouselTileProps {
   isSelected: boolean;
@@ -53,8 +28,6 @@ export function CarouselTile({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  carousel: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { flexGrow: 1, gap: CAROUSEL_GAP, paddingHorizontal: spacing.lg },
   tile: {
     flexGrow: 1,
     justifyContent: 'center',
