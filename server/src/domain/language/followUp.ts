@@ -1,4 +1,5 @@
 import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
+import { PERIOD_TOPICS } from '../../nlu/slots/slotValues.ts';
 import { OTHER_SIDE_CONCEPTS } from '../../nlu/vocabulary/followUpCues.ts';
 import type { Intent, ParsedQuery } from '../../schemas/query.ts';
 import { findOppositeStop } from '../bus/oppositeStop.ts';
@@ -57,6 +58,9 @@ function amendQuery(
   if (SUBJECTS[intent] === 'stop') return amendStopQuery(question, previous, context);
   if (SUBJECTS[intent] === 'trip') return amendTripQuery(question, previous);
   if (intent === 'campusShuttle' && hasFeature(question, 'campusName')) return { intent };
+  if (PERIOD_TOPICS.includes(previous.topic) && hasFeature(question, 'day', 'dayPart', 'now')) {
+    return { intent, near };
+  }
   return hasFeature(question, 'category') ? { intent, near } : previous;
 }
 

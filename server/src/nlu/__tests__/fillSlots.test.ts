@@ -66,8 +66,8 @@ describe('forecasts', () => {
     expect(getQuery('psi in the west').near?.name).toBe('Jurong East');
   });
 
-  it('reads the weekend as the outlook', () => {
-    expect(getQuery('weather this weekend')).toEqual({ intent: 'weather', topic: 'outlook' });
+  it('reads the weekend as a topic, with no time', () => {
+    expect(getQuery('weather this weekend')).toEqual({ intent: 'weather', topic: 'weekend' });
   });
 });
 

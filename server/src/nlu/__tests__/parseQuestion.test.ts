@@ -82,8 +82,8 @@ describe('numbers', () => {
     expect(getQuery(text).serviceNo).toBe('30');
   });
 
-  it('takes an unknown number at a place for a bus service', () => {
-    expect(getQuery('999 at bedok')).toMatchObject({ intent: 'busArrival', serviceNo: '999' });
+  it.each(['999 at bedok', '999 at 81189'])('finds the unknown service of "%s"', (text) => {
+    expect(getQuery(text)).toMatchObject({ intent: 'busArrival', serviceNo: '999' });
   });
 
   it.each(['14E lucky plaza', 'fourteen e at lucky plaza'])('keeps the suffix of "%s"', (text) => {

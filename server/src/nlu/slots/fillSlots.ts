@@ -5,7 +5,7 @@ import { hasConcept } from '../matching/span.ts';
 import type { Question } from '../parseQuestion.ts';
 import type { Slots } from '../vocabulary/concepts.ts';
 import { resolveTime, type TimeSlots } from './resolveTime.ts';
-import { findSlotValue } from './slotValues.ts';
+import { findSlotValue, PERIOD_TOPICS } from './slotValues.ts';
 
 /** The slots that words can fill for each intent. Place names are resolved later. */
 const SLOT_NAMES: Partial<Record<Intent, (keyof Slots)[]>> = {
@@ -29,8 +29,8 @@ const SLOT_NAMES: Partial<Record<Intent, (keyof Slots)[]>> = {
 function getTimeSlots(query: ParsedQuery, question: Question, now: Date): TimeSlots {
   const { time, timeMode } = resolveTime(question.time, query, now);
   if (query.intent === 'weather') {
-    const isOutlook = findSlotValue('topic', question.spans, 'weather') === 'outlook';
-    return isOutlook ? { time: undefined, timeMode: undefined } : { time, timeMode };
+    const isPeriod = question.spans.some(({ slots }) => PERIOD_TOPICS.includes(slots?.topic));
+    return isPeriod ? { time: undefined, timeMode: undefined } : { time, timeMode };
   }
   // "Today" with no clock time means now.
   const isToday = question.time.dayPhrase === 'today' || time?.startsWith(getServiceDate(now));

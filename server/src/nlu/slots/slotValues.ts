@@ -5,10 +5,13 @@ import type { Slots } from '../vocabulary/concepts.ts';
 
 const MAX_SEARCH_TERM_LENGTH = 60;
 
+/** The weather topics that name several days, and so replace the `time` slot. */
+export const PERIOD_TOPICS: Slots['topic'][] = ['weekend', 'outlook'];
+
 const TOPICS: Partial<Record<Intent, Slots['topic'][]>> = {
   busArrival: ['berth'],
   stationExits: ['lift'],
-  weather: ['outlook', 'rain', 'temperature'],
+  weather: [...PERIOD_TOPICS, 'rain', 'temperature'],
   air: ['pm25'],
 };
 

@@ -30,6 +30,7 @@ describe('a fragment', () => {
     ['chicken rice near bedok', 'atm?', 'atm near bedok'],
     ['parking at vivo', 'and by mrt?', 'to vivo by mrt'],
     ['last train bishan', 'and bugis?', 'last train bugis'],
+    ['weather this weekend', 'and tomorrow?', 'weather tomorrow'],
     ['causeway jam?', '大士呢', 'tuas jam?'],
   ])('after "%s", "%s" means "%s"', (previousText, text, fullText) => {
     expect(getFollowUpQuery(previousText, text)).toEqual(getQuery(fullText));
