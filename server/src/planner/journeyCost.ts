@@ -1,7 +1,14 @@
 import { sumBy } from '../lib/aggregates.ts';
 import { getRideSeconds } from './scheduleRide.ts';
 import { hasSurcharge } from './trips.ts';
-import type { Journey, Pattern, TimedRide, Timing, Walk } from './types.ts';
+import {
+  hasDeadline,
+  type Journey,
+  type Pattern,
+  type TimedRide,
+  type Timing,
+  type Walk,
+} from './types.ts';
 
 // What a rider would give, in seconds of travel time, to avoid each inconvenience.
 const BOARDING_COST_SECONDS = 300;
@@ -22,6 +29,10 @@ function listWalks({ rides, finalWalk }: Journey<Pattern>): Walk[] {
 
 export function getWalkMeters(journey: Journey<Pattern>): number {
   return sumBy(listWalks(journey), ({ meters }) => meters);
+}
+
+export function countTransfers({ rides }: Journey<Pattern>): number {
+  return Math.max(0, rides.length - 1);
 }
 
 function getFirstWaitSeconds({ rides: [first] }: Journey<Pattern>): number {
@@ -54,7 +65,7 @@ function getRideCostSeconds(ride: TimedRide<Pattern>, previous?: TimedRide<Patte
 export function getCostSeconds(journey: Journey<Pattern>, timing: Timing): number {
   const { rides, departureTime, arrivalTime } = journey;
   return (
-    (timing.kind === 'departAt' ? arrivalTime : -departureTime) -
+    (hasDeadline(timing) ? -departureTime : arrivalTime) -
     AVOIDABLE_WAIT_RATIO * getFirstWaitSeconds(journey) +
     (hasExtraFare(journey) ? EXTRA_FARE_COST_SECONDS : 0) +
     sumBy(listWalks(journey), getWalkCostSeconds) +

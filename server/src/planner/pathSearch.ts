@@ -21,6 +21,8 @@ export function createPathSearch<P extends Pattern>(
   timetable: Timetable<P>,
   endpoints: Endpoints,
 ): PathSearch<P> {
+  if (endpoints.access.length === 0 || endpoints.egress.length === 0) return () => [];
+
   const remainingTicks = timetable.lowerBounds.listRemainingTicks(endpoints);
   const minSeconds = Math.min(
     ...endpoints.access.map(

@@ -1,5 +1,6 @@
+import type { StopLabels } from './stopLabels.ts';
 import type { Timetable } from './timetable.ts';
-import { fromTicks, toTicks } from './traffic.ts';
+import { getMaxTicksPerSecond } from './traffic.ts';
 import { findArrivalTime, findTrip, getDepartureTime, hasSurcharge } from './trips.ts';
 import {
   NEVER,
@@ -9,11 +10,11 @@ import {
   type Ride,
   type ServiceTime,
   type StopIndex,
-  type Walk,
 } from './types.ts';
 
 /** Penalties are added to the clock. Without them, the search finds the exact earliest arrival. */
 export interface SearchProfile {
+  /** At most `MAX_RIDE_COUNT`. */
   maxRideCount: number;
   transferPenaltySeconds: number;
   walkPenaltySecondsPerMeter: number;
@@ -26,7 +27,7 @@ export interface SearchProfile {
 
 export interface SearchOptions extends SearchProfile {
   departureTime: ServiceTime;
-  /** Paths that arrive later are not returned. */
+  /** Paths that arrive later, with their penalties, are not returned. */
   deadline?: ServiceTime;
 }
 
@@ -34,39 +35,19 @@ export interface FoundPath<P extends Pattern> extends Path<P> {
   arrivalTime: ServiceTime;
 }
 
-interface RideLabel<P extends Pattern> extends Ride<P> {
-  previous: RideLabel<P> | undefined;
-}
-
 /** Each bus arrival is rounded down to the second, so a path can beat its lower bound slightly. */
 const ROUNDING_MARGIN_SECONDS = 10;
 
-function listRides<P extends Pattern>(label: RideLabel<P> | undefined): Ride<P>[] {
-  return label ? [...listRides(label.previous), label] : [];
-}
-
-/**
- * RAPTOR (Delling, Pajor and Werneck, 2012): round k finds the earliest arrivals with k rides.
- * Each stop has two times. Its ride time allows a walk; its ready time, which follows a walk,
- * only allows boarding. With a single time, an early walk would hide a ride that can walk on.
- */
+/** RAPTOR (Delling, Pajor and Werneck, 2012): round k finds the earliest arrivals with k rides. */
 export class RaptorSearch<P extends Pattern> {
-  private readonly rideTimes: Int32Array;
-  private readonly rideLabels: RideLabel<P>[];
-  private readonly rideRounds: Int8Array;
-  private readonly readyTimes: Int32Array;
-  private readonly readyWalks: Walk[];
-  private readonly readyLabels: (RideLabel<P> | undefined)[];
-  /** The ready time of each stop that improved in the previous round, and `NEVER` for the rest. */
-  private readonly boardingTimes: Int32Array;
-  /** A rider who is at a stop at or after its limit cannot arrive before `arrivalLimit`. */
-  private readonly timeLimits: Int32Array;
+  private readonly labels: StopLabels;
   /** Copied because `options` objects have many shapes, which makes reading them slow in V8. */
   private readonly walkPenaltySecondsPerMeter: number;
+  /** Only a path that arrives before this time is an improvement. */
   private arrivalLimit: ServiceTime = NEVER;
-  private rideStops: StopIndex[] = [];
-  private readyStops: StopIndex[] = [];
-  private round = 0;
+  /** `arrivalLimit` without the penalty that every final walk incurs. */
+  private pruningLimit: ServiceTime = NEVER;
+  private maxTicksPerSecond = 0;
 
   constructor(
     private readonly timetable: Timetable<P>,
@@ -74,68 +55,69 @@ export class RaptorSearch<P extends Pattern> {
     private readonly remainingTicks: Int32Array,
     private readonly options: SearchOptions,
   ) {
-    const { stopCount } = timetable;
-    this.rideTimes = new Int32Array(stopCount).fill(NEVER);
-    this.rideLabels = new Array<RideLabel<P>>(stopCount);
-    this.rideRounds = new Int8Array(stopCount);
-    this.readyTimes = this.rideTimes.slice();
-    this.readyWalks = new Array<Walk>(stopCount);
-    this.readyLabels = new Array<RideLabel<P>>(stopCount);
-    this.boardingTimes = this.rideTimes.slice();
-    this.timeLimits = this.rideTimes.slice();
+    this.labels = timetable.labels;
     this.walkPenaltySecondsPerMeter = options.walkPenaltySecondsPerMeter;
-    if (options.deadline !== undefined) this.setArrivalLimit(options.deadline + 1);
+    this.setArrivalLimit(options.deadline === undefined ? NEVER : options.deadline + 1);
   }
 
   listPaths(): FoundPath<P>[] {
+    const { labels } = this;
+    const { maxRideCount, transferPenaltySeconds } = this.options;
+    const { finalIndexes, otherIndexes } = this.partitionPatterns();
     const paths: FoundPath<P>[] = [];
-    const egressStops = this.endpoints.egress.map(({ stop }) => stop);
-    const finalPatternStarts = this.listFirstPositions(egressStops).map((position) =>
-      position === NEVER ? NEVER : 0,
-    );
+    labels.startSearch();
     this.relaxAccessWalks();
-    while (this.readyStops.length > 0) {
-      this.round += 1;
+    while (finalIndexes.length > 0 && labels.readyStops.length > 0) {
+      labels.startRound();
       // The patterns that reach the destination go first, so that their result prunes the others.
-      this.scanPatterns(finalPatternStarts);
+      this.scanPatterns(finalIndexes, 0);
       const path = this.findImprovedPath();
       if (path) {
         paths.push(path);
         this.setArrivalLimit(path.arrivalTime);
       }
-      if (this.round === this.options.maxRideCount) break;
-      this.scanPatterns(this.listFirstPositions(this.pruneReadyStops()));
+      if (labels.round === maxRideCount) break;
+      this.scanPatterns(otherIndexes, transferPenaltySeconds);
       this.relaxTransfers();
     }
     return paths;
   }
 
+  /** Splits the permitted patterns into those that call at an egress stop, and the others. */
+  private partitionPatterns(): { finalIndexes: number[]; otherIndexes: number[] } {
+    const { mode, avoidsSurcharge } = this.options;
+    const egressPositions = this.listFirstPositions(this.endpoints.egress.map(({ stop }) => stop));
+    const finalIndexes: number[] = [];
+    const otherIndexes: number[] = [];
+    this.timetable.patterns.forEach((pattern, index) => {
+      if ((mode && pattern.mode !== mode) || (avoidsSurcharge && hasSurcharge(pattern))) return;
+      if (egressPositions[index] === NEVER) otherIndexes.push(index);
+      else finalIndexes.push(index);
+    });
+    return { finalIndexes, otherIndexes };
+  }
+
   private setArrivalLimit(arrivalLimit: ServiceTime): void {
-    const { timeLimits, remainingTicks } = this;
     const minEgressMeters = Math.min(...this.endpoints.egress.map(({ meters }) => meters));
-    const certainPenaltySeconds = this.getPenaltySeconds(minEgressMeters);
-    const limitTicks = toTicks(arrivalLimit - certainPenaltySeconds + ROUNDING_MARGIN_SECONDS);
     this.arrivalLimit = arrivalLimit;
-    for (let stop = 0; stop < timeLimits.length; stop += 1) {
-      timeLimits[stop] = fromTicks(limitTicks - remainingTicks[stop]!);
-    }
+    this.pruningLimit =
+      arrivalLimit - this.getPenaltySeconds(minEgressMeters) + ROUNDING_MARGIN_SECONDS;
+    this.maxTicksPerSecond = getMaxTicksPerSecond(this.options.departureTime, this.pruningLimit);
+  }
+
+  /** False when a rider who is at `stop` at `time` cannot arrive before `arrivalLimit`. */
+  private isInTime(stop: StopIndex, time: ServiceTime): boolean {
+    if (time >= this.arrivalLimit) return false;
+    return (this.pruningLimit - time) * this.maxTicksPerSecond > this.remainingTicks[stop]!;
   }
 
   private relaxAccessWalks(): void {
-    for (const walk of this.endpoints.access) {
-      const time = this.options.departureTime + walk.seconds + this.getPenaltySeconds(walk.meters);
-      if (time < this.readyTimes[walk.stop]!) this.recordWalk(walk.stop, walk, time, undefined);
-    }
-  }
-
-  /** Returns the ready stops from which a ride and a further transfer can still arrive in time. */
-  private pruneReadyStops(): StopIndex[] {
-    const { boardingTimes, timeLimits } = this;
-    const { transferPenaltySeconds } = this.options;
-    return this.readyStops.filter((stop) => {
-      const isInTime = boardingTimes[stop]! + transferPenaltySeconds < timeLimits[stop]!;
-      if (!isInTime) boardingTimes[stop] = NEVER;
-      return isInTime;
+    const { labels } = this;
+    const { departureTime } = this.options;
+    this.endpoints.access.forEach(({ stop, seconds, meters }, walkIndex) => {
+      const time = departureTime + seconds + this.getPenaltySeconds(meters);
+      if (time >= labels.readyTimes[stop]!) return;
+      labels.recordWalk(stop, time, { fromStop: stop, walkIndex });
     });
   }
 
@@ -152,33 +134,39 @@ export class RaptorSearch<P extends Pattern> {
     return firstPositions;
   }
 
-  private scanPatterns(startPositions: Int32Array): void {
-    const { mode, avoidsSurcharge } = this.options;
-    this.timetable.patterns.forEach((pattern, index) => {
-      const startPosition = startPositions[index]!;
-      if (startPosition === NEVER || (mode && pattern.mode !== mode)) return;
-      if (avoidsSurcharge && hasSurcharge(pattern)) return;
-      this.scanPattern(pattern, startPosition);
-    });
+  /** `penaltySeconds` is the least penalty that follows a ride on any of these patterns. */
+  private scanPatterns(patternIndexes: number[], penaltySeconds: number): void {
+    const { readyStops, boardingTimes } = this.labels;
+    const startPositions = this.listFirstPositions(
+      readyStops.filter((stop) => this.isInTime(stop, boardingTimes[stop]! + penaltySeconds)),
+    );
+    for (const patternIndex of patternIndexes) {
+      const startPosition = startPositions[patternIndex]!;
+      if (startPosition !== NEVER) this.scanPattern(patternIndex, startPosition, penaltySeconds);
+    }
   }
 
-  private scanPattern(pattern: P, startPosition: number): void {
-    const { boardingTimes, rideTimes, timeLimits } = this;
+  private scanPattern(patternIndex: number, startPosition: number, penaltySeconds: number): void {
+    const { labels } = this;
+    const { boardingTimes, rideTimes } = labels;
+    const pattern = this.timetable.patterns[patternIndex]!;
     const { stops } = pattern;
     let trip = NEVER;
     let boardPosition = startPosition;
     for (let position = startPosition; position < stops.length; position += 1) {
       const stop = stops[position]!;
-      const readyTime = boardingTimes[stop]!;
       if (trip !== NEVER) {
         const time = findArrivalTime(pattern, trip, position);
-        if (time >= timeLimits[stop]!) {
-          if (getDepartureTime(pattern, trip, position) >= timeLimits[stop]!) trip = NEVER;
+        if (!this.isInTime(stop, time + penaltySeconds)) {
+          // A bus can pass a stop outside its hours there, and still serve the stops after it.
+          const passingTime = getDepartureTime(pattern, trip, position);
+          if (!this.isInTime(stop, passingTime + penaltySeconds)) trip = NEVER;
         } else if (time < rideTimes[stop]!) {
-          this.recordRide(pattern, boardPosition, position, time);
+          labels.recordRide(stop, time, { patternIndex, boardPosition, alightPosition: position });
         }
       }
-      if (readyTime >= timeLimits[stop]!) continue;
+      const readyTime = boardingTimes[stop]!;
+      if (!this.isInTime(stop, readyTime + penaltySeconds)) continue;
       if (trip !== NEVER && readyTime > getDepartureTime(pattern, trip, position)) continue;
 
       // Of two stops that catch the same trip, the one reached sooner avoids a detour.
@@ -191,64 +179,45 @@ export class RaptorSearch<P extends Pattern> {
     }
   }
 
-  private recordRide(
-    pattern: P,
-    boardPosition: number,
-    alightPosition: number,
-    time: ServiceTime,
-  ): void {
-    const boardStop = pattern.stops[boardPosition]!;
-    const stop = pattern.stops[alightPosition]!;
-    const approach = this.readyWalks[boardStop]!;
-    const previous = this.readyLabels[boardStop];
-    this.rideTimes[stop] = time;
-    this.rideLabels[stop] = { pattern, boardPosition, alightPosition, approach, previous };
-    if (this.rideRounds[stop] !== this.round) this.rideStops.push(stop);
-    this.rideRounds[stop] = this.round;
-  }
-
   private findImprovedPath(): FoundPath<P> | undefined {
+    const { rideTimes, round } = this.labels;
     let path: FoundPath<P> | undefined;
     for (const finalWalk of this.endpoints.egress) {
       const { stop, seconds, meters } = finalWalk;
-      const arrivalTime = this.rideTimes[stop]! + seconds + this.getPenaltySeconds(meters);
+      const arrivalTime = rideTimes[stop]! + seconds + this.getPenaltySeconds(meters);
       if (arrivalTime >= (path?.arrivalTime ?? this.arrivalLimit)) continue;
-      path = { rides: listRides(this.rideLabels[finalWalk.stop]), finalWalk, arrivalTime };
+      path = { rides: this.listRides(round, stop), finalWalk, arrivalTime };
     }
     return path;
   }
 
+  /** Follows the labels back from the ride that reached `stop` in `round`. */
+  private listRides(round: number, stop: StopIndex): Ride<P>[] {
+    if (round === 0) return [];
+    const { patternIndex, boardPosition, alightPosition } = this.labels.getRide(round, stop);
+    const pattern = this.timetable.patterns[patternIndex]!;
+    const { fromStop, walkIndex } = this.labels.getWalk(round - 1, pattern.stops[boardPosition]!);
+    const walks = round === 1 ? this.endpoints.access : this.timetable.transfers.footpaths;
+    const ride = { pattern, boardPosition, alightPosition, approach: walks[walkIndex]! };
+    return [...this.listRides(round - 1, fromStop), ride];
+  }
+
   private relaxTransfers(): void {
-    const { offsets, footpaths, stops, seconds, meters } = this.timetable.transfers;
-    const { rideTimes, readyTimes, timeLimits } = this;
+    const { labels } = this;
+    const { offsets, stops, seconds, meters } = this.timetable.transfers;
     const { transferPenaltySeconds } = this.options;
-    this.readyStops = [];
-    this.boardingTimes.fill(NEVER);
-    for (const rideStop of this.rideStops) {
-      const startTime = rideTimes[rideStop]! + transferPenaltySeconds;
-      if (startTime >= timeLimits[rideStop]!) continue;
-      for (let index = offsets[rideStop]!; index < offsets[rideStop + 1]!; index += 1) {
-        const stop = stops[index]!;
-        const time = startTime + seconds[index]! + this.getPenaltySeconds(meters[index]!);
-        if (time < readyTimes[stop]! && time < timeLimits[stop]!) {
-          this.recordWalk(stop, footpaths[index]!, time, this.rideLabels[rideStop]);
+    labels.clearReadyStops();
+    for (const fromStop of labels.rideStops) {
+      const startTime = labels.rideTimes[fromStop]! + transferPenaltySeconds;
+      if (!this.isInTime(fromStop, startTime)) continue;
+      for (let walkIndex = offsets[fromStop]!; walkIndex < offsets[fromStop + 1]!; walkIndex += 1) {
+        const stop = stops[walkIndex]!;
+        const time = startTime + seconds[walkIndex]! + this.getPenaltySeconds(meters[walkIndex]!);
+        if (time < labels.readyTimes[stop]! && this.isInTime(stop, time)) {
+          labels.recordWalk(stop, time, { fromStop, walkIndex });
         }
       }
     }
-    this.rideStops = [];
-  }
-
-  private recordWalk(
-    stop: StopIndex,
-    walk: Walk,
-    time: ServiceTime,
-    label: RideLabel<P> | undefined,
-  ): void {
-    if (this.boardingTimes[stop] === NEVER) this.readyStops.push(stop);
-    this.boardingTimes[stop] = time;
-    this.readyTimes[stop] = time;
-    this.readyWalks[stop] = walk;
-    this.readyLabels[stop] = label;
   }
 
   private getPenaltySeconds(walkMeters: number): number {

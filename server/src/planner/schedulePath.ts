@@ -1,6 +1,7 @@
 import { scheduleRide } from './scheduleRide.ts';
 import type { Timetable } from './timetable.ts';
 import {
+  hasDeadline,
   MINUTE_SECONDS,
   type Journey,
   type Path,
@@ -14,7 +15,18 @@ import {
 const MAX_WAIT_SECONDS = 20 * MINUTE_SECONDS;
 
 /** Keeps the latest departure from reaching a platform as the doors close. */
-export const DEPARTURE_MARGIN_SECONDS = MINUTE_SECONDS;
+const MIN_MARGIN_SECONDS = MINUTE_SECONDS;
+
+/**
+ * Returns how long before the latest possible departure a rider should leave. Bus waits are
+ * averages, so a rider who must arrive on time allows for one wait of a whole headway.
+ */
+export function getMarginSeconds({ rides }: Journey<Pattern>, timing: Timing): number {
+  if (timing.kind !== 'arriveBy') return MIN_MARGIN_SECONDS;
+  const maxHeadwaySeconds = Math.max(0, ...rides.map(({ headwaySeconds }) => headwaySeconds ?? 0));
+  const extraWaitMinutes = Math.round(maxHeadwaySeconds / 2 / MINUTE_SECONDS);
+  return Math.max(MIN_MARGIN_SECONDS, extraWaitMinutes * MINUTE_SECONDS);
+}
 
 /**
  * Finds by bisection the last whole minute after `earliestTime`, up to `latestTime`, at which
@@ -54,9 +66,10 @@ function scheduleForward<P extends Pattern>(
 function scheduleLatest<P extends Pattern>(
   timetable: Timetable<P>,
   path: Path<P>,
-  earliestTime: ServiceTime,
+  timing: Timing,
   deadline: ServiceTime,
 ): Journey<P> | undefined {
+  const { earliestTime } = timing;
   const scheduleInTime = (time: ServiceTime): Journey<P> | undefined => {
     const journey = scheduleForward(timetable, path, time);
     return journey && journey.arrivalTime <= deadline ? journey : undefined;
@@ -64,8 +77,10 @@ function scheduleLatest<P extends Pattern>(
   const latestTime = findLatestTime(earliestTime, deadline, (time) =>
     Boolean(scheduleInTime(time)),
   );
-  const safeTime = Math.max(earliestTime, latestTime - DEPARTURE_MARGIN_SECONDS);
-  return scheduleInTime(safeTime) ?? scheduleInTime(latestTime);
+  const latestJourney = scheduleInTime(latestTime);
+  if (!latestJourney) return undefined;
+  const safeTime = Math.max(earliestTime, latestTime - getMarginSeconds(latestJourney, timing));
+  return scheduleInTime(safeTime) ?? latestJourney;
 }
 
 /** Gives `path` the times that suit `timing`, or returns `undefined` when it cannot meet them. */
@@ -74,12 +89,9 @@ export function schedulePath<P extends Pattern>(
   path: Path<P>,
   timing: Timing,
 ): Journey<P> | undefined {
-  const { earliestTime } = timing;
-  if (timing.kind !== 'departAt') {
-    return scheduleLatest(timetable, path, earliestTime, timing.deadline);
-  }
-  const journey = scheduleForward(timetable, path, earliestTime);
+  if (hasDeadline(timing)) return scheduleLatest(timetable, path, timing, timing.deadline);
+  const journey = scheduleForward(timetable, path, timing.earliestTime);
   return journey?.rides.some((ride) => ride.departureTime - ride.readyTime > MAX_WAIT_SECONDS)
-    ? scheduleLatest(timetable, path, earliestTime, journey.arrivalTime)
+    ? scheduleLatest(timetable, path, timing, journey.arrivalTime)
     : journey;
 }

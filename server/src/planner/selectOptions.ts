@@ -1,6 +1,7 @@
 import { minBy } from '../lib/aggregates.ts';
 import type { RoutePreference } from '../schemas/journey.ts';
 import {
+  countTransfers,
   EXTRA_FARE_COST_SECONDS,
   getCostSeconds,
   getTravelSeconds,
@@ -11,6 +12,8 @@ import type { Journey, Pattern, TimedRide, Timing } from './types.ts';
 
 const MAX_OPTION_COUNT = 3;
 const MAX_EXTRA_RIDE_COUNT = 1;
+const EXTRA_RIDE_MIN_GAIN_SECONDS = 180;
+const EXTRA_RIDE_MIN_GAIN_METERS = 400;
 
 /** An alternative may cost this much more than the best option, plus a share of its duration. */
 const MAX_EXTRA_COST_SECONDS = 480;
@@ -29,7 +32,7 @@ interface Criterion {
 
 const CRITERIA: Record<RoutePreference, Criterion> = {
   fastest: { measure: getTravelSeconds, minGain: 120 },
-  fewestTransfers: { measure: ({ rides }) => Math.max(rides.length - 1, 0), minGain: 1 },
+  fewestTransfers: { measure: countTransfers, minGain: 1 },
   leastWalking: { measure: getWalkMeters, minGain: 200 },
 };
 
@@ -79,30 +82,62 @@ function addAlternatives<J extends AnyJourney>(first: J, candidates: J[]): J[] {
   return options.slice(0, MAX_OPTION_COUNT);
 }
 
+/** Rejects, for example, a bus ride of one stop that only shortens the walk to the next bus. */
+function justifiesExtraRide(journey: AnyJourney, first: AnyJourney): boolean {
+  return (
+    usesOnlyMode(journey, 'mrt') ||
+    getTravelSeconds(journey) <= getTravelSeconds(first) - EXTRA_RIDE_MIN_GAIN_SECONDS ||
+    getWalkMeters(journey) <= getWalkMeters(first) - EXTRA_RIDE_MIN_GAIN_METERS
+  );
+}
+
+/** Returns how much more than `best` another journey may cost and still be offered. */
+export function getMaxExtraCostSeconds(best: AnyJourney, preference?: RoutePreference): number {
+  const seconds = MAX_EXTRA_COST_SECONDS + MAX_EXTRA_COST_RATIO * getTravelSeconds(best);
+  return Math.round(preference ? seconds * PREFERENCE_COST_FACTOR : seconds);
+}
+
+/** A journey with an extra fare is acceptable only when it would be the best without that fare. */
+function listAcceptable<J extends AnyJourney>(
+  ranked: J[],
+  timing: Timing,
+  preference?: RoutePreference,
+): J[] {
+  const [best] = ranked;
+  if (!best) return [];
+  const bestCostSeconds = getCostSeconds(best, timing);
+  const maxExtraSeconds = getMaxExtraCostSeconds(best, preference);
+  return ranked.filter((journey) => {
+    if (journey.rides.length > best.rides.length + MAX_EXTRA_RIDE_COUNT) return false;
+    const extraSeconds = getCostSeconds(journey, timing) - bestCostSeconds;
+    return extraSeconds <= (hasExtraFare(journey) ? EXTRA_FARE_COST_SECONDS : maxExtraSeconds);
+  });
+}
+
+function findFirstOption<J extends AnyJourney>(
+  ranked: J[],
+  timing: Timing,
+  preference?: RoutePreference,
+): J | undefined {
+  if (timing.kind === 'last') return minBy(ranked, ({ departureTime }) => -departureTime);
+  if (timing.kind === 'earliestArrival') return minBy(ranked, ({ arrivalTime }) => arrivalTime);
+  if (preference) return findPreferred(listAcceptable(ranked, timing, preference), preference);
+  return ranked[0];
+}
+
 /** Selects the journey that answers the question, then up to two that differ from it usefully. */
 export function selectOptions<J extends AnyJourney>(
   journeys: J[],
   timing: Timing,
   preference?: RoutePreference,
 ): J[] {
-  const getCost = (journey: J): number => getCostSeconds(journey, timing);
-  const ranked = journeys.toSorted((left, right) => getCost(left) - getCost(right));
-  const [cheapest] = ranked;
-  if (!cheapest) return [];
-
-  const maxExtraCost = MAX_EXTRA_COST_SECONDS + MAX_EXTRA_COST_RATIO * getTravelSeconds(cheapest);
-  const maxRideCount = cheapest.rides.length + MAX_EXTRA_RIDE_COUNT;
-  // A journey with an extra fare is offered only when it would be the best without that fare.
-  const listWithin = (extraCost: number): J[] =>
-    ranked.filter(
-      (journey) =>
-        journey.rides.length <= maxRideCount &&
-        getCost(journey) - getCost(cheapest) <=
-          (hasExtraFare(journey) ? EXTRA_FARE_COST_SECONDS : extraCost),
-    );
-  const preferred =
-    preference && findPreferred(listWithin(maxExtraCost * PREFERENCE_COST_FACTOR), preference);
-  const requested =
-    timing.kind === 'last' ? minBy(ranked, ({ departureTime }) => -departureTime) : preferred;
-  return addAlternatives(requested ?? cheapest, listWithin(maxExtraCost));
+  const ranked = journeys.toSorted(
+    (left, right) => getCostSeconds(left, timing) - getCostSeconds(right, timing),
+  );
+  const first = findFirstOption(ranked, timing, preference);
+  if (!first) return [];
+  const candidates = listAcceptable(ranked, timing).filter(
+    (journey) => journey.rides.length <= first.rides.length || justifiesExtraRide(journey, first),
+  );
+  return addAlternatives(first, candidates);
 }

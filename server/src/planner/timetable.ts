@@ -1,4 +1,5 @@
 import { LowerBoundGraph } from './lowerBounds.ts';
+import { StopLabels } from './stopLabels.ts';
 import type { Footpath, Pattern } from './types.ts';
 
 /** The footpaths that leave stop `s` have the indexes from `offsets[s]` up to `offsets[s + 1]`. */
@@ -27,11 +28,13 @@ export interface Timetable<P extends Pattern> {
   /** A change of vehicles at one stop needs a footpath from that stop to itself. */
   transfers: FootpathIndex;
   lowerBounds: LowerBoundGraph;
+  labels: StopLabels;
 }
 
 function toOffsets(counts: number[]): Int32Array {
-  let totalCount = 0;
-  return Int32Array.from([0, ...counts.map((count) => (totalCount += count))]);
+  const offsets = new Int32Array(counts.length + 1);
+  for (const [index, count] of counts.entries()) offsets[index + 1] = offsets[index]! + count;
+  return offsets;
 }
 
 export function indexFootpaths(byStop: Footpath[][]): FootpathIndex {
@@ -71,8 +74,14 @@ export function buildTimetable<P extends Pattern>(
   transfers: FootpathIndex,
 ): Timetable<P> {
   const stopCount = transfers.byStop.length;
-  const lowerBounds = new LowerBoundGraph(patterns, transfers.byStop);
-  return { stopCount, patterns, calls: indexCalls(patterns, stopCount), transfers, lowerBounds };
+  return {
+    stopCount,
+    patterns,
+    calls: indexCalls(patterns, stopCount),
+    transfers,
+    lowerBounds: new LowerBoundGraph(patterns, transfers.byStop),
+    labels: new StopLabels(stopCount),
+  };
 }
 
 /** `patterns` must be parts of the timetable's own, so that its lower bounds still hold. */

@@ -16,6 +16,12 @@ export const DAYTIME_TICKS_PER_SECOND = 8;
 const START_TICKS = DAYTIME_START * NIGHT_TICKS_PER_SECOND;
 const END_TICKS = START_TICKS + (DAYTIME_END - DAYTIME_START) * DAYTIME_TICKS_PER_SECOND;
 
+/** Returns the clock's fastest rate between two times. */
+export function getMaxTicksPerSecond(startTime: ServiceTime, endTime: ServiceTime): number {
+  const isDaytime = startTime >= DAYTIME_START && endTime <= DAYTIME_END;
+  return isDaytime ? DAYTIME_TICKS_PER_SECOND : NIGHT_TICKS_PER_SECOND;
+}
+
 export function toTicks(time: ServiceTime): TrafficTicks {
   if (time < DAYTIME_START) return time * NIGHT_TICKS_PER_SECOND;
   if (time < DAYTIME_END) return START_TICKS + (time - DAYTIME_START) * DAYTIME_TICKS_PER_SECOND;

@@ -6,8 +6,8 @@ export type ServiceTime = number;
 export const MINUTE_SECONDS = 60;
 export const HOUR_SECONDS = 60 * MINUTE_SECONDS;
 
-/** Later than every time and trip, and small enough for V8 to keep as an unboxed integer. */
-export const NEVER = 1 << 29;
+/** Later than every time and trip, and an unboxed integer in V8 even when converted to ticks. */
+export const NEVER = 1 << 26;
 
 /** An index into the stops of a timetable. A stop is a bus stop or one line's platform. */
 export type StopIndex = number;
@@ -111,7 +111,21 @@ export interface Journey<P extends Pattern> extends Path<P> {
   arrivalTime: ServiceTime;
 }
 
+/** `departAt` weighs time against comfort. `earliestArrival` is for a rider who is already late. */
+interface DepartureTiming {
+  kind: 'departAt' | 'earliestArrival';
+  earliestTime: ServiceTime;
+}
+
 /** For the last connection of the night, `deadline` is the end of the service day. */
-export type Timing =
-  | { kind: 'departAt'; earliestTime: ServiceTime }
-  | { kind: 'arriveBy' | 'last'; earliestTime: ServiceTime; deadline: ServiceTime };
+export interface DeadlineTiming {
+  kind: 'arriveBy' | 'last';
+  earliestTime: ServiceTime;
+  deadline: ServiceTime;
+}
+
+export type Timing = DepartureTiming | DeadlineTiming;
+
+export function hasDeadline(timing: Timing): timing is DeadlineTiming {
+  return timing.kind === 'arriveBy' || timing.kind === 'last';
+}

@@ -1,6 +1,6 @@
 import { minBy } from '../../lib/aggregates.ts';
 import { formatIsoTime, type IsoDate } from '../../lib/singaporeTime.ts';
-import { getWalkMeters } from '../../planner/journeyCost.ts';
+import { countTransfers, getWalkMeters } from '../../planner/journeyCost.ts';
 import type { ServiceTime, Walk } from '../../planner/types.ts';
 import type { WalkNetwork } from '../../routing/streets/walkNetwork.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
@@ -79,7 +79,7 @@ function buildOption(journey: TransitJourney, context: OptionContext): UntaggedO
     isFareEstimate: fare.isEstimate,
     prePeakDiscountCents: fare.prePeakDiscountCents,
     walkM: getWalkMeters(journey),
-    transfers: Math.max(0, rides.length - 1),
+    transfers: countTransfers(journey),
     legs: listLegs(journey, context),
   };
 }

@@ -68,8 +68,11 @@ export function listSearchWindows(slots: TimeSlots, now: Date): SearchWindow[] {
   }
   if (slots.time && slots.timeMode === 'arriveBy') {
     const timing: Timing = { kind: 'arriveBy', earliestTime, deadline: requestedTime };
-    const tooLate = createDepartureWindow('tooLate', serviceDate, earliestTime);
-    return [{ routeTiming: 'arriveBy', serviceDate, timing }, tooLate, nextMorning];
+    return [
+      { routeTiming: 'arriveBy', serviceDate, timing },
+      { routeTiming: 'tooLate', serviceDate, timing: { kind: 'earliestArrival', earliestTime } },
+      nextMorning,
+    ];
   }
   if (requestedTime < FIRST_SERVICE_TIME) {
     return [createDepartureWindow('nextMorning', serviceDate, requestedTime)];

@@ -9,8 +9,8 @@ import {
   toServiceTime,
 } from '../../../test/builders/timetable.ts';
 import { createReferenceSearch } from '../../../test/referenceDijkstra.ts';
-import { EARLIEST_ARRIVAL_PROFILE } from '../planJourneys.ts';
 import { createPathSearch } from '../pathSearch.ts';
+import { EARLIEST_ARRIVAL_PROFILE } from '../searchProfiles.ts';
 import { buildTimetable, indexFootpaths } from '../timetable.ts';
 import { toTicks } from '../traffic.ts';
 

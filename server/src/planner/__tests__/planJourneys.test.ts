@@ -136,6 +136,20 @@ describe('options', () => {
     expect(listOptions([train, express], { to: { D: 0, E: 4 } })).toEqual(['08:00 EW:A-E 08:44']);
   });
 
+  it('leaves out an extra bus ride that saves only a short walk', () => {
+    const feeder = buildBusPattern('307', 'AB', { hopMinutes: 1, headwayMinutes: 2 });
+    const trunk = buildBusPattern('927', 'BD', { hopMinutes: 30 });
+
+    expect(listOptions([feeder, trunk], { from: { A: 1, B: 4 } })).toEqual(['08:00 927:B-D 08:39']);
+  });
+
+  it('puts the earliest arrival first for a rider who is late', () => {
+    const train = buildTrainPattern('EW', 'ED', ['08:12']);
+    const request = { from: { A: 0, E: 12 }, timing: buildTiming('earliestArrival', '08:00') };
+
+    expect(listOptions([directBus, train], request)[0]).toBe('08:00 EW:E-D 08:14');
+  });
+
   it('puts walking first when it is best', () => {
     expect(listOptions([directBus], { directWalk: buildWalk(10) })[0]).toBe('08:00 08:10');
   });
@@ -152,6 +166,14 @@ describe('deadlines', () => {
     const timing = buildTiming('arriveBy', '06:00', '09:00');
 
     expect(listOptions(trains, { transfers, timing })).toEqual(['08:39 DT:A-B NE:C-D 08:52']);
+  });
+
+  it('allows for a bus wait of a whole headway', () => {
+    const timing = buildTiming('arriveBy', '06:00', '09:00');
+
+    expect(listOptions([buildBusPattern('10', 'ABCD')], { timing })).toEqual([
+      '08:35 10:A-D 08:55',
+    ]);
   });
 
   it('finds nothing when it is too late to arrive in time', () => {
