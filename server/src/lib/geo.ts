@@ -2,15 +2,25 @@ import { around, distance } from 'geokdbush';
 import KDBush from 'kdbush';
 import type { Coordinates } from '../schemas/common.ts';
 
+export interface BoundingBox {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
 /** Singapore and the Johor Bahru stops of its cross-border buses. */
 export const SERVICE_AREA = { west: 103.56, south: 1.15, east: 104.13, north: 1.51 };
 
 /** So near the equator, this holds for longitude as well as latitude, to within 0.1%. */
 export const METERS_PER_DEGREE = 111_195;
 
-export function isInServiceArea({ lat, lng }: Coordinates): boolean {
-  const { west, south, east, north } = SERVICE_AREA;
-  return lat >= south && lat <= north && lng >= west && lng <= east;
+export function isInBoundingBox({ lat, lng }: Coordinates, box: BoundingBox): boolean {
+  return lat >= box.south && lat <= box.north && lng >= box.west && lng <= box.east;
+}
+
+export function isInServiceArea(point: Coordinates): boolean {
+  return isInBoundingBox(point, SERVICE_AREA);
 }
 
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {

@@ -4,8 +4,8 @@ import { parse } from 'csv-parse/sync';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { sumBy } from '../../src/lib/aggregates.ts';
 import { formatIsoTime } from '../../src/lib/singaporeTime.ts';
-import { EARLIEST_ARRIVAL_PROFILE } from '../../src/planner/planJourneys.ts';
 import { createPathSearch } from '../../src/planner/pathSearch.ts';
+import { EARLIEST_ARRIVAL_PROFILE } from '../../src/planner/searchProfiles.ts';
 import { toServiceTime } from '../builders/timetable.ts';
 import {
   getReferencePath,
@@ -56,8 +56,8 @@ it('finds the same earliest arrival as Dijkstra for 300 pairs, from dawn to midn
   for (const [index, { from, to }] of samplePairs(300, 1).entries()) {
     const request = {
       ...EARLIEST_ARRIVAL_PROFILE,
-      access: endpoints.listFootpaths(from, false),
-      egress: endpoints.listFootpaths(to, false),
+      access: endpoints.listFootpaths(from),
+      egress: endpoints.listFootpaths(to),
       departureTime: departureTimes[index % departureTimes.length],
     };
     const paths = createPathSearch(timetable, request)(request);

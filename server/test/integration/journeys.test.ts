@@ -79,6 +79,19 @@ describe('a route question', () => {
     expect(rides).toMatchObject([{ line: 'CCL', fromCode: 'CC31', toCode: 'CC8' }]);
   });
 
+  it('stays aboard an LRT train through the terminus of its loop', async () => {
+    const { rides } = await askRoute(getLocation('SW2'), getLocation('SW8'), { mode: 'mrt' });
+
+    expect(rides).toMatchObject([{ line: 'SKLRT', stops: 3 }]);
+  });
+
+  it('leads to HarbourFront and the Sentosa Express for a place on Sentosa', async () => {
+    const { text, route } = await askRoute(BISHAN, { name: 'Sentosa', lat: 1.2555, lng: 103.8212 });
+
+    expect(route.to.name).toBe('HarbourFront');
+    expect(text).toContain('From there, take the Sentosa Express');
+  });
+
   it('avoids a line on request', async () => {
     const { route } = await askRoute(BUGIS, BEDOK, { avoidLine: 'EWL' });
 

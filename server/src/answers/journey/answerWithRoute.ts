@@ -46,8 +46,9 @@ export async function answerWithRoute(
   if (!to) return requestDestination(lang);
   if (!from) return requestLocation(lang);
   if (!isInServiceArea(from) || !isInServiceArea(to)) return declineOutsideSingapore(lang);
-  if (getDistanceMeters(from, to) < SAME_PLACE_METERS)
+  if (getDistanceMeters(from, to) < SAME_PLACE_METERS) {
     return { text: replies.alreadyThere, cards: [] };
+  }
 
   const route = await services.journeys.findRoute({ ...query, from, to });
   const option = route?.options[0];

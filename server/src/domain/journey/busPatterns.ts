@@ -51,7 +51,7 @@ function listPeriods(pattern: BusPattern, dayType: DayType): HeadwayPeriod[] {
     return {
       startTime: Math.round(startHour * HOUR_SECONDS),
       endTime: Math.round(endHour * HOUR_SECONDS),
-      headwaySeconds: Math.round(headwayMinutes * 60),
+      headwaySeconds: Math.round(headwayMinutes * MINUTE_SECONDS),
     };
   });
 }

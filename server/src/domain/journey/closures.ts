@@ -1,5 +1,4 @@
 import { restrictTimetable } from '../../planner/timetable.ts';
-
 import type { Route } from '../../schemas/journey.ts';
 import { getStationName } from '../rail/stations.ts';
 import type { DisruptedSegment } from '../rail/status/trainStatusService.ts';
@@ -64,7 +63,8 @@ export function findDisruption(
   const closure = closures.find((candidate) =>
     riddenCodes.some((codes) => listClosedPositions(codes, candidate).length > 0),
   );
-  const [from, ...laterStations] = closure?.codes.map(getStationName) ?? [];
+  if (!closure) return undefined;
+  const [from, ...laterStations] = closure.codes.map(getStationName);
   const to = laterStations.at(-1);
-  return closure && from && to && { line: closure.line, from, to };
+  return from && to && { line: closure.line, from, to };
 }

@@ -1,6 +1,6 @@
 import { uniqueBy } from '../../lib/collections.ts';
 import type { FootpathIndex } from '../../planner/timetable.ts';
-import { NO_WALK, type Footpath } from '../../planner/types.ts';
+import { NO_WALK, type Footpath, type Pattern } from '../../planner/types.ts';
 import type { Coordinates } from '../../schemas/common.ts';
 import type { BusNetwork } from '../bus/busNetwork.ts';
 import { findNearestStation, type Station } from '../rail/stations.ts';
@@ -32,12 +32,12 @@ export class EndpointFinder {
   /** A journey by train alone from a station starts at that station, never at its neighbor. */
   listFootpaths(
     location: Coordinates,
-    isTrainOnly: boolean,
+    mode?: Pattern['mode'],
     maxMeters = USUAL_MAX_WALK_METERS,
   ): Footpath[] {
     const stationCodes = findStationAt(location)?.codes ?? [];
     const platforms = stationCodes.map((code) => this.createEmptyFootpath(code));
-    if (isTrainOnly && platforms.length > 0) return platforms;
+    if (mode === 'mrt' && platforms.length > 0) return platforms;
 
     const busStops = this.busNetwork.stopIndex
       .listNearest(location, { radiusMeters: AT_BUS_STOP_METERS })
@@ -62,8 +62,9 @@ export class EndpointFinder {
       nearWalks.length > 0
         ? nearWalks
         : this.stopFinder.listStopWalks(location, MAX_REMOTE_WALK_METERS);
-    return walks.flatMap((walk) =>
-      this.stopTable.listIndexes(walk.code).map((stop) => ({ stop, ...createWalk(walk) })),
-    );
+    return walks.flatMap((walk) => {
+      const { seconds, meters, exit } = createWalk(walk);
+      return this.stopTable.listIndexes(walk.code).map((stop) => ({ stop, seconds, meters, exit }));
+    });
   }
 }

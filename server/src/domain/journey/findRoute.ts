@@ -1,25 +1,17 @@
-import { getDistanceMeters } from '../../lib/geo.ts';
-import { planJourneys, type PlanRequest } from '../../planner/planJourneys.ts';
+import { planJourneys } from '../../planner/planJourneys.ts';
 import { restrictTimetable } from '../../planner/timetable.ts';
-import type { Walk } from '../../planner/types.ts';
 import type { WalkNetwork } from '../../routing/streets/walkNetwork.ts';
-import type { NamedLocation } from '../../schemas/common.ts';
 import type { Route, RouteTiming } from '../../schemas/journey.ts';
-import type { ParsedQuery } from '../../schemas/query.ts';
 import type { BusNetwork } from '../bus/busNetwork.ts';
 import type { FareService } from '../rail/fareService.ts';
+import { listAttempts, type Attempt, type RouteQuery } from './attempts.ts';
 import { applyClosures, findDisruption, type ClosureReport } from './closures.ts';
 import type { EndpointFinder } from './endpointFinder.ts';
 import { toInstant } from './legFields.ts';
+import { createPlanRequest } from './planRequest.ts';
 import { buildRouteOptions } from './routeOptions.ts';
-import { listSearchWindows, type SearchWindow } from './searchWindows.ts';
+import type { SearchWindow } from './searchWindows.ts';
 import type { TimetableCache, TransitJourney, TransitTimetable } from './timetables.ts';
-import { createWalk } from './walking.ts';
-
-export interface RouteQuery extends ParsedQuery {
-  from: NamedLocation;
-  to: NamedLocation;
-}
 
 export interface TransitNetwork {
   timetables: TimetableCache;
@@ -27,52 +19,6 @@ export interface TransitNetwork {
   busNetwork: BusNetwork;
   walkNetwork: WalkNetwork;
   fares: FareService;
-}
-
-/** The query, possibly with another mode or longer walks, in one of its windows. */
-interface Attempt extends RouteQuery {
-  window: SearchWindow;
-  maxWalkMeters?: number;
-}
-
-/** How far to look for a stop when the nearer ones have no service at the time. */
-const MAX_LONG_WALK_METERS = 2000;
-
-const MAX_OFFERED_WALK_METERS = 2000;
-const MAX_REQUESTED_WALK_METERS = 10_000;
-
-function findDirectWalk(
-  walkNetwork: WalkNetwork,
-  { from, to }: RouteQuery,
-  maxMeters: number,
-): Walk | undefined {
-  if (getDistanceMeters(from, to) > maxMeters) return undefined;
-  const walk = walkNetwork.findWalk(from, to, maxMeters);
-  return walk && createWalk({ meters: walk.distanceMeters });
-}
-
-function createPlanRequest(
-  { endpoints, walkNetwork }: TransitNetwork,
-  attempt: Attempt,
-): PlanRequest {
-  const { intent, from, to, mode, preference, time, firstOrLast, maxWalkMeters } = attempt;
-  const { timing } = attempt.window;
-  if (mode === 'walk') {
-    const directWalk = findDirectWalk(walkNetwork, attempt, MAX_REQUESTED_WALK_METERS);
-    return { access: [], egress: [], timing, directWalk };
-  }
-  const needsRide = mode !== undefined || firstOrLast !== undefined;
-  return {
-    access: endpoints.listFootpaths(from, mode === 'mrt', maxWalkMeters),
-    egress: endpoints.listFootpaths(to, mode === 'mrt', maxWalkMeters),
-    directWalk: needsRide
-      ? undefined
-      : findDirectWalk(walkNetwork, attempt, MAX_OFFERED_WALK_METERS),
-    timing,
-    mode,
-    preference,
-    isDepartureFlexible: intent === 'fare' && mode === 'mrt' && !time && !firstOrLast,
-  };
 }
 
 function removeAvoidedLine(
@@ -98,7 +44,7 @@ function planRoute(
 ): Route {
   const { intent, from, to, window } = attempt;
   const { serviceDate } = window;
-  const request = createPlanRequest(network, attempt);
+  const request = createPlanRequest(attempt, network.endpoints, network.walkNetwork);
   const timetable = removeAvoidedLine(network.timetables.getTimetable(serviceDate), attempt);
   const usualJourneys = planJourneys(timetable, request);
   const disruption = findDisruption(
@@ -111,18 +57,6 @@ function planRoute(
       : usualJourneys;
   const options = buildRouteOptions(journeys, { ...network, from, to, serviceDate });
   return { from, to, options, timing: getRouteTiming(window, journeys[0]), disruption };
-}
-
-/** A traveler prefers another mode to another time. A fare is about its mode, at any time. */
-function listAttempts(query: RouteQuery, now: Date): Attempt[] {
-  const windows = listSearchWindows(query, now);
-  const queries = [
-    ...[...new Set([query.mode, undefined])].map((mode) => ({ ...query, mode })),
-    { ...query, mode: undefined, maxWalkMeters: MAX_LONG_WALK_METERS },
-  ];
-  return query.intent === 'fare'
-    ? queries.flatMap((relaxed) => windows.map((window) => ({ ...relaxed, window })))
-    : windows.flatMap((window) => queries.map((relaxed) => ({ ...relaxed, window })));
 }
 
 /** Plans without I/O, and relaxes the query until there is a journey. */

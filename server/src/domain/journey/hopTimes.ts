@@ -71,8 +71,10 @@ export function addRunTicks<Route extends { servedCalls: ServedCall[] }>(
     ticksByStopPair.set(stopPair, estimateTicks(sharedHops));
   }
   return routeHops.map(({ route, hops }) => {
-    let totalTicks = 0;
-    const runTicks = hops.map(({ stopPair }) => (totalTicks += ticksByStopPair.get(stopPair) ?? 0));
-    return { ...route, runTicks: Int32Array.of(0, ...runTicks) };
+    const runTicks = new Int32Array(hops.length + 1);
+    for (const [position, { stopPair }] of hops.entries()) {
+      runTicks[position + 1] = (runTicks[position] ?? 0) + (ticksByStopPair.get(stopPair) ?? 0);
+    }
+    return { ...route, runTicks };
   });
 }

@@ -6,8 +6,9 @@ import type { BusLeg, Route, RouteOption } from '../../schemas/journey.ts';
 import type { BusArrivalService } from '../bus/busArrivalService.ts';
 import type { Rail } from '../rail/loadRail.ts';
 import type { WeatherService } from '../weather/weatherService.ts';
+import type { RouteQuery } from './attempts.ts';
 import type { ClosureReport } from './closures.ts';
-import { findRoute, type RouteQuery, type TransitNetwork } from './findRoute.ts';
+import { findRoute, type TransitNetwork } from './findRoute.ts';
 
 export interface LiveSources {
   clock: Clock;

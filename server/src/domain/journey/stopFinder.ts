@@ -52,7 +52,12 @@ export class StopFinder {
   listStopWalks(origin: Coordinates, maxMeters: number): StopWalk[] {
     const walks = this.walkNetwork
       .listReachable(origin, this.entrances, maxMeters)
-      .map(({ item, distanceMeters }) => ({ ...item, meters: distanceMeters + item.meters }))
+      .map(({ item: { code, isStation, meters, exit }, distanceMeters }) => ({
+        code,
+        isStation,
+        meters: distanceMeters + meters,
+        exit,
+      }))
       .sort((left, right) => left.meters - right.meters);
     return uniqueBy(walks, ({ code }) => code);
   }

@@ -1,3 +1,4 @@
+import { groupBy } from '../../lib/collections.ts';
 import { MINUTE_SECONDS } from '../../planner/types.ts';
 import type { RailLine } from '../../schemas/common.ts';
 import type { TripGroup } from '../rail/timetable.ts';
@@ -55,19 +56,25 @@ function isLoop({ codes }: Trip): boolean {
   return codes[0] === codes.at(-1);
 }
 
+/** A train of these lines keeps to one loop, although two loops share its terminus. */
+const LOOP_LINES: RailLine[] = ['SKLRT', 'PGLRT'];
+
+function findNextTrip(trip: Trip, lineTrips: Trip[]): Trip | undefined {
+  if (trip.line === 'CCL') {
+    return lineTrips.find((next) => isContinuation(trip, next) && (isLoop(trip) || isLoop(next)));
+  }
+  if (!LOOP_LINES.includes(trip.line)) return undefined;
+  return lineTrips.find((next) => isContinuation(trip, next) && next.codes[1] === trip.codes[1]);
+}
+
 /**
- * Lists one run for each trip, by start time. The timetable cuts the Circle Line's ring into laps,
- * so a lap is joined to the trips before and after it: staying aboard is not a transfer.
+ * Lists one run for each trip, by start time. The timetable cuts the Circle Line and the LRT loops
+ * into laps, so a lap is joined to the trips around it: staying aboard is not a transfer.
  */
 export function listTrainRuns(tripGroups: readonly TripGroup[]): TrainRun[] {
   const trips = tripGroups
     .flatMap(listTrips)
     .sort((left, right) => left.startTime - right.startTime);
-  const circleTrips = trips.filter(({ line }) => line === 'CCL');
-  const laps = circleTrips.filter(isLoop);
-  return trips.map((trip) => {
-    if (trip.line !== 'CCL') return toRun(trip);
-    const next = (isLoop(trip) ? circleTrips : laps).find((other) => isContinuation(trip, other));
-    return toRun(trip, next);
-  });
+  const tripsByLine = groupBy(trips, ({ line }) => line);
+  return trips.map((trip) => toRun(trip, findNextTrip(trip, tripsByLine.get(trip.line) ?? [])));
 }
