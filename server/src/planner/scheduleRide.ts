@@ -43,7 +43,7 @@ function listParallelSegments<P extends Pattern>(
 }
 
 /** A bus ride takes at least a minute, but ends no later than the published last bus. */
-function rideTrip<P extends Pattern>(
+function scheduleTrip<P extends Pattern>(
   { pattern, boardPosition, alightPosition }: Segment<P>,
   trip: Trip,
 ): TimedSegment<P> {
@@ -63,7 +63,7 @@ function scheduleSegment<P extends Pattern>(
   const { pattern, boardPosition, alightPosition } = segment;
   const trip = findTrip(pattern, boardPosition, readyTime);
   const isServed = trip !== NEVER && findArrivalTime(pattern, trip, alightPosition) !== NEVER;
-  return isServed ? rideTrip(segment, trip) : undefined;
+  return isServed ? scheduleTrip(segment, trip) : undefined;
 }
 
 export function getRideSeconds({ departureTime, arrivalTime }: TimedSegment<Pattern>): number {
@@ -111,7 +111,7 @@ export function scheduleRide<P extends Pattern>(
   const [best] = segments;
   if (!best) return undefined;
 
-  const timedRide = { ...best, approach: ride.approach, readyTime, sharedSegments: [best] };
+  const timedRide = { approach: ride.approach, readyTime, sharedSegments: [best], ...best };
   const services = listSharedServices(segments, best, readyTime);
   if (best.pattern.mode === 'mrt' || services[0]?.pattern !== best.pattern) return timedRide;
 
@@ -120,5 +120,5 @@ export function scheduleRide<P extends Pattern>(
   );
   const departureTime = Math.min(best.departureTime, readyTime + waitSeconds);
   const trip = getTripAt(best.pattern, best.boardPosition, departureTime);
-  return { ...timedRide, ...rideTrip(best, trip), sharedSegments: services, headwaySeconds };
+  return { headwaySeconds, ...timedRide, ...scheduleTrip(best, trip), sharedSegments: services };
 }

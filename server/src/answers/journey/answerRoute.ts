@@ -1,3 +1,4 @@
+import type { RouteQuery } from '../../domain/journey/attempts.ts';
 import { findEnteredResortArea } from '../../domain/journey/resortAreas.ts';
 import { getStation } from '../../domain/rail/stations.ts';
 import { getDistanceMeters } from '../../lib/geo.ts';
@@ -19,32 +20,34 @@ function answerWithDirections(query: ParsedQuery, context: AnswerContext): Promi
 }
 
 function addAdvice(answer: Answer, advice: string, { lang }: AnswerContext): Answer {
-  if (answer.cards.length === 0) return answer;
   return { ...answer, text: joinSentences([answer.text, advice], lang) };
 }
 
-/** The Sentosa Express has no published timetable, so a question with a deadline gets the bus. */
+/** There are no times for the Sentosa Express, so a question with a deadline gets the bus. */
 function allowsSentosaExpress({ mode, timeMode, firstOrLast }: ParsedQuery): boolean {
   return mode !== 'bus' && mode !== 'walk' && timeMode !== 'arriveBy' && !firstOrLast;
+}
+
+async function answerRouteToSentosa(query: RouteQuery, context: AnswerContext): Promise<Answer> {
+  const replies = ROUTE_REPLIES[context.lang];
+  if (getDistanceMeters(query.from, HARBOURFRONT) <= AT_HARBOURFRONT_METERS) {
+    const walk = await answerWithDirections({ ...query, mode: 'walk' }, context);
+    return addAdvice(walk, replies.sentosaExpressInstead, context);
+  }
+  const { name, nameZh, lat, lng } = HARBOURFRONT;
+  const ride = await answerWithDirections({ ...query, to: { name, nameZh, lat, lng } }, context);
+  return ride.cards.length > 0 ? addAdvice(ride, replies.sentosaExpressOnward, context) : ride;
 }
 
 export async function answerRoute(query: ParsedQuery, context: AnswerContext): Promise<Answer> {
   const { from, to } = query;
   if (!from || !to) return answerWithDirections(query, context);
 
-  const replies = ROUTE_REPLIES[context.lang];
   const enteredArea = findEnteredResortArea(from, to);
   if (enteredArea === 'sentosa' && allowsSentosaExpress(query)) {
-    if (getDistanceMeters(from, HARBOURFRONT) <= AT_HARBOURFRONT_METERS) {
-      const walk = await answerWithDirections({ ...query, mode: 'walk' }, context);
-      return addAdvice(walk, replies.sentosaExpressInstead, context);
-    }
-    const { name, nameZh, lat, lng } = HARBOURFRONT;
-    const ride = await answerWithDirections({ ...query, to: { name, nameZh, lat, lng } }, context);
-    return addAdvice(ride, replies.sentosaExpressOnward, context);
+    return answerRouteToSentosa({ ...query, from, to }, context);
   }
-
   const answer = await answerWithDirections(query, context);
   const area = enteredArea ?? findEnteredResortArea(to, from);
-  return area ? addAdvice(answer, replies.resortLink[area], context) : answer;
+  return area ? addAdvice(answer, ROUTE_REPLIES[context.lang].resortLink[area], context) : answer;
 }

@@ -26,14 +26,16 @@ interface ShapeSegment {
 
 function listSegments(polyline: string): ShapeSegment[] {
   const points = decodePolyline(polyline).map(toPoint);
-  let endMeters = 0;
-  return points.flatMap((to, index) => {
-    const from = points[index - 1];
-    if (!from) return [];
+  const segments: ShapeSegment[] = [];
+  let startMeters = 0;
+  for (const [index, from] of points.entries()) {
+    const to = points[index + 1];
+    if (!to) break;
     const lengthMeters = getStraightMeters(from, to);
-    endMeters += lengthMeters;
-    return { from, to, startMeters: endMeters - lengthMeters, lengthMeters };
-  });
+    segments.push({ from, to, startMeters, lengthMeters });
+    startMeters += lengthMeters;
+  }
+  return segments;
 }
 
 /** Finds how far along the shape `call` lies. */

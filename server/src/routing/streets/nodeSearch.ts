@@ -16,9 +16,10 @@ export class NodeSearch {
   private readonly costs: Float64Array;
   private readonly parentArcs: Int32Array;
   private readonly isSettled: Uint8Array;
-  private readonly queue = new FlatQueue();
+  private readonly queue: FlatQueue;
   /** Resetting only these keeps the time of a short search independent of the graph's size. */
-  private reachedNodes: number[] = [];
+  private readonly reachedNodes: Uint32Array;
+  private reachedCount = 0;
 
   constructor(
     private readonly topology: Topology,
@@ -28,10 +29,13 @@ export class NodeSearch {
     this.costs = new Float64Array(nodeCount).fill(Infinity);
     this.parentArcs = new Int32Array(nodeCount);
     this.isSettled = new Uint8Array(nodeCount);
+    this.reachedNodes = new Uint32Array(nodeCount);
+    // Each source and each arc adds at most one entry.
+    this.queue = new FlatQueue(nodeCount + arcCosts.length);
   }
 
   /** Settles every node whose cost plus heuristic is at most `getMaxCost()`. */
-  run(sources: NodeCost[], getMaxCost: () => number, heuristic: Heuristic = () => 0): void {
+  run(sources: NodeCost[], getMaxCost: () => number, heuristic?: Heuristic): void {
     const { queue, costs, isSettled, arcCosts } = this;
     const { arcHeads, outArcOffsets, outArcs } = this.topology;
     this.reset();
@@ -65,20 +69,20 @@ export class NodeSearch {
     return { sourceNode: node, arcs: arcs.reverse() };
   }
 
-  private relaxNode(node: number, cost: number, parentArc: number, heuristic: Heuristic): void {
+  private relaxNode(node: number, cost: number, parentArc: number, heuristic?: Heuristic): void {
     if (cost >= this.costs[node]!) return;
-    if (this.costs[node] === Infinity) this.reachedNodes.push(node);
+    if (this.costs[node] === Infinity) this.reachedNodes[this.reachedCount++] = node;
     this.costs[node] = cost;
     this.parentArcs[node] = parentArc;
-    this.queue.push(node, cost + heuristic(node));
+    this.queue.push(node, heuristic ? cost + heuristic(node) : cost);
   }
 
   private reset(): void {
-    for (const node of this.reachedNodes) {
+    for (const node of this.reachedNodes.subarray(0, this.reachedCount)) {
       this.costs[node] = Infinity;
       this.isSettled[node] = 0;
     }
-    this.reachedNodes = [];
+    this.reachedCount = 0;
     this.queue.clear();
   }
 }

@@ -1,3 +1,4 @@
+import { minBy } from '../../lib/aggregates.ts';
 import { getSpanMeters } from './edgeGeometry.ts';
 import { NodeSearch, type Heuristic, type NodeCost } from './nodeSearch.ts';
 import type { EdgePosition, EdgeSpan, StreetGraph } from './streetGraph.ts';
@@ -62,11 +63,12 @@ export class PathFinder {
     if (cost === directCost) return { cost, spans: [toDirectSpan(from, to)] };
     const lastLink = inboundLinks.find((link) => this.getCostThrough([link]) === cost)!;
     const { sourceNode, arcs } = this.search.getPath(lastLink.node);
-    const firstLink = outboundLinks.find(({ node }) => node === sourceNode)!;
+    // Both ends of a loop are the same node.
+    const sourceLinks = outboundLinks.filter(({ node }) => node === sourceNode);
+    const firstLink = minBy(sourceLinks, (link) => link.cost)!;
     return { cost, spans: [firstLink.span, ...arcs.map(toWholeSpan), lastLink.span] };
   }
 
-  /** Lists the open links, cheapest first: both ends of a loop are the same node. */
   private listLinks({ edge, fraction }: EdgePosition, direction: 'outbound' | 'inbound'): Link[] {
     const links = END_FRACTIONS.map((endFraction) => {
       const span =
@@ -76,9 +78,7 @@ export class PathFinder {
       const node = this.graph.arcHeads[getArc(edge, endFraction === 1)]!;
       return { node, cost: this.getSpanCost(span), span };
     });
-    return links
-      .filter(({ cost }) => cost < Infinity)
-      .sort((left, right) => left.cost - right.cost);
+    return links.filter(({ cost }) => cost < Infinity);
   }
 
   private createHeuristic(inboundLinks: Link[]): Heuristic {
