@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, radius, spacing } from '../../theme';
 
-import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
+import { Text } from './Text';
 
 interface BottomSheetProps {
   visible: boolean;
@@ -38,7 +38,9 @@ export function BottomSheet({ visible, title, onClose, children }: BottomSheetPr
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
           <Row style={styles.header}>
-            <HeaderTitle variant="heading" title={title} />
+            <Text role="heading" variant="heading" fill>
+              {title}
+            </Text>
             <IconButton icon="close" label={t('close')} color="textSecondary" onPress={onClose} />
           </Row>
           <ScrollView

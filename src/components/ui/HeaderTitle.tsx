@@ -11,7 +11,7 @@ interface HeaderTitleProps {
   variant: 'title' | 'heading';
 }
 
-/** The title of a screen or a sheet. It does not scroll, so its font scale is limited. */
+/** The title of a screen or a panel. It does not scroll, so its font scale is limited. */
 export function HeaderTitle({ title, subtitle, variant }: HeaderTitleProps): ReactElement {
   return (
     <Column fill>

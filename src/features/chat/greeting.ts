@@ -1,6 +1,6 @@
 import { getSingaporeHour } from '../../lib/singaporeTime';
 
-export type DayPeriod = 'morning' | 'afternoon' | 'evening';
+type DayPeriod = 'morning' | 'afternoon' | 'evening';
 
 export function getDayPeriod(nowMs: number): DayPeriod {
   const hour = getSingaporeHour(nowMs);

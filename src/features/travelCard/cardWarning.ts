@@ -1,6 +1,6 @@
 import type { CardReading } from '../../lib/cardReading';
 
-export type CardWarning = 'expired' | 'lowBalance';
+type CardWarning = 'expired' | 'lowBalance';
 
 const LOW_BALANCE_CENTS = 500;
 
