@@ -5,6 +5,7 @@ import type { AskRequest, AskResponse } from '../schemas/ask.ts';
 import type { ParsedQuery } from '../schemas/query.ts';
 import type { Answer, AnswerContext } from './answer.ts';
 import { answerQuery } from './answerQuery.ts';
+import { describeServiceRoute } from './bus/describeService.ts';
 import { offerPlaces, offerStops, offerToSavePlace } from './conversation/clarifications.ts';
 import { CONVERSATION_REPLIES } from './conversation/conversationReplies.ts';
 import { joinSentences } from './phrases.ts';
@@ -56,7 +57,8 @@ export async function answerQuestion(
     now: services.clock.now(),
     location,
   });
-  const { query, limitation } = interpretation;
+  const { query, limitation, serviceRouteQuestion } = interpretation;
   const notice = limitation && CONVERSATION_REPLIES[lang][limitation];
-  return { ...answer, text: joinSentences([notice, answer.text], lang), lang, query };
+  const serviceRoute = serviceRouteQuestion && describeServiceRoute(serviceRouteQuestion, lang);
+  return { ...answer, text: joinSentences([notice, serviceRoute, answer.text], lang), lang, query };
 }

@@ -75,7 +75,7 @@ export async function loadServices(context: LoadContext): Promise<Services> {
     gazetteer,
     busArrivals,
     weather,
-    interpreter: createInterpreter({ gazetteer, busNetwork, places, clock }),
+    interpreter: createInterpreter({ gazetteer, busNetwork, places, calendar, clock }),
     geocoder: new Geocoder(gazetteer, places.addresses, places.buildings),
     journeys: await loadJourneyService({
       ...context,

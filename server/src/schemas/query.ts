@@ -70,7 +70,19 @@ export const parsedQuerySchema = z
     category: placeCategorySchema.optional(),
     searchTerm: nameSchema.optional().meta({ description: 'A dish, a shop or an exit landmark' }),
     topic: z
-      .enum(['berth', 'lift', 'rain', 'temperature', 'outlook', 'weekend', 'pm25'])
+      .enum([
+        'berth',
+        'deck',
+        'load',
+        'wheelchair',
+        'frequency',
+        'lift',
+        'rain',
+        'temperature',
+        'outlook',
+        'weekend',
+        'pm25',
+      ])
       .optional()
       .meta({ description: 'The detail that the reply sentence leads with' }),
   })

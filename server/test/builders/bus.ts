@@ -74,7 +74,7 @@ export function buildArrivalSlot(overrides = {}) {
 /** Builds an answer context whose arrival feed returns `feedServices`, with no I/O. */
 export function buildBusContext({ patterns, feedServices = [], time, lang = 'en', ...options }) {
   const clock = createTestClock(time);
-  const calendar = new ServiceCalendar([HOLIDAY_DATE]);
+  const calendar = new ServiceCalendar([{ date: HOLIDAY_DATE, name: 'Holiday' }]);
   const busNetwork = buildTestBusNetwork(patterns, options);
   const feeds = {
     cache: new FeedCache(createMemoryFeedStore(), clock, silentLogger),

@@ -1,6 +1,8 @@
+import { ServiceCalendar } from '../../src/domain/calendar/serviceCalendar.ts';
 import { buildGazetteer } from '../../src/domain/language/gazetteer.ts';
 import { createInterpreter } from '../../src/domain/language/interpreter.ts';
 import { AddressIndex } from '../../src/domain/places/addressIndex.ts';
+import { BuildingIndex } from '../../src/domain/places/buildingIndex.ts';
 import { NearbySearch } from '../../src/domain/places/nearbySearch.ts';
 import { createTestClock, FRIDAY_NOON } from '../testDoubles.ts';
 import { buildTestBusNetwork } from './bus.ts';
@@ -36,6 +38,7 @@ const NAMED_PLACES = [
   buildPlace('Lorong 8 Toa Payoh', 'road', 1.339, 103.857),
   buildPlace('Bestway Building', 'building', 1.274, 103.847),
   buildPlace('Seminar Centre', 'building', 1.33, 103.78),
+  buildPlace('The Village', 'building', 1.29, 103.77),
   buildPlace('Hotel Boss', 'building', 1.306, 103.86),
   buildPlace('Bethesda Chapel', 'landmark', 1.36, 103.89),
   buildPlace('Bethesda Chapel', 'landmark', 1.31, 103.76),
@@ -46,25 +49,28 @@ const SHOPS = [buildPlace('IKEA', undefined, 1.288, 103.806, { category: 'shop' 
 // prettier-ignore
 const ADDRESSES = [
   { block: '465', road: 'Ang Mo Kio Avenue 10', postalCode: '560465', building: null, tenants: [], lat: 1.3665, lng: 103.857 },
+  { block: '371', road: 'Beach Road', postalCode: '199597', building: 'City Gate', tenants: [], lat: 1.3023, lng: 103.8624 },
 ];
 
 /** Builds the parser over every station, seven stops and a few places. */
 export function buildTestLanguage(isoTime = FRIDAY_NOON) {
   const busNetwork = buildTestBusNetwork(PATTERNS, { stops: STOPS });
   const addresses = new AddressIndex(ADDRESSES, []);
+  const buildings = new BuildingIndex(ADDRESSES);
   const places = {
     namedPlaces: NAMED_PLACES,
     nearby: new NearbySearch(SHOPS),
-    findAddress: (text) => addresses.find(text),
+    findAddress: (text) => addresses.find(text) ?? buildings.find(text),
   };
   const gazetteer = buildGazetteer({ busNetwork, places });
   const interpreter = createInterpreter({
     gazetteer,
     busNetwork,
     places,
+    calendar: new ServiceCalendar([{ date: '2027-02-06', name: 'Chinese New Year' }]),
     clock: createTestClock(isoTime),
   });
   const interpret = (text, context = {}) => interpreter.interpret(text, context);
   const getQuery = (text, context = {}) => interpret(text, context).query;
-  return { gazetteer, interpret, getQuery };
+  return { gazetteer, parse: interpreter.parse, interpret, getQuery };
 }

@@ -5,7 +5,7 @@ import { Timetable } from '../../src/domain/rail/timetable.ts';
 const HOP_SECONDS = 120;
 
 export const HOLIDAY_MONDAY = '2027-02-08';
-export const railCalendar = new ServiceCalendar([HOLIDAY_MONDAY]);
+export const railCalendar = new ServiceCalendar([{ date: HOLIDAY_MONDAY, name: 'Holiday' }]);
 
 export function buildSchedule(id: string, overrides = {}) {
   return {

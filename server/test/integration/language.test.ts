@@ -30,6 +30,19 @@ describe('answers', () => {
     expect((await ask('next train at bedok')).text).toMatch(/^I don’t have live train arrivals/);
   });
 
+  it.each([
+    ['is 14 double decker at bedok int', 'en', /^The next bus 14 is a /],
+    ['got seat on the next 14 at bedok int', 'en', /^The next bus 14 (has|is nearly full)/],
+    ['勿洛转换站14号轮椅可以上吗', 'zh', /^下一班 14 号巴士.*轮椅/],
+    ['how often is bus 14 at bedok int', 'en', /^Bus 14 is scheduled about every/],
+    ['where does bus 14 go', 'en', /^Bus 14 runs between Bedok Int and .*Where are you/],
+    ['14号巴士去哪里', 'zh', /^14 号巴士往返 Bedok Int/],
+    ['does 30 go to dakota', 'en', /^Yes, bus 30 goes to Dakota.*Which stop/],
+    ['30号去兀兰吗', 'zh', /^30 号巴士不到兀兰/],
+  ])('starts with what "%s" asks', async (text, lang, pattern) => {
+    expect((await ask(text, { lang })).text).toMatch(pattern);
+  });
+
   it('names the default that a vague place resolves to', async () => {
     expect((await ask('bedok to changi')).text).toContain('Changi Airport');
   });

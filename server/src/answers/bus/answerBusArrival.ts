@@ -8,6 +8,7 @@ import { describeStaleness } from '../staleNotice.ts';
 import { findEarliestTime, getMinutesUntil } from '../times.ts';
 import { answerAtStop } from './answerAtStop.ts';
 import { BUS_REPLIES } from './busReplies.ts';
+import { describeHeadway, describeVehicle } from './describeService.ts';
 
 function describeNextBus(
   { serviceNo, destinationName, etaIso }: BusEstimate,
@@ -83,18 +84,19 @@ function describeArrivals(
   const arrival = card.payload;
   const boarding = describeBoarding(arrival, query, lang);
   const [nextBus, ...laterBuses] = listUpcomingBuses(arrival.next, arrival.feedStatus, now);
+  const headway = query.topic === 'frequency' ? describeHeadway(arrival, context) : undefined;
   if (!nextBus) {
     const [lead, detail] = describeNoEstimate(arrival, context);
-    return joinSentences([lead, boarding ?? detail], lang);
+    return joinSentences([headway, lead, boarding ?? detail], lang);
   }
 
+  const topicSentence = headway ?? describeVehicle(nextBus, query.topic, lang);
   const lead = describeNextBus(nextBus, arrival, context);
   const staleness = describeStaleness(card, context);
-  if (staleness) return joinSentences([lead, staleness, boarding], lang);
-  const detail = nextBus.isLive
-    ? describeLaterBus(nextBus, laterBuses, context)
-    : BUS_REPLIES[lang].scheduledEstimate;
-  return joinSentences([lead, boarding ?? detail], lang);
+  if (staleness) return joinSentences([topicSentence, lead, staleness, boarding], lang);
+  const laterBus = topicSentence ? undefined : describeLaterBus(nextBus, laterBuses, context);
+  const detail = nextBus.isLive ? laterBus : BUS_REPLIES[lang].scheduledEstimate;
+  return joinSentences([topicSentence, lead, boarding ?? detail], lang);
 }
 
 export function answerBusArrival(query: ParsedQuery, context: AnswerContext): Promise<Answer> {

@@ -57,6 +57,29 @@ const en = {
   noneOperating: (stopName: string): string => `No buses are in operation at ${stopName} now.`,
   serviceResumes: (timeAndDay: string): string => `The next bus is at ${timeAndDay}.`,
 
+  nextBusIs: (serviceNo: string, description: string): string =>
+    `The next bus ${serviceNo} ${description}.`,
+  decks: { SD: 'is a single-decker', DD: 'is a double-decker', BD: 'is a bendy bus' },
+  loads: { SEA: 'has seats', SDA: 'has standing room only', LSD: 'is nearly full' },
+  wheelchair: 'is wheelchair accessible',
+  noWheelchair: "isn't listed as wheelchair accessible",
+  unknownDeck: "hasn't reported its type",
+  unknownLoad: "hasn't reported how full it is",
+  headway: (serviceNo: string, minutes: number[]): string =>
+    `Bus ${serviceNo} is scheduled about every ${minutes.join(' to ')} min.`,
+  unknownHeadway: (serviceNo: string): string => `Bus ${serviceNo} has no published frequency.`,
+
+  termini: (serviceNo: string, origin: string, terminus: string): string =>
+    `Bus ${serviceNo} runs between ${origin} and ${terminus}.`,
+  oneWay: (serviceNo: string, origin: string, terminus: string): string =>
+    `Bus ${serviceNo} runs from ${origin} to ${terminus}.`,
+  loop: (serviceNo: string, origin: string, turningPoint: string): string =>
+    `Bus ${serviceNo} loops from ${origin} to ${turningPoint} and back.`,
+  goesToPlace: (bus: BusAtStop, placeName: string): string =>
+    `Yes, bus ${bus.serviceNo} goes to ${placeName}: it stops at ${bus.stopName}.`,
+  missesPlace: (bus: BusAtStop, placeName: string, distance: string): string =>
+    `No, the closest that bus ${bus.serviceNo} gets to ${placeName} is ${bus.stopName}, ${distance} away.`,
+
   endsHere: "It ends its trip here, so you can't board.",
   berth: (berth: string): string => `Board at berth ${berth}.`,
   berthsListed: "Each service's berth is on the card.",
@@ -111,6 +134,25 @@ export const BUS_REPLIES: Localized<typeof en> = {
     notOperating: (bus) => `${bus.serviceNo} 号巴士目前在 ${bus.stopName} 没有服务。`,
     noneOperating: (stopName) => `${stopName} 目前没有巴士服务。`,
     serviceResumes: (timeAndDay) => `下一班是${timeAndDay}。`,
+
+    nextBusIs: (serviceNo, description) => `下一班 ${serviceNo} 号巴士${description}。`,
+    decks: { SD: '是单层巴士', DD: '是双层巴士', BD: '是铰接式巴士' },
+    loads: { SEA: '有座位', SDA: '只有站位', LSD: '快满了' },
+    wheelchair: '可供轮椅上下',
+    noWheelchair: '没有标明可供轮椅上下',
+    unknownDeck: '还没有车型资料',
+    unknownLoad: '还没有载客资料',
+    headway: (serviceNo, minutes) => `${serviceNo} 号巴士大约每 ${minutes.join(' 至 ')} 分钟一班。`,
+    unknownHeadway: (serviceNo) => `${serviceNo} 号巴士没有公布班次间隔。`,
+
+    termini: (serviceNo, origin, terminus) => `${serviceNo} 号巴士往返 ${origin} 和 ${terminus}。`,
+    oneWay: (serviceNo, origin, terminus) => `${serviceNo} 号巴士从 ${origin} 开往 ${terminus}。`,
+    loop: (serviceNo, origin, turningPoint) =>
+      `${serviceNo} 号巴士从 ${origin} 出发，到 ${turningPoint} 后折返。`,
+    goesToPlace: (bus, placeName) =>
+      `会的，${bus.serviceNo} 号巴士会到${placeName}，停靠 ${bus.stopName}。`,
+    missesPlace: (bus, placeName, distance) =>
+      `${bus.serviceNo} 号巴士不到${placeName}，最靠近的一站是 ${bus.stopName}，相距 ${distance}。`,
 
     endsHere: '这里是终点站，不能上车。',
     berth: (berth) => `请在 ${berth} 候车处上车。`,

@@ -1,20 +1,14 @@
 import type { Database } from '../../db/pool.ts';
 import { replaceRows } from '../../db/replaceRows.ts';
-import type { IsoDate } from '../../lib/singaporeTime.ts';
-import { ServiceCalendar } from './serviceCalendar.ts';
+import { ServiceCalendar, type Holiday } from './serviceCalendar.ts';
 
-interface HolidayRow {
-  date: IsoDate;
-  name: string;
-}
-
-export function saveHolidays(database: Database, holidays: HolidayRow[]): Promise<void> {
+export function saveHolidays(database: Database, holidays: Holiday[]): Promise<void> {
   return replaceRows(database, 'public_holidays', holidays);
 }
 
 export async function loadServiceCalendar(database: Database): Promise<ServiceCalendar> {
-  const { rows } = await database.query<{ date: IsoDate }>(
-    `SELECT to_char(date, 'YYYY-MM-DD') AS date FROM public_holidays`,
+  const { rows } = await database.query<Holiday>(
+    `SELECT to_char(date, 'YYYY-MM-DD') AS date, name FROM public_holidays ORDER BY date`,
   );
-  return new ServiceCalendar(rows.map(({ date }) => date));
+  return new ServiceCalendar(rows);
 }

@@ -3,6 +3,11 @@ import { addDays, getWeekdayIndex, type IsoDate } from '../../lib/singaporeTime.
 /** Public holidays use the `sunday` timetable. */
 export type DayType = 'weekday' | 'saturday' | 'sunday';
 
+export interface Holiday {
+  date: IsoDate;
+  name: string;
+}
+
 const SUNDAY_INDEX = 0;
 const SATURDAY_INDEX = 6;
 
@@ -13,15 +18,22 @@ export function getWeekendDate(date: IsoDate): IsoDate {
 }
 
 export class ServiceCalendar {
-  private readonly holidays: ReadonlySet<IsoDate>;
+  private readonly holidayDates: ReadonlySet<IsoDate>;
 
-  constructor(holidays: Iterable<IsoDate>) {
-    this.holidays = new Set(holidays);
+  /** `holidays` is in order of date. */
+  constructor(private readonly holidays: readonly Holiday[]) {
+    this.holidayDates = new Set(holidays.map(({ date }) => date));
+  }
+
+  findHolidayDate(namePrefix: string, earliestDate: IsoDate): IsoDate | undefined {
+    return this.holidays.find(
+      ({ date, name }) => date >= earliestDate && name.startsWith(namePrefix),
+    )?.date;
   }
 
   getDayType(date: IsoDate): DayType {
     const weekdayIndex = getWeekdayIndex(date);
-    if (weekdayIndex === SUNDAY_INDEX || this.holidays.has(date)) return 'sunday';
+    if (weekdayIndex === SUNDAY_INDEX || this.holidayDates.has(date)) return 'sunday';
     return weekdayIndex === SATURDAY_INDEX ? 'saturday' : 'weekday';
   }
 }

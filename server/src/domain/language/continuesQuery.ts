@@ -59,6 +59,7 @@ function continuesWithPlace(
   const [mention, otherMention] = question.mentions;
   if (otherMention) return false;
   const subject = SUBJECTS[previous.intent];
+  if (mention?.role === 'via') return subject === 'trip';
   if (mention?.role === (subject === 'trip' ? 'from' : 'towards')) {
     return isBareLocation(question) || !changesSubject(question, previous);
   }

@@ -1,11 +1,15 @@
+import { formatIsoTime, MINUTE_MS } from '../../lib/singaporeTime.ts';
 import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
 import { PERIOD_TOPICS } from '../../nlu/slots/slotValues.ts';
+import { isUpcomingTime } from '../../nlu/slots/resolveTime.ts';
 import { OTHER_SIDE_CONCEPTS } from '../../nlu/vocabulary/followUpCues.ts';
 import type { Intent, ParsedQuery } from '../../schemas/query.ts';
 import { findOppositeStop } from '../bus/oppositeStop.ts';
 import { continuesQuery } from './continuesQuery.ts';
 import { inheritLocation } from './inheritLocation.ts';
 import { SUBJECTS, type ResolutionContext } from './interpretation.ts';
+
+const TIME_SHIFT_MS = 15 * MINUTE_MS;
 
 function amendStopQuery(
   question: Question,
@@ -31,7 +35,7 @@ function amendStopQuery(
 }
 
 function getTripIntent(question: Question, previousIntent: Intent): Intent {
-  if (hasFeature(question, 'price')) return 'fare';
+  if (hasFeature(question, 'price', 'cheaper')) return 'fare';
   if (hasFeature(question, 'noOwnVehicle')) return 'route';
   if (hasFeature(question, 'drive', 'car')) return 'drive';
   const asksForRoute =
@@ -41,11 +45,24 @@ function getTripIntent(question: Question, previousIntent: Intent): Intent {
   return asksForRoute ? 'route' : previousIntent;
 }
 
-function amendTripQuery(question: Question, previous: ParsedQuery): ParsedQuery {
+/** Moves the time of a trip by `shiftMs`. A trip that would lie in the past leaves now. */
+function shiftTrip(query: ParsedQuery, shiftMs: number, now: Date): ParsedQuery {
+  const previousMs = Math.max(new Date(query.time ?? now).getTime(), now.getTime());
+  const time = new Date(previousMs + shiftMs);
+  const trip = { ...query, firstOrLast: undefined, time: undefined, timeMode: undefined };
+  if (!isUpcomingTime(time, now)) return trip;
+  return { ...trip, time: formatIsoTime(time), timeMode: query.timeMode ?? 'departAt' };
+}
+
+function amendTripQuery(question: Question, previous: ParsedQuery, now: Date): ParsedQuery {
   const intent = getTripIntent(question, previous.intent);
-  if (!hasFeature(question, 'reverse')) return { ...previous, intent };
-  const { from, to, mode, preference, avoidLine } = previous;
-  return { intent, from: to, to: from, mode, preference, avoidLine };
+  if (hasFeature(question, 'reverse')) {
+    const { from, to, mode, preference, avoidLine } = previous;
+    return { intent, from: to, to: from, mode, preference, avoidLine };
+  }
+  const query = { ...previous, intent };
+  if (hasFeature(question, 'later')) return shiftTrip(query, TIME_SHIFT_MS, now);
+  return hasFeature(question, 'earlier') ? shiftTrip(query, -TIME_SHIFT_MS, now) : query;
 }
 
 /** Returns the slots of `previous` that still hold after the fragment `question`. */
@@ -56,7 +73,7 @@ function amendQuery(
 ): ParsedQuery {
   const { intent, near } = previous;
   if (SUBJECTS[intent] === 'stop') return amendStopQuery(question, previous, context);
-  if (SUBJECTS[intent] === 'trip') return amendTripQuery(question, previous);
+  if (SUBJECTS[intent] === 'trip') return amendTripQuery(question, previous, context.now);
   if (intent === 'campusShuttle' && hasFeature(question, 'campusName')) return { intent };
   if (PERIOD_TOPICS.includes(previous.topic) && hasFeature(question, 'day', 'dayPart', 'now')) {
     return { intent, near };

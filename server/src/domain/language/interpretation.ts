@@ -1,10 +1,10 @@
 import type { Gazetteer } from '../../nlu/gazetteer/gazetteer.ts';
 import type { GazetteerEntry } from '../../nlu/gazetteer/types.ts';
 import type { SavedPlaceReference } from '../../schemas/ask.ts';
-import type { Coordinates } from '../../schemas/common.ts';
+import type { Coordinates, NamedLocation } from '../../schemas/common.ts';
 import type { Intent, ParsedQuery } from '../../schemas/query.ts';
 import type { BusNetwork } from '../bus/busNetwork.ts';
-import type { BusStop } from '../bus/types.ts';
+import type { BusPattern, BusStop } from '../bus/types.ts';
 import type { Places } from '../places/loadPlaces.ts';
 import type { Limitation } from './limitations.ts';
 import type { StopFinder } from './stopFinder.ts';
@@ -17,6 +17,7 @@ export interface UserContext {
 }
 
 export interface ResolutionContext extends UserContext {
+  now: Date;
   busNetwork: BusNetwork;
   gazetteer: Gazetteer;
   places: Pick<Places, 'nearby'>;
@@ -28,8 +29,18 @@ export interface PlaceChoice {
   query: ParsedQuery;
 }
 
+/** Asks whether a bus service goes to `place` or, without one, where it goes. */
+export interface ServiceRouteQuestion {
+  patterns: readonly BusPattern[];
+  place?: NamedLocation;
+}
+
 /** With several readings, `query` holds the first. */
-export type Interpretation = { query: ParsedQuery; limitation?: Limitation } & (
+export type Interpretation = {
+  query: ParsedQuery;
+  limitation?: Limitation;
+  serviceRouteQuestion?: ServiceRouteQuestion;
+} & (
   | { kind: 'resolved' }
   | { kind: 'ambiguousStop'; stops: BusStop[] }
   | { kind: 'ambiguousPlace'; choices: PlaceChoice[] }

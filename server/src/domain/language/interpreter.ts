@@ -8,6 +8,7 @@ import { fillSlots } from '../../nlu/slots/fillSlots.ts';
 import { restoreSpelling } from '../../nlu/text/normalize.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { BusNetwork } from '../bus/busNetwork.ts';
+import type { ServiceCalendar } from '../calendar/serviceCalendar.ts';
 import type { Places } from '../places/loadPlaces.ts';
 import { DISH_PHRASES, SHOP_PHRASES } from '../places/searchVocabulary.ts';
 import { getBaseQuery } from './followUp.ts';
@@ -21,15 +22,18 @@ import { findLimitation } from './limitations.ts';
 import { resolveArea } from './resolveArea.ts';
 import { resolveCampus } from './resolveCampus.ts';
 import { resolveCheckpoint } from './resolveCheckpoint.ts';
+import { resolveHoliday } from './resolveHoliday.ts';
 import { resolveLineStation, resolveStation } from './resolveStation.ts';
 import { resolveStop } from './resolveStop.ts';
 import { resolveTrip } from './resolveTrip.ts';
+import { findServiceRouteQuestion } from './serviceRouteQuestion.ts';
 import { StopFinder } from './stopFinder.ts';
 
 interface InterpreterDependencies {
   gazetteer: Gazetteer;
   busNetwork: BusNetwork;
   places: Pick<Places, 'nearby'>;
+  calendar: ServiceCalendar;
   clock: Clock;
 }
 
@@ -81,6 +85,7 @@ export function createInterpreter({
   gazetteer,
   busNetwork,
   places,
+  calendar,
   clock,
 }: InterpreterDependencies): Interpreter {
   const phraseIndex = new PhraseIndex(buildLexicon([...DISH_PHRASES, ...SHOP_PHRASES]), gazetteer);
@@ -89,10 +94,11 @@ export function createInterpreter({
   return {
     parse,
     interpret(text, { previousQuery, location, savedPlaces }) {
-      const question = parse(text);
-      const context = { location, savedPlaces, busNetwork, gazetteer, places, stopFinder };
+      const now = clock.now();
+      const question = resolveHoliday(parse(text), calendar, now);
+      const context = { location, savedPlaces, now, busNetwork, gazetteer, places, stopFinder };
       const baseQuery = getBaseQuery(question, previousQuery, context);
-      const query = fillSlots(baseQuery, question, clock.now());
+      const query = fillSlots(baseQuery, question, now);
       const interpretation = resolveSubject(query, question, context);
       // The app saves the name and looks for it in the same text.
       return interpretation.kind === 'unknownName'
@@ -100,6 +106,7 @@ export function createInterpreter({
         : {
             ...interpretation,
             limitation: findLimitation(question, interpretation.query, previousQuery),
+            serviceRouteQuestion: findServiceRouteQuestion(question, query, context),
           };
     },
   };

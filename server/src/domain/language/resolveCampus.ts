@@ -6,6 +6,7 @@ import { SHUTTLE_ROUTES, SHUTTLE_STOPS } from '../campus/shuttleTable.ts';
 import { toNamedLocation } from './resolveLocations.ts';
 
 const DESTINATION_MARKER_PATTERN = / (?:to|towards|go|going|去|到|往) $/;
+const ORIGIN_MARKER_PATTERN = / (?:from|从) $/;
 
 interface CampusItem {
   campus: CampusId;
@@ -59,10 +60,12 @@ export function resolveCampus(query: ParsedQuery, { spans }: Question): ParsedQu
   const text = ` ${spans.map((span) => span.text).join(' ')} `;
   const route = listOccurrences(text, ROUTE_SPELLINGS, query.campus)[0]?.item;
   const stops = listOccurrences(text, STOP_SPELLINGS, query.campus ?? route?.campus);
-  const destination = stops.find(({ offset }) =>
-    DESTINATION_MARKER_PATTERN.test(text.slice(0, offset + 1)),
+  const [markedOrigin, markedDestination] = [ORIGIN_MARKER_PATTERN, DESTINATION_MARKER_PATTERN].map(
+    (pattern) => stops.find(({ offset }) => pattern.test(text.slice(0, offset + 1))),
   );
-  const origin = stops.find((stop) => stop !== destination);
+  const destination =
+    markedDestination ?? (markedOrigin && stops.find((stop) => stop !== markedOrigin));
+  const origin = markedOrigin ?? stops.find((stop) => stop !== destination);
   return {
     ...query,
     campus: query.campus ?? route?.campus ?? stops[0]?.item.campus,

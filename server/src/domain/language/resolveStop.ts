@@ -14,7 +14,7 @@ import { findLocation } from './resolveLocations.ts';
 import type { StopTest } from './stopFinder.ts';
 
 /** A bus goes to a place when it later calls this close to it. */
-const DESTINATION_METERS = 600;
+export const DESTINATION_METERS = 600;
 
 /** A user does not wait for a service whose nearest stop is farther away. */
 const MAX_IMPLIED_STOP_METERS = 2000;

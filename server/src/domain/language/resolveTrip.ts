@@ -31,7 +31,7 @@ function listFirstLegMentions({ spans, mentions }: Question): readonly Mention[]
 }
 
 function listEndpointMentions(question: Question): readonly Mention[] {
-  const mentions = listFirstLegMentions(question);
+  const mentions = listFirstLegMentions(question).filter(({ role }) => role !== 'via');
   // In "going to work from Bedok to Bugis", the two known places are the endpoints.
   const located = mentions.filter(isLocated);
   if (located.length >= 2) return located;
@@ -43,6 +43,13 @@ function listEndpointMentions(question: Question): readonly Mention[] {
   return mentions.filter(
     (mention) => located.includes(mention) || !mention.role || mention.role !== located[0]?.role,
   );
+}
+
+/** Whether a lone name is the missing origin, or corrects it: "I mean Bedok" after Bedok North. */
+function isNewOrigin(mention: Mention | undefined, { from, to }: ParsedQuery): boolean {
+  if (!to) return false;
+  const getFirstWord = (name = ''): string | undefined => name.split(' ')[0];
+  return !from || getFirstWord(from.name) === getFirstWord(mention?.matches[0]?.entry.name);
 }
 
 function assignEndpoints(
@@ -61,8 +68,8 @@ function assignEndpoints(
     others.findLast(({ role }) => role === 'to') ?? others.find(({ role }) => role === 'towards');
   if (origin) return [origin, destination ?? others[0]];
   if (destination) return [others.find((mention) => mention !== destination), destination];
-  const isOriginAwaited = query.to !== undefined && query.from === undefined;
-  return others.length > 1 || isOriginAwaited ? [others[0], others[1]] : [undefined, others[0]];
+  const [first, second] = others;
+  return second || isNewOrigin(first, query) ? [first, second] : [undefined, first];
 }
 
 export function resolveTrip(

@@ -94,8 +94,11 @@ function findMention(spans: readonly Span[], run: Run, gazetteer: Gazetteer): Me
     : listCompoundMatches(parts, gazetteer, isRouteEnd ? 'endpoint' : role);
   if (compoundMatches.length > 0) return { ...mention, kind: 'place', matches: compoundMatches };
 
+  // "Purple Dragon Village" is not The Village.
+  const isHalfMatched = hasPart('unknown') && !parts.some(isWellKnownPlace);
   const isCommonWordPlace =
     hasPart('commonWordPlace') &&
+    !isHalfMatched &&
     (role !== undefined || isRouteEnd || isImpliedPlace(spans, parts));
   if (hasPart('place') || isCommonWordPlace) {
     return { ...mention, kind: 'place', matches: listPartMatches(parts) };

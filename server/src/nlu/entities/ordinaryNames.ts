@@ -1,12 +1,21 @@
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
+import type { PlaceMatch } from '../gazetteer/types.ts';
 import { hasConcept, mergeSpans, type Span } from '../matching/span.ts';
-import { buildKey } from '../text/token.ts';
+import { buildKey, joinTokens } from '../text/token.ts';
+import { toAddressMatch } from './placeMatches.ts';
 
 const NAME_SPAN_COUNT = 2;
 
+function findPlaces(parts: Span[], gazetteer: Gazetteer): readonly PlaceMatch[] | undefined {
+  const names = gazetteer.namesByKey.get(buildKey(parts));
+  if (names || !hasConcept(parts[0], 'commonWordPlace')) return names;
+  const building = gazetteer.findAddress(joinTokens(parts).text);
+  return building && [toAddressMatch(building)];
+}
+
 /**
- * The phrase index leaves out names that consist of vocabulary terms, such as "Hotel Boss". They
- * are places only after a word that introduces one.
+ * The phrase index leaves out names that consist of ordinary words, such as "Hotel Boss" and "City
+ * Gate". They are places only after a word that introduces one.
  */
 export function markOrdinaryNames(spans: Span[], gazetteer: Gazetteer): Span[] {
   let marked = spans;
@@ -15,7 +24,7 @@ export function markOrdinaryNames(spans: Span[], gazetteer: Gazetteer): Span[] {
       hasConcept(spans[start - 1], 'from', 'to', 'placePreposition') &&
       hasConcept(spans[start], 'personalName', 'commonWordPlace');
     const end = start + NAME_SPAN_COUNT;
-    const places = startsName && gazetteer.namesByKey.get(buildKey(marked.slice(start, end)));
+    const places = startsName && findPlaces(marked.slice(start, end), gazetteer);
     if (places) marked = mergeSpans(marked, start, end, { concepts: ['place'], places });
   }
   return marked;

@@ -1,16 +1,19 @@
-import { hasConcept, type Span } from '../matching/span.ts';
+import { hasConcept, includesConcept, type Span } from '../matching/span.ts';
 import { TRAVEL_MODES } from '../vocabulary/concepts.ts';
 
 /** `towards` is a direction of travel, and `at` locates something without making it an endpoint. */
-export type Role = 'from' | 'to' | 'towards' | 'at';
+export type Role = 'from' | 'to' | 'towards' | 'via' | 'at';
 
 /** "I'm at" and "start at" give an origin; "alight at" and "meeting at" give a destination. */
 function getRoleOfAt(spansBefore: readonly Span[]): Role {
-  const subject = spansBefore.findLast(
+  const words = spansBefore.filter(
     (span) => !hasConcept(span, 'filler', 'day', 'dayPart', 'at') || hasConcept(span, 'self'),
   );
+  const subject = words.at(-1);
   if (hasConcept(subject, 'self', 'from')) return 'from';
-  return hasConcept(subject, 'to', 'event') ? 'to' : 'at';
+  // The object of "collect passport at" and "meet Siti at" can be any word.
+  const verb = words.findLast((span) => !hasConcept(span, 'unknown'));
+  return hasConcept(subject, 'to') || hasConcept(verb, 'event') ? 'to' : 'at';
 }
 
 /** Whether the words lead up to the "to" of "nearest taxi stand to Orchard". */
@@ -39,6 +42,8 @@ function findRoleBefore(spans: readonly Span[], start: number): Role | undefined
   if (hasConcept(marker, 'from')) return 'from';
   if (hasConcept(marker, 'to')) return asksForNearest(spans.slice(0, markerIndex)) ? 'at' : 'to';
   if (hasConcept(marker, 'towards')) return 'towards';
+  if (hasConcept(marker, 'via')) return 'via';
+  if (hasConcept(marker, 'passesBy') && includesConcept(spans, 'to')) return 'via';
   if (isHomeward(spans, start)) return 'to';
   if (!hasConcept(marker, 'at', 'near')) return undefined;
   return marker?.startsClause ? 'at' : getRoleOfAt(spans.slice(0, markerIndex));

@@ -12,7 +12,7 @@ const DATE_NUMBER_PATTERN = /^\d\d?(?:st|nd|rd|th)?$/;
 
 /** What a question says about time. It has no fields when the question says nothing. */
 export interface TimeExpression {
-  /** In English, for chrono. */
+  /** In English, for chrono, or the name of a holiday until its date is looked up. */
   dayPhrase?: string;
   dayPartHour?: number;
   clock?: Clock;
@@ -25,7 +25,11 @@ function markCalendarDate(spans: Span[]): Span[] {
   const merge = (start: number, end: number, dayPhrase: string): Span[] =>
     mergeSpans(spans, start, end, { concepts: ['day'], dayPhrase });
   for (const [index, span] of spans.entries()) {
-    if (span.dayPhrase && hasConcept(spans[index - 1], 'nextWeek')) {
+    if (
+      span.dayPhrase &&
+      !hasConcept(span, 'holiday') &&
+      hasConcept(spans[index - 1], 'nextWeek')
+    ) {
       return merge(index - 1, index + 1, `next ${span.dayPhrase}`);
     }
     if (!hasConcept(span, 'month', 'monthSuffix')) continue;

@@ -1,7 +1,7 @@
 import { addConcept, hasConcept, type Span } from '../matching/span.ts';
 import { joinTokens } from '../text/token.ts';
 import type { Concept } from '../vocabulary/concepts.ts';
-import { listRuns } from './runs.ts';
+import { listRuns, type Run } from './runs.ts';
 
 const FACILITY_CONCEPTS: Concept[] = ['parking', 'lots', 'rack', 'taxi', 'stop', 'bus', 'service'];
 
@@ -27,20 +27,38 @@ function followsPlacePreposition(spans: readonly Span[], index: number): boolean
   return !hasConcept(subject, 'self', 'from', 'filler');
 }
 
+function isPostposition(span: Span | undefined): boolean {
+  return hasConcept(span, 'placePostposition') && !span?.startsClause;
+}
+
 function isUnknownPlace(span: Span, index: number, spans: readonly Span[]): boolean {
-  const next = spans[index + 1];
-  const precedesPostposition = hasConcept(next, 'placePostposition') && !next?.startsClause;
-  if (hasConcept(span, 'personalName') && precedesPostposition) return true;
+  if (hasConcept(span, 'personalName') && isPostposition(spans[index + 1])) return true;
   return (
     hasConcept(span, 'personalName', 'unknownName', 'searchTerm') &&
     followsPlacePreposition(spans, index)
   );
 }
 
+/** Ordinary words are a name when several stand beside "near": "near purple dragon", 紫龙村附近. */
+function isNameBesideNear(spans: readonly Span[], { start, parts }: Run): boolean {
+  const previous = spans.slice(0, start).findLast((span) => !hasConcept(span, 'article'));
+  const next = spans[start + parts.length];
+  const followsNear =
+    hasConcept(previous, 'near') &&
+    hasConcept(previous, 'placePreposition') &&
+    !parts[0]?.startsClause;
+  return (
+    parts.length > 1 && hasConcept(parts[0], 'unknown') && (followsNear || isPostposition(next))
+  );
+}
+
 /** Adds `unknownPlace` to a word that stands where a place name does: "food near home". */
 export function markUnknownPlaces(spans: readonly Span[]): Span[] {
+  const nameStarts = listRuns(spans)
+    .filter((run) => isNameBesideNear(spans, run))
+    .map(({ start }) => start);
   return spans.map((span, index) => {
-    if (!isUnknownPlace(span, index, spans)) return span;
+    if (!nameStarts.includes(index) && !isUnknownPlace(span, index, spans)) return span;
     // "Food near school" asks for no school.
     const concepts = span.concepts.filter((concept) => concept !== 'category');
     return addConcept({ ...span, concepts }, 'unknownPlace');

@@ -1,4 +1,5 @@
 import { sumBy } from '../../lib/aggregates.ts';
+import { getDistanceMeters } from '../../lib/geo.ts';
 import { isLocated, listFreeSpans, type Mention } from '../entities/mentions.ts';
 import { findServiceNo } from '../entities/services.ts';
 import type { Gazetteer } from '../gazetteer/gazetteer.ts';
@@ -17,6 +18,7 @@ interface Evidence {
 
 const MANY_UNKNOWN_WORD_COUNT = 2;
 const CHINESE_WORDS_PER_CHARACTER = 0.5;
+const CAMPUS_WIDTH_METERS = 2500;
 
 function hasRole({ role }: Mention): boolean {
   return role === 'from' || role === 'to';
@@ -47,6 +49,21 @@ function isServedPlace({ spans, places, gazetteer }: Evidence): boolean {
 function isOnOneLine({ places }: Evidence): boolean {
   const [origin, destination] = places.map(findBestEntry);
   return origin?.lines?.some((line) => destination?.lines?.includes(line)) ?? false;
+}
+
+function hasShuttleStopNear({ matches }: Mention, center: GazetteerEntry): boolean {
+  return matches.some(
+    ({ entry }) =>
+      entry.kind === 'shuttleStop' && getDistanceMeters(entry, center) <= CAMPUS_WIDTH_METERS,
+  );
+}
+
+function isCampusTrip({ places }: Evidence): boolean {
+  const centers = places.flatMap((place) => findBestEntry(place) ?? []);
+  return (
+    places.length > 1 &&
+    centers.some((center) => places.every((place) => hasShuttleStopNear(place, center)))
+  );
 }
 
 /** Properties of the whole question. The classifier sees these and the concepts, never a name. */
@@ -87,6 +104,8 @@ const STRUCTURE_TESTS = {
         !isOfKind(place, 'station') &&
         place.matches.some(({ entry }) => entry.kind === 'shuttleStop'),
     ),
+  /** One place is on a campus, and the other can be a shuttle stop there: "science to utown". */
+  campusTrip: isCampusTrip,
   borderTown: (evidence) => countBorderTowns(evidence) > 0,
   bothBorderTowns: (evidence) => countBorderTowns(evidence) > 1,
   /** The user rules out a car, a taxi or a bicycle, and considers no other. */

@@ -5,7 +5,7 @@ import { CATEGORY_TERMS } from '../vocabulary/categoryTerms.ts';
 import { CONCEPT_TERMS, type Concept } from '../vocabulary/concepts.ts';
 import { splitPhrases } from '../vocabulary/phrases.ts';
 import { SLOT_TERMS } from '../vocabulary/slotTerms.ts';
-import { DAY_PART_TERMS, DAY_TERMS, MINUTE_TERMS } from '../vocabulary/timeTerms.ts';
+import { DAY_PART_TERMS, DAY_TERMS, HOLIDAY_TERMS, MINUTE_TERMS } from '../vocabulary/timeTerms.ts';
 import type { Meaning } from './span.ts';
 
 export interface Phrase extends Meaning {
@@ -23,6 +23,7 @@ function listDefinitions(searchTerms: readonly string[]): Definition[] {
   return [
     ...define(CONCEPT_TERMS, (concept) => ({ concepts: [concept as Concept] })),
     ...define(DAY_TERMS, (dayPhrase) => ({ concepts: ['day'], dayPhrase })),
+    ...define(HOLIDAY_TERMS, (dayPhrase) => ({ concepts: ['day', 'holiday'], dayPhrase })),
     ...define(DAY_PART_TERMS, (hour) => ({ concepts: ['dayPart'], dayPartHour: Number(hour) })),
     ...define(CATEGORY_TERMS, (category) => ({
       concepts: ['category'],

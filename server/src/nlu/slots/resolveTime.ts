@@ -29,6 +29,11 @@ const MAX_LEAD_MS = 366 * DAY_MS;
 
 export type TimeSlots = Pick<Slots, 'time' | 'timeMode'>;
 
+export function isUpcomingTime(time: Date, now: Date): boolean {
+  const leadMs = time.getTime() - now.getTime();
+  return leadMs > 0 && leadMs < MAX_LEAD_MS;
+}
+
 function isAfterMidnight({ hour, meridiem }: Clock, dayPartHour = 0): boolean {
   return dayPartHour >= NIGHT_HOURS.start && hour % 12 < NIGHT_HOURS.end && meridiem !== 'pm';
 }
@@ -90,8 +95,8 @@ export function resolveTime(expression: TimeExpression, previous: TimeSlots, now
   if (delayMinutes !== undefined) {
     return { time: formatIsoTime(new Date(now.getTime() + delayMinutes * MINUTE_MS)), timeMode };
   }
-  const leadMs = Date.parse(previous.time ?? '') - now.getTime();
-  const previousTime = leadMs > 0 && leadMs < MAX_LEAD_MS ? new Date(now.getTime() + leadMs) : now;
+  const sentTime = new Date(previous.time ?? now);
+  const previousTime = isUpcomingTime(sentTime, now) ? sentTime : now;
   const previousDate = getCalendarDate(previousTime);
   const namedDate =
     dayPhrase === undefined ? undefined : findDate(dayPhrase, getReferenceDate(expression, now));

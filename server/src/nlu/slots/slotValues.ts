@@ -9,11 +9,18 @@ const MAX_SEARCH_TERM_LENGTH = 60;
 export const PERIOD_TOPICS: Slots['topic'][] = ['weekend', 'outlook'];
 
 const TOPICS: Partial<Record<Intent, Slots['topic'][]>> = {
-  busArrival: ['berth'],
   stationExits: ['lift'],
   weather: [...PERIOD_TOPICS, 'rain', 'temperature'],
   air: ['pm25'],
 };
+
+function findBusTopic(spans: readonly Span[]): Slots['topic'] {
+  if (includesConcept(spans, 'berth')) return 'berth';
+  if (includesConcept(spans, 'deck')) return 'deck';
+  if (includesConcept(spans, 'stepFree')) return 'wheelchair';
+  if (includesConcept(spans, 'busDetail', 'crowd')) return 'load';
+  return includesConcept(spans, 'frequency') ? 'frequency' : undefined;
+}
 
 function listRuledOut(spans: readonly Span[]): Span[] {
   return spans.filter((span) => hasConcept(span, 'ruledOut'));
@@ -103,6 +110,7 @@ export function findSlotValue(
     case 'category':
       return findCategory(spans, intent);
     case 'topic':
+      if (intent === 'busArrival') return findBusTopic(spans);
       return TOPICS[intent]?.find((topic) => spans.some(({ slots }) => slots?.topic === topic));
     default:
       return spans.find(({ slots }) => slots?.[name])?.slots?.[name];

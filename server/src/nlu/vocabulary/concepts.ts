@@ -24,7 +24,7 @@ type ValueConcept =
   | 'railLine' | 'checkpointName' | 'campusName' | 'campusRoute' | 'properName'
   | 'first' | 'last' | 'opens' | 'closes' | 'preference' | 'berth' | 'lift' | 'stepFree'
   | 'weather' | 'raining' | 'climateWord' | 'air' | 'airWord' | 'category' | 'searchTerm'
-  | 'day' | 'dayPart' | 'duration' | 'minutePrefix' | 'minuteSuffix';
+  | 'day' | 'holiday' | 'dayPart' | 'duration' | 'minutePrefix' | 'minuteSuffix';
 
 /** The concepts that the parser assigns to spans. */
 // prettier-ignore

@@ -15,7 +15,7 @@ export const LOCATING_CONCEPTS: Concept[] = [
 export const NEUTRAL_CONCEPTS: Concept[] = [
   'filler', 'article', 'self', 'at', 'near', 'from', 'there', 'negation', 'find', 'check', 'which',
   'when', 'how', 'travel', 'clockPrefix', 'deadlineSuffix', 'fromNow', 'departs', 'expletive',
-  'closing',
+  'closing', 'oclock',
 ];
 
 /** Concepts that ask any question again, possibly for another time. */
@@ -24,6 +24,7 @@ export const REPEATING_CONCEPTS: Concept[] = [
   'refresh',
   'now',
   'day',
+  'eve',
   'dayPart',
   'clock',
 ];
@@ -36,13 +37,14 @@ const SCHEDULE: Concept[] = ['first', 'last', 'hours'];
 const STOP: Concept[] = [
   ...SCHEDULE, 'service', 'servicePrefix', 'serviceSuffix', 'allServices', 'bus', 'vehicle', 'stop',
   'next', 'arrival', 'howLong', 'busDetail', 'crowd', 'stepFree', 'berth', 'passesBy', 'exitName',
-  'towards', 'after', ...OTHER_SIDE_CONCEPTS,
+  'towards', 'after', 'serviceRoute', ...OTHER_SIDE_CONCEPTS,
 ];
 
 // prettier-ignore
 const TRIP: Concept[] = [
   'to', 'bus', 'train', 'walk', 'drive', 'car', 'ruledOut', 'preference', 'stepFree', 'transfer',
-  'howLong', 'howToGo', 'price', 'reverse', 'arriveVerb', 'alternative',
+  'howLong', 'howToGo', 'price', 'reverse', 'arriveVerb', 'alternative', 'cheaper', 'later',
+  'earlier',
 ];
 
 /** For each intent, the concepts that change a slot of the previous question. */

@@ -21,6 +21,7 @@ export const GRAMMAR_TERMS = {
     get down, alighting, end up, enroute to, otw to, on my way to, ${HOW_TO_REACH}, 到, 去, 至,
     回, 回到, 回去, 去到, 前往, 抵达, 到达, 目的地, 终点, 赶去, 赶到, 过去, 要到, 直达, 进, 返回,
     赶往, 赶回, 去往, 送到, 进入, 搭到, 坐到, 开去, 驾去, 直通`,
+  via: `via, thru, through, 经由`,
   between: `between, 之间`,
   towards: `towards, toward, twds, bound for, in the direction of, direction of, twd,
     heading towards, 往, 开往, 朝, 向`,
@@ -67,7 +68,8 @@ export const GRAMMAR_TERMS = {
   /** A place that follows one of these is where the user has to be. */
   event: `meeting, meet, interview, appointment, appt, class, exam, concert, wedding, party,
     event, dinner, lunch, work, working, lecture, lesson, tuition, course, date, gathering, shift,
-    match, movie, flight, conference, exhibition, checkup, meet me, 约, 约了, 开会, 面试, 上课,
+    match, movie, flight, conference, exhibition, checkup, meet me, collect, collecting, submit,
+    attend, attending, 领取, 约, 约了, 开会, 面试, 上课,
     考试, 约会, 聚餐, 约我, 约好, 飞机, 航班, 班机`,
   followUp: `and, what about, how about, wat about, what abt, how abt, hbt, then, instead,
     what if, also, actually, i mean, i meant, make it, wad about, hw abt, wbt, same, same for, 呢,

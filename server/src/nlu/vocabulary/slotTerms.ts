@@ -99,7 +99,7 @@ export const SLOT_TERMS: TermDefinition[] = [
     升降机, 扶梯, 电动扶梯, 升降梯, 直梯, 手扶梯, 自动扶梯, 电扶梯`],
   [['stepFree'], { topic: 'lift' }, `wheelchair, step free, barrier free, accessible,
     accessibility, stroller, pram, ramp, wheelchairs, handicap, handicapped, disabled,
-    mobility scooter, 轮椅, 无障碍, 婴儿车, 推车, 残障, 行动不便`],
+    mobility scooter, wab, 轮椅, 无障碍, 婴儿车, 推车, 残障, 行动不便`],
   [['weather'], { topic: 'rain' }, `rain, rains, raining, rainy, rained, rainfall, drizzle,
     drizzling, showers, shower, pour, pouring, downpour, storm, storms, stormy, thunder,
     thunderstorm, thunderstorms, thundery, lightning, umbrella, brolly, hujan, lor hor, get wet,

@@ -5,6 +5,11 @@ export const TIME_TERMS = {
   now: `now, right now, rn, currently, at the moment, 现在, 目前, 此刻, 当前, 马上`,
   night: `night, nite, tonight, tonite, midnight, so late, this late, this hour, 晚上, 今晚, 半夜,
     午夜, 凌晨, 深夜, 这么晚, 这么迟`,
+  /** 晚一点 is not listed as a whole, because it would hide the clock time of 今晚一点. */
+  later: `later, ltr, 晚, 迟, 晚点, 迟点`,
+  earlier: `earlier, sooner, 早一点, 早点, 早一些, 早些, 提早, 提前`,
+  /** The day before a holiday. */
+  eve: `eve, 前夕, 除夕, 平安夜, 跨年`,
   nextWeek: `next, 下, 下个`,
   minuteUnit: `minute, minutes, min, mins, 分, 分钟`,
   hourUnit: `hour, hours, hr, hrs, 小时, 个小时, 钟头, 个钟头`,
@@ -48,6 +53,21 @@ export const DAY_TERMS: Record<string, string> = {
   saturday: `saturday, sat, weekend, weekends, 星期六, 周六, 礼拜六, 拜六, 周末`,
   sunday: `sunday, sun, public holiday, public holidays, 星期日, 星期天, 周日, 礼拜天, 礼拜日,
     公共假期`,
+};
+
+/** Each key is the start of a public holiday's published name. */
+export const HOLIDAY_TERMS: Record<string, string> = {
+  'New Year': `new year, new years, new years day, 元旦, 跨年`,
+  'Chinese New Year': `chinese new year, lunar new year, cny, 农历新年, 华人新年, 新年, 春节, 过年,
+    大年初一, 年初一, 除夕`,
+  'Hari Raya Puasa': `hari raya, hari raya puasa, hari raya aidilfitri, 开斋节`,
+  'Good Friday': `good friday, 耶稣受难日, 受难节`,
+  'Labour Day': `labour day, labor day, may day, 劳动节`,
+  'Hari Raya Haji': `hari raya haji, 哈芝节`,
+  Vesak: `vesak, vesak day, 卫塞节`,
+  'National Day': `national day, 国庆, 国庆日, 国庆节`,
+  Deepavali: `deepavali, diwali, 屠妖节`,
+  Christmas: `christmas, christmas day, xmas, 圣诞, 圣诞节, 平安夜`,
 };
 
 /** Each key is the hour that stands for that part of the day. */

@@ -11,6 +11,12 @@ export const HOW_TO_REACH = `${combinePhrases(HOW, 'go, get to, reach')},
 const HOW_TO_TRAVEL = `${combinePhrases(HOW, 'get there, travel, commute, come, take, head')},
   ${combinePhrases(HOW_ZH, '走, 搭, 坐, 乘, 转, 过去')}`;
 
+const DECK = `double decker, double deckers, double deck, single deck, single decker, decker, bendy,
+  双层, 单层`;
+
+const FREQUENCY = `frequency, frequent, how often, how frequent, interval, 多久一班, 多久一趟,
+  几分钟一班, 几分钟一趟`;
+
 /** Phrases about buses, trains and trips. A phrase may be listed under several concepts. */
 export const TRANSPORT_TERMS = {
   bus: `bus, buses, busses, feeder, bus service, all buses, other buses, all the buses, every bus,
@@ -52,10 +58,10 @@ export const TRANSPORT_TERMS = {
   arrival: `arrival, arrivals, arrive, arrives, arriving, arr, eta, timing, timings, come, comes,
     coming, comin, come first, comes first, wait, waiting, due, missed, here yet, how soon,
     reaching, arrived, reaches, turn up, show up, showing up, pull in, approaching, incoming, otw,
-    come already, come liao, gone, gone already, passed, miss, waited, frequency, how often,
-    interval, countdown, mins away, minutes away, departure, departures, on its way, pull up,
+    come already, come liao, gone, gone already, passed, miss, waited, ${FREQUENCY},
+    countdown, mins away, minutes away, departure, departures, on its way, pull up,
     到站, 来, 来了, 来了没, 到了, 到了没, 快到, 等, 等到, 等车, 班次, 没来, 进站, 会到, 才到,
-    到没, 到了吗, 到哪, 到哪了, 过了没, 走了没, 走了吗, 错过, 等了, 等候, 候车, 发车, 多久一班`,
+    到没, 到了吗, 到哪, 到哪了, 过了没, 走了没, 走了吗, 错过, 等了, 等候, 候车, 发车`,
   /** Before a place, these say where a bus arrives and not where the user is going. */
   arrivesAt: `reach, reaches, reaching, arrive, arrives, arriving, 到, 到达, 抵达`,
   when: `when, whens, wen, what time, wat time, wad time, times, schedule, timetable, wht time,
@@ -68,9 +74,14 @@ export const TRANSPORT_TERMS = {
     takes long, mins left, minutes left, time needed, time taken, how many km, 多久, 多长时间,
     多少时间, 几分钟, 多少分钟, 几久, 多远, 远, 远不远, 多少分, 几个小时, 几个钟头, 多少小时,
     要很久, 很久, 久不久, 耗时, 需时, 几公里, 多少公里, 距离, 花多少时间, 要多少时间, 要多少分钟`,
-  busDetail: `double decker, double deck, single deck, single decker, bendy, seat, seats, wab,
-    double deckers, decker, standing room, can sit, sit down, load, 双层, 单层, 座位, 位子, 有位,
+  busDetail: `${DECK}, seat, seats, wab, standing room, can sit, sit down, load, 座位, 位子, 有位,
     有位子, 有得坐, 坐得到, 空座, 满座`,
+  deck: DECK,
+  frequency: FREQUENCY,
+  /** With "where", asks for the termini of a bus service. */
+  goes: `go, goes, going, heading, end, ends, terminate, terminates, 去, 开往, 终点, 终点站`,
+  serviceRoute: `route, where does it go, 路线`,
+  cheaper: `cheaper, cheapest, 便宜, 省钱`,
   passesBy: `pass, passes, pass by, serve, serves, call at, calls at, stop at, stops at, passing,
     passes by, passing by, serving, stopping at, go past, goes past, 经过, 停靠, 途经, 路过, 会停`,
   /** Asks about operating hours, with no word for first or last. */

@@ -96,6 +96,17 @@ describe('answerBusArrival', () => {
     expect(text).toMatch(/^Bus 14 /);
   });
 
+  it.each([
+    ['deck', 'The next bus 14 is a double-decker.'],
+    ['load', 'The next bus 14 has seats.'],
+    ['wheelchair', 'The next bus 14 is wheelchair accessible.'],
+    ['frequency', 'Bus 14 is scheduled about every 10 min.'],
+  ])('starts with the %s when the question is about it', async (topic, sentence) => {
+    const { text } = await getAnswer({ topic }, { feedServices: buildFeed() });
+
+    expect(text).toBe(`${sentence} Bus 14 to Stop 30001 is due at Stop 20001 in 5 min.`);
+  });
+
   it('names the berth when the question is about it', async () => {
     const berths = [{ stop_code: '20001', service_no: '14', berth: 'B2' }];
 

@@ -24,7 +24,7 @@ function buildPath(timetableOverrides = {}) {
 
 function createEstimates(clockTime, date = '2027-01-08') {
   return new ShuttleEstimates(
-    new ServiceCalendar([HOLIDAY]),
+    new ServiceCalendar([{ date: HOLIDAY, name: 'Holiday' }]),
     new Date(`${date}T${clockTime}+08:00`),
   );
 }

@@ -68,18 +68,32 @@ describe('trips', () => {
     },
   );
 
-  it.each(['best way to bugis', 'go to bugis then orchard', 'go to bugis for a seminar'])(
-    'finds no origin in "%s"',
-    (text) => {
-      expect(getQuery(text)).toEqual(getQuery('to bugis'));
-    },
-  );
+  it.each([
+    'best way to bugis',
+    'go to bugis then orchard',
+    'go to bugis for a seminar',
+    'to bugis via dakota',
+  ])('finds no origin in "%s"', (text) => {
+    expect(getQuery(text)).toEqual(getQuery('to bugis'));
+  });
 
   it.each([
     ['a name made of vocabulary terms', 'bedok to hotel boss', 'Hotel Boss'],
+    ['a building whose first word is a place', 'how to go to city gate', 'City Gate'],
     ['a typo that is a real word', 'bedok to bugs', 'Bugis'],
   ])('resolves %s', (_description, text, name) => {
     expect(getQuery(text).to?.name).toBe(name);
+  });
+
+  it.each(['collect passport at novena, which bus', 'dental appointment at novena in 40 mins'])(
+    'plans a route to the errand of "%s"',
+    (text) => {
+      expect(getQuery(text)).toMatchObject({ intent: 'route', to: { name: 'Novena' } });
+    },
+  );
+
+  it('takes the shuttle between two places on one campus', () => {
+    expect(getQuery('utown from science')).toEqual(getQuery('nus shuttle from lt27 to utown'));
   });
 
   it('accepts the words of a numbered road in another order', () => {
@@ -123,6 +137,9 @@ describe('saved places', () => {
     ['drive home', 'home'],
     ['food near my office', 'office'],
     ['我家附近有什么吃的', '家'],
+    ['阿弥陀村附近有什么吃的', '阿弥陀村'],
+    ['food near purple dragon village', 'purple dragon village'],
+    ['how to go to purple dragon village', 'purple dragon village'],
     ['parking at ikea', 'ikea'],
     ['bus 14 at zorblax', 'zorblax'],
     ['last train from zorblax', 'zorblax'],
@@ -171,12 +188,26 @@ describe('stations and lines', () => {
   );
 });
 
+describe('holidays', () => {
+  it.each([
+    ['first train from pasir ris on chinese new year', '2027-02-06'],
+    ['除夕巴西立末班车', '2027-02-05'],
+  ])('finds the date of "%s"', (text, date) => {
+    expect(getQuery(text).time).toContain(date);
+  });
+});
+
 describe('limitations', () => {
   it.each([
     ['30 at 81181 at 6pm', 'noLaterArrivals'],
     ['next train at bedok', 'noTrainArrivals'],
     ['how much is a taxi to bugis', 'noTaxiFares'],
     ['how much is parking at vivo', 'noParkingRates'],
+    ['last train from bishan on good friday', 'noHolidayDate'],
+    ['bedok to bugis via dakota', 'noVia'],
+    ['从勿洛经过达科达到武吉士', 'noVia'],
+    ['bedok to bugis via mrt', undefined],
+    ['cheapest way to bugis', 'noCheapestRoute'],
     ['no taxi, how much to bugis', undefined],
   ])('reports for "%s": %s', (text, limitation) => {
     expect(interpret(text, { location: AT_BEDOK }).limitation).toBe(limitation);
