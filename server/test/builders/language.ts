@@ -38,6 +38,7 @@ const NAMED_PLACES = [
   buildPlace('Lorong 8 Toa Payoh', 'road', 1.339, 103.857),
   buildPlace('Bestway Building', 'building', 1.274, 103.847),
   buildPlace('Seminar Centre', 'building', 1.33, 103.78),
+  buildPlace('Tuas', 'town', 1.32, 103.65, { nameZh: '大士', prominence: 0.8 }),
   buildPlace('The Village', 'building', 1.29, 103.77),
   buildPlace('Hotel Boss', 'building', 1.306, 103.86),
   buildPlace('Bethesda Chapel', 'landmark', 1.36, 103.89),

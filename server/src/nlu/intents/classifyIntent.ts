@@ -1,10 +1,13 @@
 import { intentSchema, type Intent } from '../../schemas/query.ts';
+import type { Condition } from '../vocabulary/cues/cue.ts';
+import { INTENT_CUES } from '../vocabulary/cues/intentCues.ts';
 import type { Feature } from './features.ts';
-import { INTENT_CUES, type Condition } from '../vocabulary/intentCues.ts';
 
 export interface Classification {
   intent: Intent;
   cueWeight: number;
+  /** Identifies the cue that decided the intent. */
+  cueExample?: string;
 }
 
 type FeatureTest = (features: ReadonlySet<string>) => boolean;
@@ -18,16 +21,20 @@ function compileCondition(condition: Condition): FeatureTest {
 
 const CUES_BY_WEIGHT = intentSchema.options
   .flatMap((intent) =>
-    INTENT_CUES[intent].map(([cueWeight, ...conditions]) => ({
+    INTENT_CUES[intent].map((cue) => ({
+      ...cue,
       intent,
-      cueWeight,
-      tests: conditions.map(compileCondition),
+      tests: cue.conditions.map(compileCondition),
     })),
   )
-  .sort((left, right) => right.cueWeight - left.cueWeight);
+  .sort((left, right) => right.weight - left.weight);
 
 /** Returns the intent of the heaviest cue that holds. */
 export function classifyIntent(features: ReadonlySet<Feature>): Classification {
   const cue = CUES_BY_WEIGHT.find(({ tests }) => tests.every((test) => test(features)));
-  return { intent: cue?.intent ?? 'outOfScope', cueWeight: cue?.cueWeight ?? 0 };
+  return {
+    intent: cue?.intent ?? 'outOfScope',
+    cueWeight: cue?.weight ?? 0,
+    cueExample: cue?.example,
+  };
 }
