@@ -10,6 +10,8 @@ import { expectValidRoute } from '../routeChecks.ts';
 import { startTestServer } from '../testServer.ts';
 
 const BEDOK_BLOCK = { name: 'Blk 201', lat: 1.326, lng: 103.9295 };
+const SENTOSA = { name: 'Sentosa', lat: 1.2555, lng: 103.8212 };
+const ZOO = { name: 'Singapore Zoo', lat: 1.4043, lng: 103.7905 };
 const CHANGI_VILLAGE = { name: 'Changi Village', lat: 1.3893, lng: 103.9876 };
 
 const server = await setUpColdFeedServer();
@@ -86,10 +88,18 @@ describe('a route question', () => {
   });
 
   it('leads to HarbourFront and the Sentosa Express for a place on Sentosa', async () => {
-    const { text, route } = await askRoute(BISHAN, { name: 'Sentosa', lat: 1.2555, lng: 103.8212 });
+    const { text, route } = await askRoute(BISHAN, SENTOSA);
 
     expect(route.to.name).toBe('HarbourFront');
     expect(text).toContain('From there, take the Sentosa Express');
+  });
+
+  it.each([
+    ['from HarbourFront to Sentosa', getLocation('NE1'), SENTOSA, /^Take the Sentosa Express/],
+    ['from Sentosa', SENTOSA, BISHAN, /The Sentosa Express also links/],
+    ['to the zoo', BISHAN, ZOO, /The Mandai shuttle also links/],
+  ])('mentions the privately run link %s', async (_, from, to, expectedText) => {
+    expect((await askRoute(from, to)).text).toMatch(expectedText);
   });
 
   it('avoids a line on request', async () => {

@@ -31,8 +31,9 @@ function allowsSentosaExpress({ mode, timeMode, firstOrLast }: ParsedQuery): boo
 async function answerRouteToSentosa(query: RouteQuery, context: AnswerContext): Promise<Answer> {
   const replies = ROUTE_REPLIES[context.lang];
   if (getDistanceMeters(query.from, HARBOURFRONT) <= AT_HARBOURFRONT_METERS) {
-    const walk = await answerWithDirections({ ...query, mode: 'walk' }, context);
-    return addAdvice(walk, replies.sentosaExpressInstead, context);
+    const { cards } = await answerWithDirections(query, context);
+    const cardSentence = cards.length > 0 && replies.otherRoutes;
+    return { text: joinSentences([replies.sentosaExpress, cardSentence], context.lang), cards };
   }
   const { name, nameZh, lat, lng } = HARBOURFRONT;
   const ride = await answerWithDirections({ ...query, to: { name, nameZh, lat, lng } }, context);

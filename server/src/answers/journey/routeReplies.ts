@@ -66,8 +66,10 @@ const en = {
     `The ${lineName} is disrupted between ${from} and ${to}.`,
   detour: 'This route avoids that stretch.',
   sentosaExpressOnward:
-    'From there, take the Sentosa Express at VivoCity level 3 (separate fare), or walk across on the Sentosa Boardwalk.',
-  sentosaExpressInstead: 'Or take the Sentosa Express at VivoCity level 3 (separate fare).',
+    'From there, take the Sentosa Express at VivoCity level 3 (07:00 to midnight, separate fare).',
+  sentosaExpress:
+    'Take the Sentosa Express at VivoCity level 3 (07:00 to midnight, separate fare).',
+  otherRoutes: 'The card shows how to go without it.',
   resortLink: {
     sentosa: 'The Sentosa Express also links the island with VivoCity, at HarbourFront MRT.',
     mandai: 'The Mandai shuttle also links the wildlife parks with Khatib MRT (separate fare).',
@@ -110,8 +112,9 @@ const zh: typeof en = {
   },
   disruption: (lineName, from, to) => `${lineName}${from}至${to}之间服务受阻。`,
   detour: '这条路线已经避开那一段。',
-  sentosaExpressOnward: '到了以后，在怡丰城三楼搭圣淘沙捷运（另外收费），或走跨海步行道过去。',
-  sentosaExpressInstead: '也可以在怡丰城三楼搭圣淘沙捷运（另外收费）。',
+  sentosaExpressOnward: '到了以后，在怡丰城三楼搭圣淘沙捷运（07:00 至午夜，另外收费）。',
+  sentosaExpress: '在怡丰城三楼搭圣淘沙捷运（07:00 至午夜，另外收费）。',
+  otherRoutes: '其他走法请看卡片。',
   resortLink: {
     sentosa: '圣淘沙捷运也往返岛上和港湾地铁站旁的怡丰城。',
     mandai: '万礼接驳巴士也往返各园区和卡迪地铁站（另外收费）。',
