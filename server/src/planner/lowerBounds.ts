@@ -1,7 +1,7 @@
+import { listPrefixSums } from '../lib/aggregates.ts';
 import { NodeSearch } from '../routing/streets/nodeSearch.ts';
-import { buildTopology, getArc } from '../routing/streets/topology.ts';
 import { DAYTIME_TICKS_PER_SECOND, type TrafficTicks } from './traffic.ts';
-import { NEVER, type Endpoints, type Footpath, type Pattern } from './types.ts';
+import { NEVER, type Endpoints, type Footpath, type Pattern, type StopIndex } from './types.ts';
 
 interface Link {
   fromNode: number;
@@ -20,60 +20,58 @@ function getMinGapTicks(startTimes: Int32Array, endTimes: Int32Array): TrafficTi
   );
 }
 
-/** Returns the shortest run to `position` and the shortest stop there, of any trip. */
-function getMinHopTicks(
-  pattern: Pattern,
-  position: number,
-): { runTicks: TrafficTicks; dwellTicks: TrafficTicks } {
-  if (pattern.mode === 'bus') {
-    return {
-      runTicks: pattern.runTicks[position]! - pattern.runTicks[position - 1]!,
-      dwellTicks: 0,
-    };
-  }
-  const { arrivalTimes, departureTimes } = pattern;
-  return {
-    runTicks: getMinGapTicks(departureTimes[position - 1]!, arrivalTimes[position]!),
-    dwellTicks: getMinGapTicks(arrivalTimes[position]!, departureTimes[position]!),
-  };
+/** Returns the shortest run of any trip from the previous position to `position`. */
+function getMinRunTicks(pattern: Pattern, position: number): TrafficTicks {
+  if (pattern.mode === 'bus') return pattern.runTicks[position]! - pattern.runTicks[position - 1]!;
+  return getMinGapTicks(pattern.departureTimes[position - 1]!, pattern.arrivalTimes[position]!);
 }
 
-/** Keeps the shortest link between each two nodes, and points it backward. */
+function getMinDwellTicks(pattern: Pattern, position: number): TrafficTicks {
+  if (pattern.mode === 'bus') return 0;
+  return getMinGapTicks(pattern.arrivalTimes[position]!, pattern.departureTimes[position]!);
+}
+
+/**
+ * Keeps the shortest link between each two nodes, and points it backward. The arcs have no
+ * reverse arcs, so the search gives costs but not paths.
+ */
 function createReverseSearch(nodeCount: number, links: Link[]): NodeSearch {
-  const edgesByNodePair = new Map<number, number>();
-  const arcHeads: number[] = [];
-  const arcCosts: TrafficTicks[] = [];
+  const inboundTicksByNode = Array.from(
+    { length: nodeCount },
+    () => new Map<number, TrafficTicks>(),
+  );
   for (const { fromNode, toNode, ticks } of links) {
     if (fromNode === toNode) continue;
-    const nodePair = Math.min(fromNode, toNode) * nodeCount + Math.max(fromNode, toNode);
-    if (!edgesByNodePair.has(nodePair)) {
-      edgesByNodePair.set(nodePair, edgesByNodePair.size);
-      arcHeads.push(fromNode, toNode);
-      arcCosts.push(Infinity, Infinity);
-    }
-    const edge = edgesByNodePair.get(nodePair)!;
-    const arc = getArc(edge, arcHeads[getArc(edge, true)] === fromNode);
-    arcCosts[arc] = Math.min(arcCosts[arc]!, ticks);
+    const inboundTicks = inboundTicksByNode[toNode]!;
+    inboundTicks.set(fromNode, Math.min(ticks, inboundTicks.get(fromNode) ?? NEVER));
   }
+  const arcs = inboundTicksByNode.flatMap((inboundTicks) => [...inboundTicks]);
+  const topology = {
+    arcHeads: Uint32Array.from(arcs, ([fromNode]) => fromNode),
+    outArcOffsets: Uint32Array.from(listPrefixSums(inboundTicksByNode.map(({ size }) => size))),
+    outArcs: Uint32Array.from(arcs.keys()),
+  };
   return new NodeSearch(
-    buildTopology(nodeCount, new Uint32Array(arcHeads)),
-    new Float32Array(arcCosts),
+    topology,
+    Float32Array.from(arcs, ([, ticks]) => ticks),
   );
+}
+
+function listDwellStops(pattern: Pattern): StopIndex[] {
+  return [...pattern.stops].filter((_, position) => getMinDwellTicks(pattern, position) > 0);
 }
 
 /** The network without waits. Its shortest paths bound every journey from below. */
 export class LowerBoundGraph {
-  /** A stop is its own arrival node. A platform has a second node, one dwell time later. */
+  /** A stop is its own arrival node. Where trains dwell, it has a second node for departures. */
   private readonly departureNodes: Int32Array;
   private readonly search: NodeSearch;
 
   constructor(patterns: readonly Pattern[], footpathsByStop: readonly Footpath[][]) {
-    const platforms = new Set(
-      patterns.flatMap(({ mode, stops }) => (mode === 'mrt' ? [...stops] : [])),
-    );
+    const dwellStops = new Set(patterns.flatMap(listDwellStops));
     let nodeCount = footpathsByStop.length;
     this.departureNodes = Int32Array.from(footpathsByStop, (_, stop) =>
-      platforms.has(stop) ? nodeCount++ : stop,
+      dwellStops.has(stop) ? nodeCount++ : stop,
     );
     const walkLinks = footpathsByStop.flatMap((footpaths, fromNode) =>
       footpaths.map(({ stop, seconds }) => ({
@@ -112,14 +110,17 @@ export class LowerBoundGraph {
     const links: Link[] = [];
     for (let position = 1; position < pattern.stops.length; position += 1) {
       const stop = pattern.stops[position]!;
-      const { runTicks, dwellTicks } = getMinHopTicks(pattern, position);
       links.push({
         fromNode: this.departureNodes[pattern.stops[position - 1]!]!,
         toNode: stop,
-        ticks: runTicks,
+        ticks: getMinRunTicks(pattern, position),
       });
       if (position === pattern.stops.length - 1) break;
-      links.push({ fromNode: stop, toNode: this.departureNodes[stop]!, ticks: dwellTicks });
+      links.push({
+        fromNode: stop,
+        toNode: this.departureNodes[stop]!,
+        ticks: getMinDwellTicks(pattern, position),
+      });
     }
     return links;
   }

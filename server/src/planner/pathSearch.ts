@@ -9,9 +9,9 @@ import { MINUTE_SECONDS, NEVER, type Endpoints, type Pattern, type ServiceTime }
  */
 type PathSearch<P extends Pattern> = (options: SearchOptions) => FoundPath<P>[];
 
-// About 98% of daytime journeys take no longer than their lower bound with these allowances.
-const LIKELY_DURATION_FACTOR = 1.25;
-const LIKELY_WAIT_SECONDS = 10 * MINUTE_SECONDS;
+// Nearly all daytime journeys take no longer than their lower bound with these allowances.
+const LIKELY_DURATION_FACTOR = 1.15;
+const LIKELY_WAIT_SECONDS = 15 * MINUTE_SECONDS;
 
 /**
  * Does the work that all searches between `endpoints` share. A deadline prunes from the first round

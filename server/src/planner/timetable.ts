@@ -1,3 +1,4 @@
+import { listPrefixSums } from '../lib/aggregates.ts';
 import { LowerBoundGraph } from './lowerBounds.ts';
 import { StopLabels } from './stopLabels.ts';
 import type { Footpath, Pattern } from './types.ts';
@@ -31,17 +32,11 @@ export interface Timetable<P extends Pattern> {
   labels: StopLabels;
 }
 
-function toOffsets(counts: number[]): Int32Array {
-  const offsets = new Int32Array(counts.length + 1);
-  for (const [index, count] of counts.entries()) offsets[index + 1] = offsets[index]! + count;
-  return offsets;
-}
-
 export function indexFootpaths(byStop: Footpath[][]): FootpathIndex {
   const footpaths = byStop.flat();
   return {
     byStop,
-    offsets: toOffsets(byStop.map(({ length }) => length)),
+    offsets: listPrefixSums(byStop.map(({ length }) => length)),
     footpaths,
     stops: Int32Array.from(footpaths, ({ stop }) => stop),
     seconds: Int32Array.from(footpaths, ({ seconds }) => seconds),
@@ -54,7 +49,7 @@ function indexCalls(patterns: readonly Pattern[], stopCount: number): CallIndex 
   for (const { stops } of patterns) {
     for (const stop of stops) callCounts[stop]! += 1;
   }
-  const offsets = toOffsets(callCounts);
+  const offsets = listPrefixSums(callCounts);
   const patternIndexes = new Int32Array(offsets[stopCount]!);
   const positions = new Int32Array(patternIndexes.length);
   const nextIndexes = offsets.slice();

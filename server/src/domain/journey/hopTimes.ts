@@ -1,4 +1,4 @@
-import { sumBy } from '../../lib/aggregates.ts';
+import { listPrefixSums, sumBy } from '../../lib/aggregates.ts';
 import { groupBy } from '../../lib/collections.ts';
 import { getDistanceMeters } from '../../lib/geo.ts';
 import { DAYTIME_TICKS_PER_SECOND, toTicks, type TrafficTicks } from '../../planner/traffic.ts';
@@ -71,10 +71,7 @@ export function addRunTicks<Route extends { servedCalls: ServedCall[] }>(
     ticksByStopPair.set(stopPair, estimateTicks(sharedHops));
   }
   return routeHops.map(({ route, hops }) => {
-    const runTicks = new Int32Array(hops.length + 1);
-    for (const [position, { stopPair }] of hops.entries()) {
-      runTicks[position + 1] = (runTicks[position] ?? 0) + (ticksByStopPair.get(stopPair) ?? 0);
-    }
-    return { ...route, runTicks };
+    const hopTicks = hops.map(({ stopPair }) => ticksByStopPair.get(stopPair) ?? 0);
+    return { ...route, runTicks: listPrefixSums(hopTicks) };
   });
 }
