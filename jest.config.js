@@ -15,6 +15,8 @@ const reactNativeProject = {
 module.exports = {
   // Jest's default leaves one core idle.
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // A worker's heap grows with each test file, and a large one exceeds Jest's exit timeout.
+  workerIdleMemoryLimit: '512MB',
   testTimeout: 60_000,
   projects: [
     {
