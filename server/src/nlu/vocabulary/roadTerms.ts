@@ -14,7 +14,7 @@ export const ROAD_TERMS = {
     摩托车, 电单车, 轿车, 私家车, 我的车, 货车, 罗厘`,
   vehicle: `车`,
   parking: `parking, car park, car parks, mscp, can park, to park, i park, we park, where park,
-    park my, park car, park the, park where, park at, parking lot, parking lots, car lot,
+    park my, park car, park 车, park the, park where, park at, parking lot, parking lots, car lot,
     car lots, parking space, parking spaces, parking spot, still park, 停车, 停车场, 停车位, 车位,
     泊车, 泊车位, 停哪, 停哪里, 停在哪, 停在哪里, 哪里停, 泊, 停车处, 停车格, 停车楼, 车场, 放车,
     趴车`,

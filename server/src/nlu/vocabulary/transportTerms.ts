@@ -41,7 +41,7 @@ export const TRANSPORT_TERMS = {
     transport hub, intchg, 转换站, 巴士转换站, 转车站, 换乘站, 总站, 巴士总站, 终站, 终点站, 车头,
     巴士终站, 巴士转车站, 转运站, 中转站, 交通枢纽`,
   station: `station, stations, mrt, lrt, mrt station, mrt stations, lrt station, train station,
-    mrt stop, train stations, subway station, metro station, 站, 地铁站, 地铁, 轻轨站, 捷运站,
+    train stations, subway station, metro station, 站, 地铁站, 地铁, 轻轨站, 捷运站,
     地铁车站, 火车站, mrt站, lrt站`,
   train: `train, trains, mrt, lrt, mrt station, subway, metro, rail, the train, by train,
     mrt stations, train station, train stations, train service, tube, 地铁, 地铁站, 列车, 轻轨,
