@@ -23,7 +23,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 const TEST_FILES = ['**/__tests__/**', 'test/**', '*.config.*'];
 
 export default defineConfig(
-  { ignores: ['dist'] },
+  { ignores: ['**/dist'] },
   js.configs.recommended,
   tseslint.configs.strict,
   importPlugin.flatConfigs.typescript,
