@@ -1,6 +1,7 @@
 import { minBy } from '../../lib/aggregates.ts';
 import { filterOrKeepAll } from '../../lib/collections.ts';
 import { getDistanceMeters } from '../../lib/geo.ts';
+import { memoize } from '../../lib/memoize.ts';
 import type { BusCall, BusPattern, BusStop } from './types.ts';
 
 export function getTerminus({ calls, serviceNo }: BusPattern): BusStop {
@@ -31,7 +32,7 @@ function getNamedTurningPosition(pattern: BusPattern): number {
 }
 
 /** Returns where a bus is heading after `call`: a loop's turning point, or else the terminus. */
-export function getDestinationName({ pattern, position }: BusCall): string {
+export const getDestinationName = memoize(({ pattern, position }: BusCall): string => {
   const { calls, loopName } = pattern;
   const namedTurningPosition = getNamedTurningPosition(pattern);
   if (loopName !== null && position < namedTurningPosition) return loopName;
@@ -43,7 +44,7 @@ export function getDestinationName({ pattern, position }: BusCall): string {
     .findLast(({ stop }) => stop.name === terminus.name);
   const turningCall = loopStart && findFarthestCall(calls.slice(loopStart.position), terminus);
   return turningCall && position < turningCall.position ? turningCall.stop.roadName : terminus.name;
-}
+});
 
 /** Finds which of a service's `calls` at one stop a reported bus is about to make. */
 export function findReportedCall(

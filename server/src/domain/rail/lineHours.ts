@@ -1,3 +1,5 @@
+import { groupBy } from '../../lib/collections.ts';
+import { memoize } from '../../lib/memoize.ts';
 import {
   addDays,
   getMinuteOfDate,
@@ -6,7 +8,13 @@ import {
   type IsoDate,
 } from '../../lib/singaporeTime.ts';
 import type { RailLine } from '../../schemas/common.ts';
-import { getDepartureSpan, type Timetable } from './timetable.ts';
+import {
+  getDepartureSpan,
+  type DayTimetable,
+  type DepartureSpan,
+  type Timetable,
+  type TripGroup,
+} from './timetable.ts';
 
 const OPENING_SEARCH_DAY_COUNT = 7;
 const LAST_TRAINS_START_MINUTE = 23 * 60;
@@ -17,22 +25,27 @@ interface LineHours {
 }
 
 /** A line is open from its first departure until its last train reaches its terminus. */
+function getOperatingSpan(groups: TripGroup[]): DepartureSpan {
+  const starts = groups.map((group) => getDepartureSpan(group, 0).firstMinute);
+  const ends = groups.map((group) => getDepartureSpan(group, group.codes.length - 1).lastMinute);
+  return { firstMinute: Math.min(...starts), lastMinute: Math.max(...ends) };
+}
+
+const getSpansByLine = memoize(({ tripGroups }: DayTimetable): Map<RailLine, DepartureSpan> => {
+  const groupsByLine = groupBy(tripGroups, ({ line }) => line);
+  return new Map(Array.from(groupsByLine, ([line, groups]) => [line, getOperatingSpan(groups)]));
+});
+
 function findLineHours(
   timetable: Timetable,
   line: RailLine,
   serviceDate: IsoDate,
 ): LineHours | undefined {
-  const groups = timetable
-    .getDayTimetable(serviceDate)
-    .tripGroups.filter((group) => group.line === line);
-  if (groups.length === 0) return undefined;
-  const startMinutes = groups.map((group) => getDepartureSpan(group, 0).firstMinute);
-  const endMinutes = groups.map(
-    (group) => getDepartureSpan(group, group.codes.length - 1).lastMinute,
-  );
+  const span = getSpansByLine(timetable.getDayTimetable(serviceDate)).get(line);
+  if (!span) return undefined;
   return {
-    opening: getTimeAtMinute(serviceDate, Math.min(...startMinutes)),
-    closing: getTimeAtMinute(serviceDate, Math.max(...endMinutes)),
+    opening: getTimeAtMinute(serviceDate, span.firstMinute),
+    closing: getTimeAtMinute(serviceDate, span.lastMinute),
   };
 }
 

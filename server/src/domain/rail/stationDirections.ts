@@ -1,4 +1,5 @@
 import { groupBy } from '../../lib/collections.ts';
+import { memoize } from '../../lib/memoize.ts';
 import type { TrainHeading } from '../../schemas/station.ts';
 import { getHeading } from './headings.ts';
 import type { Station } from './stations.ts';
@@ -91,7 +92,7 @@ function buildDirection(code: string, calls: [Call, ...Call[]]): StationDirectio
   };
 }
 
-export function listStationDirections(day: DayTimetable, station: Station): StationDirection[] {
+function buildDirections(day: DayTimetable, station: Station): StationDirection[] {
   return station.codes.flatMap((code) => {
     const callsByNextCode = groupBy(listCalls(day, code), ({ codesAhead }) =>
       String(codesAhead[0]),
@@ -100,4 +101,12 @@ export function listStationDirections(day: DayTimetable, station: Station): Stat
       .sort(([left], [right]) => left.localeCompare(right))
       .map(([, calls]) => buildDirection(code, calls));
   });
+}
+
+const getDirectionLookup = memoize((day: DayTimetable) =>
+  memoize((station: Station) => buildDirections(day, station)),
+);
+
+export function listStationDirections(day: DayTimetable, station: Station): StationDirection[] {
+  return getDirectionLookup(day)(station);
 }

@@ -39,10 +39,14 @@ export interface DepartureSpan {
 /** Returns when the group's first and last trips leave `codes[callIndex]`, rounded down. */
 export function getDepartureSpan(group: TripGroup, callIndex: number): DepartureSpan {
   const offset = group.departureOffsets[callIndex];
-  if (offset === undefined) throw new RangeError(`No call at callIndex=${callIndex}`);
+  const firstStart = group.startSeconds[0];
+  const lastStart = group.startSeconds.at(-1);
+  if (offset === undefined || firstStart === undefined || lastStart === undefined) {
+    throw new RangeError(`No departure at callIndex=${callIndex}`);
+  }
   return {
-    firstMinute: Math.floor((Math.min(...group.startSeconds) + offset) / 60),
-    lastMinute: Math.floor((Math.max(...group.startSeconds) + offset) / 60),
+    firstMinute: Math.floor((firstStart + offset) / 60),
+    lastMinute: Math.floor((lastStart + offset) / 60),
   };
 }
 

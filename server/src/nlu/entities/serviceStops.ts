@@ -75,7 +75,7 @@ function markPartialName(span: Span, stopNames: IndexedName[]): Span {
 export function markStopOfService(spans: Span[], gazetteer: Gazetteer): Span[] {
   const serviceIndex = spans.findIndex((span) => hasConcept(span, 'service'));
   const service = gazetteer.findService(findServiceNo(spans) ?? '');
-  if (!service) return spans;
+  if (!service || includesConcept(spans, 'stopCode')) return spans;
   const marked = markWholeName(spans, serviceIndex, service);
   if (includesConcept(marked, 'place')) return marked;
   return spans.map((span, index) => {
