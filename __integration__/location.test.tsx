@@ -103,6 +103,20 @@ it('asks for an area without reading the position when location is off', async (
   expect(locator.getPosition).not.toHaveBeenCalled();
 });
 
+it('does not resend an earlier position after location is turned off', async () => {
+  const near = { name: 'Your location', isUserLocation: true, ...POSITION };
+  const responses = { '/ask': () => buildAnswer({ query: { ...QUERY, near } }) };
+  const { api } = await renderApp({ responses });
+  await askQuestion('chicken rice near me');
+  await pressButton('Settings');
+  await pressControl('switch', 'Use my location');
+  await pressButton('Chat');
+
+  await askQuestion('and laksa?');
+
+  expect(JSON.stringify(api.requests.at(-1))).not.toContain(String(POSITION.lat));
+});
+
 it.each([
   ['fails', () => Promise.reject(new Error('Location services are disabled')), AREA_PROMPT],
   ['never arrives', () => new Promise(() => {}), AREA_PROMPT],

@@ -1,10 +1,16 @@
 import type { AskResponse } from '../lib/apiSchema.generated';
-import { bindName, buildAskRequest, findPreviousQuery } from '../lib/askRequest';
+import {
+  bindName,
+  buildAskRequest,
+  findPermittedQuery,
+  findPreviousQuery,
+} from '../lib/askRequest';
 import type { Question } from '../lib/chatMessage';
 import { findPlaceByName } from '../lib/savedNames/phrases';
 import { fetchAnswer } from '../services/api/endpoints';
 import { useChatStore } from '../stores/chatStore';
 import { usePlaceStore } from '../stores/placeStore';
+import { useSettingsStore } from '../stores/settingsStore';
 import { useAdapters } from './useAdapters';
 import { useRequestPosition } from './useUserPosition';
 
@@ -18,7 +24,8 @@ export function useFetchAnswer(): (question: Question) => Promise<AskResponse> {
 
   return async (question) => {
     const { places } = usePlaceStore.getState();
-    const previousQuery = findPreviousQuery(useChatStore.getState().messages, places, clock.now());
+    const lastQuery = findPreviousQuery(useChatStore.getState().messages, places, clock.now());
+    const previousQuery = findPermittedQuery(lastQuery, useSettingsStore.getState());
     const fix = await requestPosition({ prompt: 'never', timeoutMs: OPTIONAL_FIX_TIMEOUT_MS });
     let request = { ...buildAskRequest(question, places), previousQuery, location: fix.position };
     let answer = await fetchAnswer(transport, request);

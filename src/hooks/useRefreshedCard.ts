@@ -2,12 +2,13 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useLanguage } from '../i18n';
 import type { AnswerCard, ParsedQuery } from '../lib/apiSchema.generated';
-import { maskQuery } from '../lib/askRequest';
+import { findPermittedQuery, maskQuery } from '../lib/askRequest';
 import { fetchCard } from '../services/api/endpoints';
 import { queryKeys } from './queryKeys';
 import { useAdapters } from './useAdapters';
 import { usePollingOptions } from './usePollingOptions';
 import { useSavedPlaces } from './useSavedPlaces';
+import { useSettings } from './useSettings';
 
 interface RefreshedCard<Card> {
   card: Card;
@@ -17,18 +18,20 @@ interface RefreshedCard<Card> {
 }
 
 /**
- * Returns `initialCard` until asking `selectedQuery` again yields a card of the same type.
+ * Returns `initialCard` until asking `query` again yields a card of the same type.
  * It asks on focus, on `refresh` and every `intervalMs`, and adds nothing to the chat.
  * With `intervalMs='manual'` it asks on `refresh` only.
  */
 export function useRefreshedCard<Card extends AnswerCard>(
   initialCard: Card,
-  selectedQuery: ParsedQuery | undefined,
+  query: ParsedQuery | undefined,
   intervalMs: number | false | 'manual' = false,
 ): RefreshedCard<Card> {
   const { transport } = useAdapters();
   const lang = useLanguage();
   const places = useSavedPlaces();
+  const [settings] = useSettings();
+  const selectedQuery = findPermittedQuery(query, settings);
   const { data, isError, refetch } = useQuery({
     queryKey: queryKeys.card(initialCard, selectedQuery, lang),
     queryFn: selectedQuery

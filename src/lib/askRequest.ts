@@ -3,6 +3,7 @@ import type { ChatMessage, Question } from './chatMessage';
 import { findPlaceByName } from './savedNames/phrases';
 import { replaceSavedNames } from './savedNames/replaceSavedNames';
 import { PLACEHOLDER_PATTERN, type SavedPlace } from './savedPlace';
+import type { Settings } from './settings';
 
 /** A question after a longer pause starts a new conversation. */
 export const CONVERSATION_TIMEOUT_MS = 30 * 60_000;
@@ -36,6 +37,15 @@ export function maskQuery(query: ParsedQuery, places: SavedPlace[]): ParsedQuery
     to: maskLocation(query.to, places),
     near: maskLocation(query.near, places),
   };
+}
+
+/** A query that holds an earlier position of the user is not sent once location is off. */
+export function findPermittedQuery(
+  query: ParsedQuery | undefined,
+  { locationOn }: Settings,
+): ParsedQuery | undefined {
+  const holdsPosition = [query?.from, query?.to, query?.near].some((slot) => slot?.isUserLocation);
+  return holdsPosition && !locationOn ? undefined : query;
 }
 
 function hasDeletedPlace(query: ParsedQuery, places: SavedPlace[]): boolean {

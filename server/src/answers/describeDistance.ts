@@ -1,4 +1,3 @@
-import { isUserLocation } from '../lib/userLocation.ts';
 import type { Lang, NamedLocation } from '../schemas/common.ts';
 import type { Localized } from './answer.ts';
 import { formatDistance } from './formatDistance.ts';
@@ -23,7 +22,7 @@ const DISTANCE_PHRASES: Localized<typeof en> = {
 
 /** Returns `undefined` for the user's own position, which a reply calls "you". */
 export function findOriginName(origin: NamedLocation, lang: Lang): string | undefined {
-  return isUserLocation(origin) ? undefined : getLocalName(origin, lang);
+  return origin.isUserLocation ? undefined : getLocalName(origin, lang);
 }
 
 /** "120 m from Bedok", "120 m away" or "right there". */

@@ -42,6 +42,7 @@ export const namedLocationSchema = z
   .object({
     name: nameSchema.meta({ description: 'A proper name, or a saved-place placeholder: {0}' }),
     nameZh: nameSchema.optional(),
+    isUserLocation: z.boolean().optional().meta({ description: "True for the user's position" }),
     ...coordinatesSchema.shape,
   })
   .meta({ id: 'NamedLocation' });

@@ -1,5 +1,4 @@
 import { findStationAt } from '../../domain/journey/endpointFinder.ts';
-import { isUserLocation } from '../../lib/userLocation.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Answer, AnswerContext } from '../answer.ts';
 import { joinSentences } from '../phrases.ts';
@@ -18,7 +17,7 @@ export function answerFare(query: ParsedQuery, context: AnswerContext): Promise<
   const mode = getMode(query);
   return answerWithRoute({ ...query, mode }, context, (phrases, { from }, option) => {
     const { fareCents, prePeakDiscountCents, transfers } = option;
-    const describeFare = isUserLocation(from) ? replies.fareFromHere : replies.fare;
+    const describeFare = from.isUserLocation ? replies.fareFromHere : replies.fare;
     const describeTime =
       mode === 'mrt' && transfers > 0 ? replies.shortestRideTime : replies.rideTime;
     const standardFare = formatFare(fareCents + prePeakDiscountCents);

@@ -7,7 +7,6 @@ import {
   type ForecastTarget,
 } from '../../domain/weather/selectForecast.ts';
 import { addDays, getCalendarDate, type IsoDate } from '../../lib/singaporeTime.ts';
-import { isUserLocation } from '../../lib/userLocation.ts';
 import type { Lang } from '../../schemas/common.ts';
 import type { ParsedQuery } from '../../schemas/query.ts';
 import type { Forecast, WeatherCard } from '../../schemas/weather.ts';
@@ -27,7 +26,7 @@ function formatWhere(
   const replies = WEATHER_REPLIES[lang];
   if (horizon === 'fourDay') return replies.inSingapore;
   if (near) {
-    const place = isUserLocation(near) ? area : near;
+    const place = near.isUserLocation ? area : near;
     return place ? replies.around(getLocalName(place, lang)) : replies.nearUser;
   }
   if (limitedTo.length === 0) return replies.acrossIsland;

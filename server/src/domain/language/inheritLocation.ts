@@ -1,4 +1,3 @@
-import { isUserLocation } from '../../lib/userLocation.ts';
 import { hasFollowUpMarker } from '../../nlu/intents/fragments.ts';
 import { hasFeature, type Question } from '../../nlu/parseQuestion.ts';
 import type { NamedLocation } from '../../schemas/common.ts';
@@ -35,7 +34,7 @@ export function inheritLocation(
   }
   if (mentions.length > 0 || hasFeature(question, 'nearMe')) return { intent };
   if (intent === 'route' || intent === 'drive') {
-    return { intent, to: place && isUserLocation(place) ? undefined : place };
+    return { intent, to: place?.isUserLocation ? undefined : place };
   }
   const refersBack =
     hasFeature(question, 'there') ||
