@@ -13,7 +13,7 @@ import { createBusRouter } from './routes/bus.ts';
 import { createCameraRouter } from './routes/cameras.ts';
 import { createCampusRouter } from './routes/campus.ts';
 import { createGeocodeRouter } from './routes/geocode.ts';
-import { createHealthRouter } from './routes/health.ts';
+import { createHealthHandler } from './routes/health.ts';
 import { createMapRouter } from './routes/map.ts';
 
 const MAX_BODY_SIZE = '16kb';
@@ -37,7 +37,7 @@ export function createApp(services: Services, options: AppOptions): Express {
   app.set('etag', false);
 
   for (const middleware of headerMiddleware) app.use(middleware);
-  app.use(createHealthRouter(clock, notices));
+  app.get('/health', createHealthHandler(clock, notices));
   app.use(createRequestLogger(logger));
   app.use(createRateLimiter(config.RATE_LIMIT_PER_MINUTE));
   app.use(compression({ threshold: MIN_COMPRESSED_SIZE }));

@@ -1,4 +1,4 @@
-import { Router } from 'express';
+import type { RequestHandler } from 'express';
 import type { ZodOpenApiPathsObject } from 'zod-openapi';
 import type { Clock } from '../../lib/clock.ts';
 import { formatIsoTime } from '../../lib/singaporeTime.ts';
@@ -16,9 +16,9 @@ export const healthPaths: ZodOpenApiPathsObject = {
 };
 
 /** Answers come from memory, so the server stays healthy while the database is down. */
-export function createHealthRouter(clock: Clock, notices: DataNotice[]): Router {
-  return Router().get('/health', (_request, response) => {
+export function createHealthHandler(clock: Clock, notices: DataNotice[]): RequestHandler {
+  return (_request, response) => {
     const health: HealthResponse = { status: 'ok', time: formatIsoTime(clock.now()), notices };
     response.json(health);
-  });
+  };
 }
