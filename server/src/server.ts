@@ -5,6 +5,7 @@ import { loadServices, type Services } from './domain/services.ts';
 import { createFeeds } from './feeds/feeds.ts';
 import { OperatorError } from './lib/errors.ts';
 import { startHttpServer, type HttpServer } from './lib/httpServer.ts';
+import { limitHeapGrowth } from './lib/process.ts';
 
 export interface RunningServer extends HttpServer {
   services: Services;
@@ -23,6 +24,7 @@ function loadImportedData(pool: Pool, { config, clock, logger }: AppOptions): Pr
 
 export async function startServer(options: AppOptions): Promise<RunningServer> {
   const { config, logger } = options;
+  limitHeapGrowth();
   const pool = await openPool(config.DATABASE_URL, logger);
   try {
     const services = await loadImportedData(pool, options);
