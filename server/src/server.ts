@@ -1,4 +1,5 @@
 import { createApp, type AppOptions } from './api/app.ts';
+import { installMessageClasses } from './api/messageClasses.ts';
 import { explainMissingTable, findLastImportChecksum } from './db/importHistory.ts';
 import { openPool, runTransaction, type Pool } from './db/pool.ts';
 import { loadServices, type Services } from './domain/services.ts';
@@ -28,7 +29,9 @@ export async function startServer(options: AppOptions): Promise<RunningServer> {
   const pool = await openPool(config.DATABASE_URL, logger);
   try {
     const services = await loadImportedData(pool, options);
-    const httpServer = await startHttpServer(createApp(services, options), { port: config.PORT });
+    const app = createApp(services, options);
+    const serverOptions = installMessageClasses(app);
+    const httpServer = await startHttpServer(app, { port: config.PORT }, serverOptions);
     logger.info({ port: httpServer.port }, 'Server is listening');
     return {
       port: httpServer.port,

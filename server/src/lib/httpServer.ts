@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type ServerOptions } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getErrorMessage, OperatorError } from './errors.ts';
 import { waitAtMost } from './timeout.ts';
@@ -17,8 +17,12 @@ export interface HttpServer {
 export async function startHttpServer(
   listener: RequestListener,
   address: { port: number; host?: string },
+  options: ServerOptions = {},
 ): Promise<HttpServer> {
-  const server = createServer(listener).listen({ ...address, backlog: CONNECTION_BACKLOG });
+  const server = createServer(options, listener).listen({
+    ...address,
+    backlog: CONNECTION_BACKLOG,
+  });
   try {
     await once(server, 'listening');
   } catch (error) {
