@@ -73,6 +73,7 @@ describe('a typed question', () => {
     ['附近有什么吃的', 'hawker'],
     ['nearest atm', 'atm'],
     ['nearest mrt', 'station'],
+    ['nearest mrt stop', 'station'],
     ['things to do near marina bay', 'attraction'],
   ])('"%s" lists a place of category %s first', async (text, expectedCategory) => {
     const { cards } = await server.ask(text, { location: { lat: BEDOK.lat, lng: BEDOK.lng } });

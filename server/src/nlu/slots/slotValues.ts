@@ -80,7 +80,7 @@ function findSearchTerm(spans: readonly Span[]): string | undefined {
 
 function findCategory(spans: readonly Span[], intent: Intent): Slots['category'] {
   if (intent === 'nearbyStops') {
-    const isRail = includesConcept(spans, 'train') && !includesConcept(spans, 'stop', 'bus');
+    const isRail = includesConcept(spans, 'train') && !includesConcept(spans, 'busStop', 'bus');
     return isRail ? 'station' : undefined;
   }
   const categories = spans.flatMap(({ slots }) =>
